@@ -1,0 +1,1 @@
+"""Backup, sync, conditions and reference data for the Tidemark app."""

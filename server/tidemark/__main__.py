@@ -1,0 +1,3 @@
+from tidemark.cli import cli
+
+cli(prog_name="python -m tidemark")

@@ -1,0 +1,51 @@
+"""The `python -m tidemark` commands."""
+
+import json
+import secrets
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import typer
+import uvicorn
+from pydantic import SecretStr, ValidationError
+
+from tidemark.database import Database
+from tidemark.log_config import configure_logging
+from tidemark.main import create_app
+from tidemark.settings import Settings, StorageSettings
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+def load_settings() -> Settings:
+    """Read the settings, or exit with the name of each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as validation_error:
+        for error in validation_error.errors():
+            typer.echo(f"TIDEMARK_{str(error['loc'][0]).upper()}: {error['msg']}", err=True)
+        raise typer.Exit(1) from None
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Create or upgrade the database."""
+    database = Database(StorageSettings().database_path)
+    database.migrate()
+    database.close()
+
+
+@cli.command("serve")
+def run_server(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Serve the API until interrupted."""
+    settings = load_settings()
+    configure_logging()
+    uvicorn.run(create_app(settings), host=host, port=port, log_config=None)
+
+
+@cli.command("openapi")
+def print_openapi() -> None:
+    """Print the OpenAPI schema."""
+    with TemporaryDirectory() as directory:
+        settings = Settings(secret=SecretStr(secrets.token_hex()), data_directory=Path(directory))
+        typer.echo(json.dumps(create_app(settings).openapi(), indent=2))

@@ -1,0 +1,48 @@
+"""Operator settings, read from TIDEMARK_* environment variables or a .env file."""
+
+from pathlib import Path
+from typing import Annotated, Literal
+
+from fastapi import Depends
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from starlette.requests import HTTPConnection
+
+
+class StorageSettings(BaseSettings):
+    """The subset that maintenance commands need. It does not include the secret."""
+
+    model_config = SettingsConfigDict(
+        env_prefix="TIDEMARK_", env_file=".env", extra="ignore", hide_input_in_errors=True
+    )
+
+    data_directory: Path = Path("data")
+
+    @property
+    def database_path(self) -> Path:
+        return self.data_directory / "tidemark.sqlite3"
+
+    @property
+    def photo_directory(self) -> Path:
+        return self.data_directory / "photos"
+
+
+class Settings(StorageSettings):
+    secret: SecretStr = Field(min_length=32)
+    cors_origins: list[str] = []
+    account_storage_bytes: int = Field(default=10 * 1000**3, gt=0)
+
+    smtp_host: str | None = None
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: str = "Tidemark <tidemark@localhost>"
+
+
+def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+SettingsDependency = Annotated[Settings, Depends(get_settings)]
