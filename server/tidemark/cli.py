@@ -12,9 +12,12 @@ from pydantic import SecretStr, ValidationError
 from tidemark.database import Database
 from tidemark.log_config import configure_logging
 from tidemark.main import create_app
+from tidemark.reference.commands import commands as reference_commands
+from tidemark.reference.seeding import seed_reference_data
 from tidemark.settings import Settings, StorageSettings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(reference_commands)
 
 
 def load_settings() -> Settings:
@@ -29,9 +32,11 @@ def load_settings() -> Settings:
 
 @cli.command("migrate")
 def migrate_database() -> None:
-    """Create or upgrade the database."""
+    """Create or upgrade the database, and merge the reference seed into it."""
     database = Database(StorageSettings().database_path)
     database.migrate()
+    with database.write() as session:
+        seed_reference_data(session)
     database.close()
 
 

@@ -10,6 +10,7 @@ from tidemark import health
 from tidemark.database import Database
 from tidemark.errors import ERROR_RESPONSES, register_error_handlers
 from tidemark.rate_limits import RateLimiter
+from tidemark.reference import routes as reference_routes
 from tidemark.settings import Settings
 
 
@@ -42,4 +43,5 @@ def create_app(settings: Settings) -> FastAPI:
     )
 
     app.include_router(health.router)
+    app.include_router(reference_routes.router)
     return app

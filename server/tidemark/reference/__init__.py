@@ -1,0 +1,1 @@
+"""Shared, read-only data for the app: species, knots, contacts, tides, coastline, zones, ramps."""

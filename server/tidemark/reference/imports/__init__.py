@@ -1,0 +1,1 @@
+"""Reads agencies' files into reference records."""
