@@ -1,0 +1,4 @@
+/** A file that cannot be imported or restored. `message` names the cause in the user's words. */
+export class InvalidFileError extends Error {
+  name = 'InvalidFileError';
+}
