@@ -10,6 +10,10 @@ const sharedConfig = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
   ),
+  // This package's `exports` has no condition that `require` can resolve.
+  moduleNameMapper: {
+    '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor/dist/index.js',
+  },
   modulePathIgnorePatterns: ['<rootDir>/server/.venv'],
 };
 

@@ -1,0 +1,100 @@
+import { createTidePredictor } from '@neaps/tide-predictor';
+
+import { HOUR_MS, MINUTE_MS } from './time';
+
+/** A station further away than this says nothing about the tide at a position. */
+export const MAXIMUM_STATION_DISTANCE_KM = 100;
+
+export const UNKNOWN_TIDE = { tideState: 'unknown', tideTime: null };
+
+const CURVE_STEP_SECONDS = 900;
+// The state is 'high' or 'low' for this long on either side of the extreme.
+const STAND_MARGIN_MS = 30 * MINUTE_MS;
+// The first span holds the next extreme of a semidiurnal tide; the second, of any tide.
+const SEARCH_SPANS_MS = [8 * HOUR_MS, 48 * HOUR_MS];
+
+function createPredictor(station) {
+  return createTidePredictor(station.constituents, {
+    offset: station.datumOffsetM,
+    nodeCorrections: 'schureman',
+    // The default threshold removes single extremes, which leaves two highs or two lows in a row.
+    prominenceThreshold: 0,
+  });
+}
+
+/**
+ * Predicts the highs and lows at `station` from `startTime` up to, not including, `endTime`.
+ * @returns {{ time: Date, heightM: number, type: 'high' | 'low' }[]} Heights above chart datum.
+ */
+export function predictTideExtremes(station, startTime, endTime) {
+  const startMs = new Date(startTime).getTime();
+  const endMs = new Date(endTime).getTime();
+  if (endMs <= startMs) return [];
+  // A subordinate station's time offsets move extremes into the range from outside it.
+  const { high = 0, low = 0 } = station.offsets?.time ?? {};
+  const paddingMs = Math.max(Math.abs(high), Math.abs(low)) * MINUTE_MS;
+
+  return createPredictor(station)
+    .getExtremesPrediction({
+      start: new Date(startMs - paddingMs),
+      end: new Date(endMs + paddingMs),
+      offsets: station.offsets,
+    })
+    .filter(({ time }) => time >= startMs && time < endMs)
+    .map(({ time, level, high: isHigh }) => ({
+      time,
+      heightM: level,
+      type: isHigh ? 'high' : 'low',
+    }));
+}
+
+/**
+ * Predicts the height at `station` every 15 minutes from `startTime` to `endTime`, both Dates.
+ * @returns {{ time: Date, heightM: number }[]}
+ */
+export function predictTideCurve(station, startTime, endTime) {
+  return createPredictor(station)
+    .getTimelinePrediction({
+      start: startTime,
+      end: endTime,
+      timeFidelity: CURVE_STEP_SECONDS,
+      offsets: station.offsets,
+    })
+    .map(({ time, level }) => ({ time, heightM: level }));
+}
+
+/** Returns the height on `curve` at `time`, interpolated linearly, or null outside the curve. */
+export function interpolateTideHeight(curve, time) {
+  const nextIndex = curve.findIndex((point) => point.time > time);
+  if (nextIndex < 1) return null;
+  const previous = curve[nextIndex - 1];
+  const next = curve[nextIndex];
+  const fraction = (time - previous.time) / (next.time - previous.time);
+  return previous.heightM + fraction * (next.heightM - previous.heightM);
+}
+
+/** Returns the first high or low at `station` from `time` on, or null if the level never turns. */
+export function predictNextExtreme(station, time) {
+  const timeMs = new Date(time).getTime();
+  for (const spanMs of SEARCH_SPANS_MS) {
+    const [extreme] = predictTideExtremes(station, timeMs, timeMs + spanMs);
+    if (extreme) return extreme;
+  }
+  return null;
+}
+
+/**
+ * Returns the tide fields of a catch made at `time`. `tideTime` is the coming high on a rising
+ * tide, the coming low on a falling one, and otherwise the time of that high or low, to the minute.
+ * @returns {{ tideState: 'rising' | 'falling' | 'high' | 'low' | 'unknown', tideTime: ?string }}
+ */
+export function predictTideState(station, time) {
+  const timeMs = new Date(time).getTime();
+  const extreme = predictNextExtreme(station, timeMs - STAND_MARGIN_MS);
+  if (!extreme) return UNKNOWN_TIDE;
+  const movingState = extreme.type === 'high' ? 'rising' : 'falling';
+  return {
+    tideState: extreme.time - timeMs <= STAND_MARGIN_MS ? extreme.type : movingState,
+    tideTime: new Date(Math.round(extreme.time / MINUTE_MS) * MINUTE_MS).toISOString(),
+  };
+}
