@@ -3,6 +3,8 @@ import shutil
 import pytest
 from fastapi.testclient import TestClient
 
+from tests.mailbox import Mailbox
+from tests.phone import Phone
 from tidemark.database import Database
 from tidemark.main import create_app
 from tidemark.settings import Settings
@@ -40,3 +42,24 @@ def database(app):
 def client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def mailbox(settings):
+    """A loopback SMTP server that `settings` points at."""
+    with Mailbox() as mailbox:
+        settings.smtp_host = "127.0.0.1"
+        settings.smtp_port = mailbox.port
+        settings.smtp_security = "none"
+        yield mailbox
+
+
+@pytest.fixture
+def sign_in(client, mailbox):
+    """Returns a function that signs a new phone in through the API."""
+    return lambda email="angler@example.com": Phone.sign_in(client, mailbox, email)
+
+
+@pytest.fixture
+def phone(sign_in):
+    return sign_in()

@@ -7,16 +7,31 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from tidemark import health
+from tidemark.auth import routes as auth_routes
+from tidemark.body_limits import MEGABYTE, BodyLimitMiddleware
 from tidemark.database import Database
 from tidemark.errors import ERROR_RESPONSES, register_error_handlers
+from tidemark.jobs import start_scheduler
+from tidemark.photos import routes as photo_routes
 from tidemark.rate_limits import RateLimiter
 from tidemark.reference import routes as reference_routes
 from tidemark.settings import Settings
+from tidemark.sync import notifications
+from tidemark.sync import routes as sync_routes
+from tidemark.sync.schemas import MAX_PAGE_BYTES
+
+BODY_LIMITS = {
+    "/sync": MAX_PAGE_BYTES,
+    "/photos": photo_routes.MAX_UPLOAD_BYTES,
+    "/admin": 260 * MEGABYTE,
+}
 
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    scheduler = start_scheduler(app.state.database, app.state.settings)
     yield
+    scheduler.shutdown()
     app.state.database.close()
 
 
@@ -32,8 +47,10 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.settings = settings
     app.state.database = Database(settings.database_path)
     app.state.rate_limiter = RateLimiter()
+    app.state.notifier = notifications.Notifier()
 
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_prefix=BODY_LIMITS)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
@@ -43,5 +60,9 @@ def create_app(settings: Settings) -> FastAPI:
     )
 
     app.include_router(health.router)
+    app.include_router(auth_routes.router)
+    app.include_router(sync_routes.router)
+    app.include_router(notifications.router)
+    app.include_router(photo_routes.router)
     app.include_router(reference_routes.router)
     return app

@@ -30,7 +30,8 @@ class StorageSettings(BaseSettings):
 class Settings(StorageSettings):
     secret: SecretStr = Field(min_length=32)
     cors_origins: list[str] = []
-    account_storage_bytes: int = Field(default=10 * 1000**3, gt=0)
+    account_storage_bytes: int = Field(default=10 * 1024**3, gt=0)
+    code_requests_per_client_per_hour: int = Field(default=30, gt=0)
 
     smtp_host: str | None = None
     smtp_port: int = 587

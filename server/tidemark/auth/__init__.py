@@ -1,0 +1,1 @@
+"""Sign-in by emailed code, logins and accounts."""

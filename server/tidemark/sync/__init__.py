@@ -1,0 +1,1 @@
+"""Replication of the records of one account between its phones."""

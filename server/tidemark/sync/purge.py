@@ -1,0 +1,64 @@
+"""Replaces records with tombstones 30 days after their deletion was received."""
+
+from collections import defaultdict
+from datetime import datetime, timedelta
+from typing import Any
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import aliased
+
+from tidemark.auth.models import User
+from tidemark.database import Database
+from tidemark.sync.models import CONTENT_TABLES, IS_AWAITING_PURGE, RecordVersion
+from tidemark.sync.records import PHOTO_TYPE, Tombstone
+from tidemark.sync.store import Change, RecordStore
+
+RETENTION_PERIOD = timedelta(days=30)
+BATCH_SIZE = 500
+PHOTO_OWNER_TYPES = ("catch", "location")
+
+
+def purge_deleted_records(database: Database, now: datetime) -> None:
+    old_versions = select(RecordVersion.user_id, RecordVersion.type, RecordVersion.id).where(
+        RecordVersion.received_at <= now - RETENTION_PERIOD
+    )
+    purge_matching_records(database, old_versions.where(IS_AWAITING_PURGE))
+
+    # A photo can outlive its owner: one phone adds it while another deletes the catch.
+    photos = CONTENT_TABLES[PHOTO_TYPE]
+    owner = aliased(RecordVersion)
+    orphaned_photos = old_versions.where(
+        RecordVersion.type == PHOTO_TYPE,
+        RecordVersion.user_id == photos.c.user_id,
+        RecordVersion.id == photos.c.id,
+        owner.user_id == photos.c.user_id,
+        owner.type.in_(PHOTO_OWNER_TYPES),
+        owner.id == photos.c.owner_id,
+        owner.purged,
+    )
+    purge_matching_records(database, orphaned_photos)
+
+
+def purge_matching_records(database: Database, query: Select[Any, Any, Any]) -> None:
+    """Purge each (user_id, type, id) of `query`, releasing the write lock between batches."""
+    while True:
+        with database.write() as session:
+            ids_by_user_and_type = defaultdict(list)
+            for user_id, record_type, record_id in session.execute(query.limit(BATCH_SIZE)):
+                ids_by_user_and_type[user_id, record_type].append(record_id)
+            if not ids_by_user_and_type:
+                return
+            for (user_id, record_type), record_ids in ids_by_user_and_type.items():
+                store = RecordStore(session, session.get_one(User, user_id))
+                purge_records(store, record_type, record_ids)
+
+
+def purge_records(store: RecordStore, record_type: str, record_ids: list[str]) -> None:
+    changes = [
+        Change.create(
+            Tombstone.model_construct(id=version.id, updated_at=version.updated_at, deleted=True),
+            version,
+        )
+        for version in store.get_versions(record_type, record_ids).values()
+    ]
+    store.save_changes(record_type, changes)

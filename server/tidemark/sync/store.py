@@ -1,0 +1,161 @@
+"""Every query on synced records, scoped to one user."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Sequence
+from datetime import UTC, datetime
+from typing import Any, NamedTuple
+
+from sqlalchemy import Table, delete, func, select, update
+from sqlalchemy.dialects.sqlite import insert
+from sqlalchemy.orm import Session
+
+from tidemark.auth.models import User
+from tidemark.database import Base
+from tidemark.photos.storage import queue_photo_file_deletion
+from tidemark.sync.models import CONTENT_TABLES, IS_FILE_MISSING, RecordVersion
+from tidemark.sync.records import PHOTO_TYPE, RECORD_SCHEMAS, Tombstone, VersionedModel
+from tidemark.sync.schemas import JsonRecordSet
+
+VERSION_TABLE = Base.metadata.tables[RecordVersion.__tablename__]
+
+
+class Version(NamedTuple):
+    type: str
+    id: str
+    revision: int
+    updated_at: str
+    purged: bool
+    json_bytes: int
+    file_bytes: int | None
+
+
+class Change(NamedTuple):
+    """A validated record or tombstone, and the stored version that it replaces."""
+
+    record: VersionedModel
+    json_bytes: int
+    previous: Version | None
+
+    @classmethod
+    def create(cls, record: VersionedModel, previous: Version | None) -> "Change":
+        return cls(record, len(record.model_dump_json(by_alias=True).encode()), previous)
+
+    @property
+    def added_bytes(self) -> int:
+        if self.previous is None:
+            return self.json_bytes
+        freed_file_bytes = self.previous.file_bytes if isinstance(self.record, Tombstone) else None
+        return self.json_bytes - self.previous.json_bytes - (freed_file_bytes or 0)
+
+
+class RecordStore:
+    def __init__(self, session: Session, user: User) -> None:
+        self.session = session
+        self.user = user
+        self._is_own_version = RecordVersion.user_id == user.id
+        self._version_query = select(*(VERSION_TABLE.c[name] for name in Version._fields)).where(
+            self._is_own_version
+        )
+
+    def get_versions(self, record_type: str, record_ids: Collection[str]) -> dict[str, Version]:
+        query = self._version_query.where(
+            RecordVersion.type == record_type, RecordVersion.id.in_(record_ids)
+        )
+        return {row.id: Version(*row) for row in self.session.execute(query)}
+
+    def list_versions_after(self, revision: int, limit: int) -> list[Version]:
+        query = self._version_query.where(RecordVersion.revision > revision)
+        rows = self.session.execute(query.order_by(RecordVersion.revision).limit(limit))
+        return [Version(*row) for row in rows]
+
+    def count_versions_after(self, revision: int) -> int:
+        query = select(func.count()).where(self._is_own_version, RecordVersion.revision > revision)
+        return self.session.execute(query).scalar_one()
+
+    def list_missing_photo_ids(self, limit: int) -> Sequence[str]:
+        query = select(RecordVersion.id).where(self._is_own_version, IS_FILE_MISSING)
+        return self.session.scalars(query.limit(limit)).all()
+
+    def get_photo_version(self, photo_id: str) -> RecordVersion | None:
+        version = self.session.get(RecordVersion, (self.user.id, PHOTO_TYPE, photo_id))
+        return None if version is None or version.purged else version
+
+    def load_records(self, versions: Iterable[Version]) -> JsonRecordSet:
+        """Return the record or tombstone of each version, with the API's field names."""
+        records: JsonRecordSet = defaultdict(list)
+        ids_by_type = defaultdict(list)
+        for version in versions:
+            if version.purged:
+                tombstone = {"id": version.id, "updatedAt": version.updated_at, "deleted": True}
+                records[version.type].append(tombstone)
+            else:
+                ids_by_type[version.type].append(version.id)
+
+        for record_type, record_ids in ids_by_type.items():
+            table = CONTENT_TABLES[record_type]
+            fields = RECORD_SCHEMAS[record_type].model_fields
+            keys = [field.alias or name for name, field in fields.items()]
+            query = select(*(table.c[name] for name in fields)).where(
+                table.c.user_id == self.user.id, table.c.id.in_(record_ids)
+            )
+            rows = self.session.execute(query)
+            records[record_type].extend(dict(zip(keys, row, strict=True)) for row in rows)
+        return records
+
+    def save_changes(self, record_type: str, changes: Sequence[Change]) -> None:
+        """Store `changes`, whose ids must be distinct, each under the user's next revision."""
+        user_id = self.user.id
+        received_at = datetime.now(UTC)
+        version_rows, content_rows, purged_ids = [], [], []
+        for revision, (record, json_bytes, _) in enumerate(changes, self.user.revision + 1):
+            is_tombstone = isinstance(record, Tombstone)
+            version_rows.append(
+                {
+                    "user_id": user_id,
+                    "type": record_type,
+                    "id": record.id,
+                    "revision": revision,
+                    "updated_at": record.updated_at,
+                    "received_at": received_at,
+                    "deleted": record.deleted,
+                    "purged": is_tombstone,
+                    "json_bytes": json_bytes,
+                }
+            )
+            if is_tombstone:
+                purged_ids.append(record.id)
+            else:
+                content_rows.append({"user_id": user_id, **vars(record)})
+
+        self._upsert_rows(VERSION_TABLE, version_rows)
+        self._upsert_rows(CONTENT_TABLES[record_type], content_rows)
+        if purged_ids:
+            self._erase_content(record_type, purged_ids)
+        self.user.revision += len(changes)
+        self.user.stored_bytes += sum(change.added_bytes for change in changes)
+
+    def _upsert_rows(self, table: Table, rows: list[dict[str, Any]]) -> None:
+        if not rows:
+            return
+        statement = insert(table)
+        values = {
+            name: statement.excluded[name] for name in rows[0] if not table.c[name].primary_key
+        }
+        upsert = statement.on_conflict_do_update(index_elements=table.primary_key, set_=values)
+        self.session.execute(upsert, rows)
+
+    def _erase_content(self, record_type: str, record_ids: list[str]) -> None:
+        table = CONTENT_TABLES[record_type]
+        self.session.execute(
+            delete(table).where(table.c.user_id == self.user.id, table.c.id.in_(record_ids))
+        )
+        if record_type != PHOTO_TYPE:
+            return
+        self.session.execute(
+            update(VERSION_TABLE)
+            .where(self._is_own_version, RecordVersion.type == PHOTO_TYPE)
+            .where(RecordVersion.id.in_(record_ids))
+            .values(file_bytes=None, file_media_type=None)
+        )
+        for photo_id in record_ids:
+            queue_photo_file_deletion(self.session, self.user.id, photo_id)
