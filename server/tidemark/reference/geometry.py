@@ -54,7 +54,7 @@ def repair_area(geometry: BaseGeometry) -> tuple[BaseGeometry, bool]:
 
 def get_bounds(polygons: list[shapely.Polygon]) -> dict[str, float]:
     """Return the narrower of the plain bounds and those that cross the antimeridian."""
-    min_lon, min_lat, max_lon, max_lat = shapely.total_bounds(polygons)
+    min_lon, min_lat, max_lon, max_lat = shapely.MultiPolygon(polygons).bounds
     eastern_starts = [polygon.bounds[0] for polygon in polygons if polygon.bounds[0] >= 0]
     western_ends = [polygon.bounds[2] for polygon in polygons if polygon.bounds[0] < 0]
     if eastern_starts and western_ends:

@@ -1,0 +1,121 @@
+"""Plans the zones of a file, and the coverage that tells "no zone here" from "no data here"."""
+
+from collections.abc import Callable
+from dataclasses import replace
+from datetime import UTC, datetime
+
+import shapely
+from shapely.geometry.base import BaseGeometry
+
+from tidemark.reference.geometry import encode_area, extract_polygons, repair_area
+from tidemark.reference.imports.features import (
+    Feature,
+    FeatureTable,
+    ImportFileError,
+    SkippedRowError,
+    describe_names,
+    normalize_name,
+)
+from tidemark.reference.imports.options import ImportOptions
+from tidemark.reference.imports.plan import ImportPlan
+from tidemark.reference.imports.presets import GENERIC_ZONE_TYPES, PRESETS, ZoneType
+from tidemark.reference.registry import ZONE_COVERAGE, ZONES
+
+# About 11 m. Neighbouring zones that were digitised separately leave gaps of up to twice this.
+GAP_CLOSING_DEGREES = 0.0001
+
+Classifier = Callable[[Feature], ZoneType | None]
+
+
+def normalize_type_value(value: str) -> str:
+    return normalize_name(value).removesuffix("zone")
+
+
+def create_classifier(table: FeatureTable, options: ImportOptions) -> Classifier:
+    """Return a function that gives a row's zone type, or None if fishing is unrestricted."""
+    preset = PRESETS[options.preset] if options.preset else None
+    if options.kind:
+        if preset or options.zone_types:
+            raise ImportFileError("Give either one kind for every row, or a preset or zone types.")
+        only_type = GENERIC_ZONE_TYPES[options.kind]
+        return lambda _feature: only_type
+    if not (preset or options.zone_types):
+        raise ImportFileError("Choose a preset, give one kind for every row, or list zone types.")
+
+    type_key = table.find_attribute(
+        options.type_attribute, preset.type_attributes if preset else ()
+    )
+    if type_key is None:
+        raise ImportFileError(f"Name the type attribute. {describe_names(table.attribute_names)}")
+    zone_types = {
+        normalize_type_value(value): zone_type
+        for values, zone_type in (preset.zone_types if preset else {}).items()
+        for value in values
+    }
+    for value, kind in options.zone_types:
+        zone_types[normalize_type_value(value)] = (
+            None if kind == "unrestricted" else GENERIC_ZONE_TYPES[kind]
+        )
+
+    def classify(feature: Feature) -> ZoneType | None:
+        value = feature.get_text(type_key)
+        if normalize_type_value(value) not in zone_types:
+            raise SkippedRowError(f"zone type {value!r} is not known; add it to the zone types")
+        return zone_types[normalize_type_value(value)]
+
+    return classify
+
+
+def compute_coverage(known_areas: list[BaseGeometry], unused_rows: list[Feature]) -> BaseGeometry:
+    """Merge the classified areas. A row that was filtered out or skipped stays uncovered."""
+    merged = shapely.union_all(known_areas)
+    closed = merged.buffer(GAP_CLOSING_DEGREES, join_style="mitre").buffer(
+        -GAP_CLOSING_DEGREES, join_style="mitre"
+    )
+    unknown = shapely.union_all(
+        [repair_area(row.geometry)[0] for row in unused_rows if row.geometry]
+    )
+    return (
+        shapely.MultiPolygon(extract_polygons(closed & shapely.box(-180, -90, 180, 90))) - unknown
+    )
+
+
+def plan_zones(
+    plan: ImportPlan, table: FeatureTable, features: list[Feature], options: ImportOptions
+) -> None:
+    preset = PRESETS[options.preset] if options.preset else None
+    classify = create_classifier(table, options)
+    name_key = table.find_attribute(
+        options.name_attribute, preset.name_attributes if preset else ["name"]
+    )
+    code_key = table.find_attribute(None, preset.code_attributes if preset else ())
+    import_date = datetime.now(UTC).strftime("%d %b %Y").lstrip("0")
+    source_date = options.source_date or (
+        f"{preset.plan}, loaded {import_date}" if preset else f"Loaded {import_date}"
+    )
+
+    known_areas: dict[str, BaseGeometry] = {}
+    for feature in features:
+        with plan.report_skipped_row(feature):
+            zone_type = classify(feature)
+            area = plan.read_area(feature)
+            if zone_type:
+                zone_type = replace(zone_type, rules=options.rules or zone_type.rules)
+                name, code = feature.get_text(name_key), feature.get_text(code_key)
+                plan.add_record(
+                    ZONES,
+                    name=f"{name} ({code})" if name and code else name or code,
+                    kind=zone_type.kind,
+                    zone_type=zone_type.name,
+                    rules=zone_type.rules,
+                    rules_url=options.rules_url or (preset.rules_url if preset else None),
+                    source_date=source_date,
+                    **encode_area(area),
+                )
+            plan.outcome_counts[
+                zone_type.name if zone_type else "Open to fishing (coverage only)"
+            ] += 1
+            known_areas[feature.label] = area
+
+    unused_rows = [feature for feature in table.features if feature.label not in known_areas]
+    plan.add_tiles(ZONE_COVERAGE, compute_coverage(list(known_areas.values()), unused_rows))
