@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from typing import Annotated, Any
+from typing import Annotated
 
 import typer
 from pydantic import ValidationError
@@ -60,9 +60,11 @@ def open_database() -> closing[Database]:
     return closing(Database(path))
 
 
-def run_import(location: str, is_preview: bool, is_confirmed: bool, **values: Any) -> None:
+def run_import(location: str, is_preview: bool, is_confirmed: bool, **values: object) -> None:
     with exit_on_invalid_input(), open_database() as database, TemporaryDirectory() as directory:
-        options = ImportOptions(**{name: value for name, value in values.items() if value})
+        options = ImportOptions.model_validate(
+            {name: value for name, value in values.items() if value}
+        )
         is_address = location.startswith(("http://", "https://"))
         path = download_file(location, Path(directory)) if is_address else Path(location)
         plan = create_plan(path, options)

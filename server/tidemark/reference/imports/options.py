@@ -10,8 +10,19 @@ Dataset = Literal["zones", "ramps", "coastline"]
 PresetName = Literal["great-barrier-reef", "moreton-bay", "great-sandy"]
 # The regions that the app offers, and their country. Records for any other would never download.
 ImportRegion = Literal[
-    "AU-QLD", "AU-NSW", "AU-VIC", "AU-TAS", "AU-SA", "AU-WA", "AU-NT", "AU-ACT", "AU", "NZ", "GB", "US"
-]  # fmt: skip
+    "AU-QLD",
+    "AU-NSW",
+    "AU-VIC",
+    "AU-TAS",
+    "AU-SA",
+    "AU-WA",
+    "AU-NT",
+    "AU-ACT",
+    "AU",
+    "NZ",
+    "GB",
+    "US",
+]
 ZoneClassification = ZoneKind | Literal["unrestricted"]
 
 

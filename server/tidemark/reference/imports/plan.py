@@ -5,7 +5,6 @@ from collections import Counter, defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
-from typing import Any
 
 from pydantic import ValidationError
 from shapely.geometry.base import BaseGeometry
@@ -63,7 +62,7 @@ class ImportPlan:
         self.repaired_count += was_repaired
         return area
 
-    def add_record(self, reference_type: ReferenceType, **fields: Any) -> None:
+    def add_record(self, reference_type: ReferenceType, **fields: object) -> None:
         records = self.records[reference_type]
         source_hash = hashlib.sha256(self.source.encode()).hexdigest()[:8]
         record = reference_type.schema.model_validate(
