@@ -5,10 +5,13 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 
 from tidemark import health
 from tidemark.auth import routes as auth_routes
 from tidemark.body_limits import MEGABYTE, BodyLimitMiddleware
+from tidemark.conditions import routes as conditions_routes
+from tidemark.conditions.upstream import WeatherService
 from tidemark.database import Database
 from tidemark.errors import ERROR_RESPONSES, register_error_handlers
 from tidemark.jobs import start_scheduler
@@ -32,6 +35,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     scheduler = start_scheduler(app.state.database, app.state.settings)
     yield
     scheduler.shutdown()
+    await app.state.weather_service.close()
     app.state.database.close()
 
 
@@ -48,9 +52,11 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.database = Database(settings.database_path)
     app.state.rate_limiter = RateLimiter()
     app.state.notifier = notifications.Notifier()
+    app.state.weather_service = WeatherService(settings)
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_prefix=BODY_LIMITS)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
@@ -65,4 +71,5 @@ def create_app(settings: Settings) -> FastAPI:
     app.include_router(notifications.router)
     app.include_router(photo_routes.router)
     app.include_router(reference_routes.router)
+    app.include_router(conditions_routes.router)
     return app

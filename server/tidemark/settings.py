@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends
-from pydantic import Field, SecretStr
+from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from starlette.requests import HTTPConnection
 
@@ -39,6 +39,11 @@ class Settings(StorageSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_sender: str = "Tidemark <tidemark@localhost>"
+
+    # Base addresses of services that speak Open-Meteo's API. Neither has a default.
+    forecast_url: HttpUrl | None = None
+    marine_url: HttpUrl | None = None
+    weather_timeout_seconds: float = Field(default=4, gt=0)
 
 
 def get_settings(connection: HTTPConnection) -> Settings:

@@ -1,0 +1,1 @@
+"""Weather, sea state and the nearest tide station for a position."""
