@@ -24,6 +24,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
     testPathIgnorePatterns: NODE_TESTS,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.js'],
   };
 }
 

@@ -1,0 +1,54 @@
+import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useRegionCode, useServices } from './AppContext';
+
+/** Creates the query cache. Queries read the phone's databases, so they run with no network. */
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Runs `load(services)`, and again after every change to the log. `load` may return null. */
+export function useLogQuery(key, load, options) {
+  const services = useServices();
+  return useQuery({ queryKey: ['log', ...key], queryFn: () => load(services), ...options });
+}
+
+/**
+ * Pages through `loadPage(services, offset)`, which returns `{ items, nextOffset }`.
+ * The result is the query with `items` and `loadMore` added.
+ */
+export function usePagedLogQuery(key, loadPage, options) {
+  const services = useServices();
+  const query = useInfiniteQuery({
+    queryKey: ['log', ...key],
+    queryFn: ({ pageParam }) => loadPage(services, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    placeholderData: keepPreviousData,
+    ...options,
+  });
+  const { data, error, isPending, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const loadMore = () => hasNextPage && !isFetching && fetchNextPage();
+  return { data, error, isPending, hasNextPage, refetch, items, loadMore };
+}
+
+/** Runs `load(services)`, and again after any reference data is replaced. */
+export function useReferenceQuery(key, load, options) {
+  const services = useServices();
+  return useQuery({ queryKey: ['reference', ...key], queryFn: () => load(services), ...options });
+}
+
+/** Queries every record of a small reference type for the user's region. */
+export function useReferenceRecords(type) {
+  const regionCode = useRegionCode();
+  return useReferenceQuery([type, regionCode], ({ reference }) =>
+    reference.getAll(type, regionCode),
+  );
+}

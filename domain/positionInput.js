@@ -1,0 +1,57 @@
+import {
+  formatLatitude,
+  formatLongitude,
+  parseCoordinates,
+  parseLatitude,
+  parseLongitude,
+} from './coordinates';
+
+export const POOR_ACCURACY_M = 100;
+
+/**
+ * The value of a position field.
+ * @typedef {object} PositionInput
+ * @property {'auto' | 'gps' | 'typed' | 'pin' | 'photo' | 'stored' | 'none'} source `auto` is a
+ *   fix that the form attaches by itself, and `gps` one that the user asked for.
+ * @property {{ lat: number, lon: number } | null} coordinates Null when typed or not yet known.
+ * @property {number | null} accuracyM
+ * @property {string} latText
+ * @property {string} lonText
+ */
+
+/** @returns {PositionInput} */
+export function createPositionInput(source, position = null) {
+  return {
+    source,
+    coordinates: position && { lat: position.lat, lon: position.lon },
+    accuracyM: position?.accuracyM ?? null,
+    latText: position ? formatLatitude(position.lat) : '',
+    lonText: position ? formatLongitude(position.lon) : '',
+  };
+}
+
+/** Returns `input` with `changes` typed into `latText` or `lonText`. */
+export function typePositionInput(input, changes) {
+  return { ...input, ...changes, source: 'typed', coordinates: null, accuracyM: null };
+}
+
+/** Returns `{ coordinates }`, which may be null, or `{ latError, lonError }` for invalid text. */
+export function resolvePositionInput({ source, coordinates, latText, lonText }) {
+  if (source !== 'typed') return { coordinates };
+  if (lonText.trim() === '') {
+    if (latText.trim() === '') return { coordinates: null };
+    const pair = parseCoordinates(latText);
+    if (!pair.error) return { coordinates: { lat: pair.lat, lon: pair.lon } };
+  }
+  const latitude = parseLatitude(latText);
+  const longitude = parseLongitude(lonText);
+  if (latitude.error || longitude.error) {
+    return { coordinates: null, latError: latitude.error, lonError: longitude.error };
+  }
+  return { coordinates: { lat: latitude.value, lon: longitude.value } };
+}
+
+/** Returns whether a position or a position input is too inaccurate to save without a warning. */
+export function hasPoorAccuracy({ accuracyM }) {
+  return accuracyM > POOR_ACCURACY_M;
+}

@@ -1,0 +1,24 @@
+/** Trims `text` and collapses each run of white space to one space. */
+export function collapseWhitespace(text) {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Returns the form of `text` used for matching: lower case, with no accents or curly quotes. */
+export function normalizeText(text) {
+  return collapseWhitespace(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .toLowerCase();
+}
+
+/** Upper-cases the first character of `text`. */
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Formats a count with its noun: '1 catch', '1,200 catches'. */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString('en-AU')} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,31 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/**
+ * Downloads every page of a reference type.
+ * @returns {Promise<{ records: object[], etag: string | null } | null>} Null when the server's
+ *   copy still has `etag`.
+ */
+export async function fetchReferenceRecords(api, type, regionCode, etag) {
+  const records = [];
+  let firstResponse;
+  let cursor;
+  do {
+    const response = await api.get(`/reference/${type}`, {
+      params: { region: regionCode, cursor },
+      headers: etag && !cursor ? { 'If-None-Match': etag } : {},
+      validateStatus: (status) => status === 200 || status === 304,
+    });
+    if (response.status === 304) return null;
+    // A captive portal answers 200 with its own page.
+    if (!Array.isArray(response.data?.records)) {
+      throw new Error(`Response for reference type ${type} has no records array`);
+    }
+    firstResponse ??= response;
+    if (response.headers.etag !== firstResponse.headers.etag) {
+      throw new Error(`Reference type ${type} changed between pages`);
+    }
+    for (const record of response.data.records) records.push(record);
+    cursor = response.data.nextCursor;
+  } while (cursor);
+  return { records, etag: firstResponse.headers.etag ?? null };
+}

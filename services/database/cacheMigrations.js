@@ -1,0 +1,20 @@
+const CREATE_CACHE = `
+CREATE TABLE keyValues (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+
+CREATE TABLE referenceCopies (
+  type TEXT PRIMARY KEY NOT NULL, regionCode TEXT, etag TEXT,
+  checkedAt TEXT NOT NULL, recordCount INTEGER NOT NULL);
+
+CREATE TABLE referenceRecords (
+  type TEXT NOT NULL, id TEXT NOT NULL,
+  minLat REAL, maxLat REAL, minLon REAL, maxLon REAL, body TEXT NOT NULL,
+  PRIMARY KEY (type, id));
+
+-- One row for each grid cell that a record's bounds touch.
+CREATE TABLE referenceCells (
+  type TEXT NOT NULL, latIndex INTEGER NOT NULL, lonIndex INTEGER NOT NULL, id TEXT NOT NULL,
+  PRIMARY KEY (type, latIndex, lonIndex, id)) WITHOUT ROWID;
+`;
+
+/** Migrations of the database of downloads, which all accounts on the phone share. */
+export const CACHE_MIGRATIONS = [CREATE_CACHE];

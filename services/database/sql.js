@@ -1,0 +1,50 @@
+import { splitBounds } from '../../domain/geo';
+
+const MAX_ROWS_PER_STATEMENT = 500;
+const LAT_BANDS_PER_DEGREE = 20;
+
+/** Returns '?, ?, ?' with `count` placeholders. */
+export function createPlaceholders(count) {
+  return Array(count).fill('?').join(', ');
+}
+
+/** Splits `items` into arrays that are short enough to bind to one statement. */
+export function splitIntoBatches(items, batchSize = MAX_ROWS_PER_STATEMENT) {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
+/** Inserts `rows`, arrays of values in the order of `columns`, with few statements. */
+export async function insertRows(queries, table, columns, rows, conflictClause = '') {
+  const columnList = columns.map((column) => `"${column}"`).join(', ');
+  const tuple = `(${createPlaceholders(columns.length)})`;
+  for (const batch of splitIntoBatches(rows)) {
+    const tuples = Array(batch.length).fill(tuple).join(', ');
+    await queries.run(
+      `INSERT INTO ${table} (${columnList}) VALUES ${tuples} ${conflictClause}`,
+      [].concat(...batch),
+    );
+  }
+}
+
+/** Returns the integers from `first` to `last`, both included. */
+export function createRange(first, last) {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
+
+/** Returns the index of the latitude band that holds `lat`, for `(latBand, lon)` indexes. */
+export function getLatBand(lat) {
+  return Math.floor(lat * LAT_BANDS_PER_DEGREE);
+}
+
+/** Returns an indexed condition that selects the rows whose `lat` and `lon` are inside `bounds`. */
+export function createBoundsCondition(bounds) {
+  const bands = createRange(getLatBand(bounds.minLat), getLatBand(bounds.maxLat));
+  const parts = splitBounds(bounds);
+  const partSql = `(latBand IN (${bands}) AND lon BETWEEN ? AND ? AND lat BETWEEN ? AND ?)`;
+  return {
+    sql: `(${parts.map(() => partSql).join(' OR ')})`,
+    parameters: parts.flatMap((part) => [part.minLon, part.maxLon, part.minLat, part.maxLat]),
+  };
+}

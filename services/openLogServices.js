@@ -1,0 +1,21 @@
+import { createCatchRepository } from './catches/catchRepository';
+import { LOG_MIGRATIONS } from './database/logMigrations';
+import { openDatabase } from './database/openDatabase';
+import { createDrafts } from './drafts';
+import { createPhotoStore } from './photos/photoStore';
+import { createRecordStore } from './records/recordStore';
+
+/** Opens the services of one log: its database, its photo directory and their repositories. */
+export async function openLogServices(platform, logName = 'log') {
+  const database = await openDatabase(platform.sqlite, `${logName}.db`, LOG_MIGRATIONS);
+  const records = createRecordStore({ database, createId: platform.createId });
+  const photos = createPhotoStore({ platform, records, photoDirectory: `photos/${logName}` });
+
+  return {
+    database,
+    records,
+    photos,
+    drafts: createDrafts(database),
+    catches: createCatchRepository({ database, records, photos }),
+  };
+}

@@ -1,0 +1,77 @@
+import { fetchReferenceRecords } from '../api/reference';
+import { createEmitter } from '../createEmitter';
+import { readRecords, readRecordsInBounds, replaceRecords } from './referenceTables';
+import { REFERENCE_TYPES } from './referenceTypes';
+
+function isForRegion(record, regionCode) {
+  const recordCodes = record.regionCodes ?? (record.regionCode ? [record.regionCode] : []);
+  if (!regionCode || recordCodes.length === 0) return true;
+  return recordCodes.includes(regionCode) || recordCodes.includes(regionCode.split('-')[0]);
+}
+
+/** Keeps one downloaded copy of each reference type, and falls back to the bundled seed. */
+export function createReferenceStore({ database, api }) {
+  const changeEmitter = createEmitter();
+
+  const getBundled = (type) => REFERENCE_TYPES[type].loadBundled?.() ?? [];
+  const getCopy = (type) =>
+    database.getFirst('SELECT * FROM referenceCopies WHERE type = ?', [type]);
+
+  /** Replaces the copy of `type` with `records`, atomically. */
+  async function replaceCopy(type, regionCode, { records, etag }) {
+    await database.runTransaction(async (transaction) => {
+      await replaceRecords(transaction, type, records);
+      await transaction.run('INSERT OR REPLACE INTO referenceCopies VALUES (?, ?, ?, ?, ?)', [
+        type,
+        regionCode,
+        etag,
+        new Date().toISOString(),
+        records.length,
+      ]);
+    });
+    changeEmitter.emit(type);
+  }
+
+  async function refreshType(type, regionCode) {
+    const copy = await getCopy(type);
+    const etag = copy?.regionCode === regionCode ? copy.etag : null;
+    const download = await fetchReferenceRecords(api, type, regionCode, etag);
+    if (download) return replaceCopy(type, regionCode, download);
+    await database.run('UPDATE referenceCopies SET checkedAt = ? WHERE type = ?', [
+      new Date().toISOString(),
+      type,
+    ]);
+  }
+
+  return {
+    getBundled,
+    getCopy,
+    replaceCopy,
+
+    /** Returns every record of `type` for the region. Use it for the small types only. */
+    async getAll(type, regionCode) {
+      const copy = await getCopy(type);
+      if (copy && copy.regionCode === regionCode) return readRecords(database, type);
+      return getBundled(type).filter((record) => isForRegion(record, regionCode));
+    },
+
+    /** Returns the downloaded records of `type` that intersect `bounds`. */
+    getInBounds: (type, bounds) => readRecordsInBounds(database, type, bounds),
+
+    /** Brings every type up to date. A type that fails keeps its copy. Returns whether all worked. */
+    async refresh(regionCode) {
+      let isComplete = true;
+      for (const type of Object.keys(REFERENCE_TYPES)) {
+        try {
+          await refreshType(type, regionCode);
+        } catch {
+          isComplete = false;
+        }
+      }
+      return isComplete;
+    },
+
+    /** Calls `listener(type)` after a copy is replaced. */
+    subscribe: changeEmitter.subscribe,
+  };
+}

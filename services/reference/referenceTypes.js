@@ -1,0 +1,20 @@
+/**
+ * The reference types, in download order. `loadBundled` returns the copy that ships with the app;
+ * it calls `require` so that a seed file is parsed only when a screen needs it.
+ */
+export const REFERENCE_TYPES = {
+  'emergency-contacts': {
+    label: 'Emergency numbers',
+    loadBundled: () => require('../../assets/seed/emergency_contacts.json'),
+  },
+  species: { label: 'Species', loadBundled: () => require('../../assets/seed/species.json') },
+  knots: { label: 'Knots', loadBundled: () => require('../../assets/seed/knots.json') },
+  'tide-stations': {
+    label: 'Tide stations',
+    loadBundled: () => require('../../assets/seed/tide_stations.json'),
+  },
+  coastline: { label: 'Coastline' },
+  zones: { label: 'Marine park zones' },
+  'zone-coverage': { label: 'Marine parks' },
+  ramps: { label: 'Boat ramps' },
+};
