@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../components/Button';
+import CatchRow from '../../components/catches/CatchRow';
+import EmptyState from '../../components/EmptyState';
+import QueryState from '../../components/QueryState';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import SpeciesPicture from '../../components/species/SpeciesPicture';
+import TileGrid from '../../components/TileGrid';
+import { radius, spacing } from '../../config/theme';
+import { useLogQuery } from '../../context/queries';
+import { useStyles } from '../../context/ThemeContext';
+
+const RECENT_CATCH_COUNT = 5;
+
+/** The Fish tab's home: Log Catch, the shortcuts and the latest catches. */
+export default function FishHomeScreen({ navigation }) {
+  const styles = useStyles(createStyles);
+  const query = useLogQuery(['recentCatches'], ({ catches }) =>
+    catches.search({ order: 'recent' }, 0, RECENT_CATCH_COUNT),
+  );
+  const recentCatches = query.data?.items ?? [];
+  const openPage = (name, params) => () => navigation.navigate(name, params);
+  const tiles = [
+    { label: 'My Catches', icon: 'list-outline', onPress: openPage('MyCatches') },
+    { label: 'Search', icon: 'search-outline', onPress: openPage('MyCatches', { isSearch: true }) },
+  ];
+  const logCatchButton = (
+    <Button label="Log Catch" icon="add-circle-outline" onPress={openPage('CatchForm')} />
+  );
+
+  return (
+    <Screen title="Fish" isHome>
+      <QueryState query={query}>
+        {() =>
+          recentCatches.length > 0 ? (
+            logCatchButton
+          ) : (
+            <EmptyState
+              picture={
+                <View style={styles.picture}>
+                  <SpeciesPicture speciesId="coral-trout" width={176} />
+                </View>
+              }
+              title="No catches yet – tap Log Catch."
+              message="Time, place and moon fill themselves in, with or without signal."
+            >
+              {logCatchButton}
+            </EmptyState>
+          )
+        }
+      </QueryState>
+      <TileGrid tiles={tiles} />
+      {recentCatches.length > 0 && <SectionHeader title="Recent" />}
+      <RowGroup>
+        {recentCatches.map((record) => (
+          <CatchRow key={record.id} record={record} />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    picture: {
+      paddingVertical: spacing.lg,
+      paddingHorizontal: spacing.xl,
+      borderRadius: radius.full,
+      backgroundColor: colors.primaryTint,
+    },
+  });

@@ -1,0 +1,4 @@
+export const fishRoutes = {
+  pages: {},
+  modals: {},
+};

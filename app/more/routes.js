@@ -1,0 +1,4 @@
+export const moreRoutes = {
+  pages: {},
+  modals: {},
+};

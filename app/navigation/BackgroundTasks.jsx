@@ -1,0 +1,7 @@
+import { useReferenceRefresh } from '../../context/useReferenceRefresh';
+
+/** Runs the work that goes on whichever screen is open. It renders nothing. */
+export default function BackgroundTasks() {
+  useReferenceRefresh();
+  return null;
+}

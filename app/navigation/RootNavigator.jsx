@@ -1,0 +1,61 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import FeedbackProvider from '../../components/feedback/FeedbackProvider';
+import { useServices } from '../../context/AppContext';
+import { useTheme } from '../../context/ThemeContext';
+import BackgroundTasks from './BackgroundTasks';
+import { MODALS } from './routes';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+function createNavigationTheme({ colors, isDark }) {
+  const { primary, background, surface, text, border, danger } = colors;
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { primary, background, card: surface, text, border, notification: danger },
+  };
+}
+
+/** The tabs and the screens that cover them. At launch it reopens any form that has a draft. */
+export default function RootNavigator() {
+  const theme = useTheme();
+  const { drafts } = useServices();
+  const navigationRef = useNavigationContainerRef();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  async function reopenDrafts() {
+    for (const { routeName, params, values } of await drafts.getAll()) {
+      navigationRef.navigate(routeName, { ...params, draft: values });
+    }
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={reopenDrafts}
+    >
+      <FeedbackProvider>
+        <BackgroundTasks />
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {/* Cards, not native modals: on iOS those would cover the app's dialogs and sheets. */}
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
+            {Object.entries(MODALS).map(([name, Modal]) => (
+              <Stack.Screen key={name} name={name} component={Modal} />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </FeedbackProvider>
+    </NavigationContainer>
+  );
+}

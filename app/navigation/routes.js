@@ -1,0 +1,18 @@
+import { fishRoutes } from '../fish/routes';
+import FishHomeScreen from '../fish/FishHomeScreen';
+import MoreHomeScreen from '../more/MoreHomeScreen';
+import { moreRoutes } from '../more/routes';
+
+const ROUTE_GROUPS = [fishRoutes, moreRoutes];
+
+/** The bottom tabs, in order. A tab's home screen is the route `<name>Home`. */
+export const TABS = [
+  { name: 'Fish', icon: 'fish', HomeScreen: FishHomeScreen },
+  { name: 'More', icon: 'ellipsis-horizontal-circle', HomeScreen: MoreHomeScreen },
+];
+
+/** Screens that keep the tab bar. Every tab has them all, so any screen can lead to any other. */
+export const PAGES = Object.assign({}, ...ROUTE_GROUPS.map((group) => group.pages));
+
+/** Screens that cover the tabs, such as forms. */
+export const MODALS = Object.assign({}, ...ROUTE_GROUPS.map((group) => group.modals));

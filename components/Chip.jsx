@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, sizes, spacing } from '../config/theme';
+import { useStyles } from '../context/ThemeContext';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** A pill that filters or picks. Its touch target is taller than the pill. */
+export default function Chip({ label, icon, isSelected = false, onPress }) {
+  const styles = useStyles(createStyles);
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Touchable aria-selected={isSelected} onPress={() => onPress()} style={styles.target}>
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        {icon && <Icon name={icon} color={color} size={16} />}
+        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    target: { minHeight: sizes.touchTarget, maxWidth: 260, justifyContent: 'center' },
+    pill: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingHorizontal: spacing.lg - 2,
+      paddingVertical: spacing.sm - 1,
+      borderRadius: radius.full,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.chip,
+    },
+    selectedPill: { backgroundColor: colors.primary, borderColor: colors.primary },
+    label: { flexShrink: 1 },
+  });

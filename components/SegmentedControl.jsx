@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, shadows, sizes, spacing } from '../config/theme';
+import { useStyles } from '../context/ThemeContext';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+/**
+ * One choice among a few.
+ * @param {Record<string, string>} options Labels by value.
+ * @param {'tab' | 'radio'} [role] `tab` when it switches what the screen shows.
+ */
+export default function SegmentedControl({ options, value, onChange, role = 'tab', label }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      {Object.entries(options).map(([optionValue, optionLabel]) => {
+        const isSelected = optionValue === value;
+        return (
+          <Touchable
+            key={optionValue}
+            role={role}
+            {...{ [role === 'tab' ? 'aria-selected' : 'aria-checked']: isSelected }}
+            onPress={() => onChange(optionValue)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <AppText
+                variant="label"
+                color={isSelected ? 'primary' : 'textMuted'}
+                style={styles.label}
+              >
+                {optionLabel}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    track: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      paddingHorizontal: 3,
+      borderRadius: radius.field + 2,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
+      backgroundColor: colors.chip,
+    },
+    target: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+    segment: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: spacing.xs,
+      borderRadius: radius.field - 1,
+    },
+    selectedSegment: { backgroundColor: colors.raised, ...shadows.card },
+    label: { fontWeight: '600' },
+  });

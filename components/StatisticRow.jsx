@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../config/theme';
+import AppText from './AppText';
+
+/**
+ * Large figures side by side, each over its label.
+ * @param {{ label: string, parts: { value: string, unit?: string }[] | null }[]} statistics Null
+ *   parts show a dash.
+ * @param {boolean} [isOnSummary] Set inside a `SummaryCard`.
+ */
+export default function StatisticRow({ statistics, isOnSummary = false }) {
+  const color = isOnSummary ? 'onSummary' : 'text';
+  const mutedColor = isOnSummary ? 'onSummaryMuted' : 'textMuted';
+  return (
+    <View style={styles.row}>
+      {statistics.map(({ label, parts }) => {
+        const text = parts?.map(({ value, unit = '' }) => `${value} ${unit}`.trim()).join(' ');
+        return (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}, ${text ?? 'none'}`}
+            style={styles.cell}
+          >
+            <AppText variant="statistic" color={parts ? color : mutedColor}>
+              {parts?.map(({ value, unit }, index) => (
+                <AppText key={index} variant="statistic" color={color}>
+                  {index > 0 ? ` ${value}` : value}
+                  {unit ? (
+                    <AppText variant="secondary" color={mutedColor} style={styles.unit}>
+                      {` ${unit}`}
+                    </AppText>
+                  ) : null}
+                </AppText>
+              )) ?? '–'}
+            </AppText>
+            <AppText variant="secondary" color={mutedColor}>
+              {label}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, minWidth: '22%' },
+  unit: { fontWeight: '400', lineHeight: 30 },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, shadows, spacing } from '../config/theme';
+import { useStyles } from '../context/ThemeContext';
+import AppText from './AppText';
+import IconCircle from './IconCircle';
+import Touchable from './Touchable';
+
+/**
+ * The shortcuts of a home screen, three to a row where their labels fit.
+ * @param {{ label: string, icon: string, tone?: string, onPress: () => void }[]} tiles
+ */
+export default function TileGrid({ tiles }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.grid}>
+      {tiles.map(({ label, icon, tone, onPress }) => (
+        <Touchable key={label} onPress={() => onPress()} style={styles.tile}>
+          <IconCircle icon={icon} tone={tone} />
+          <AppText variant="label" style={styles.label}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    tile: {
+      flexGrow: 1,
+      minWidth: '31%',
+      alignItems: 'center',
+      gap: 6,
+      paddingVertical: spacing.md - 2,
+      paddingHorizontal: 2,
+      borderRadius: radius.card,
+      backgroundColor: colors.surface,
+      ...shadows.card,
+    },
+    label: { fontSize: 13, textAlign: 'center' },
+  });

@@ -1,0 +1,17 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A `Pressable` with the button role that dims while it is pressed or disabled. */
+export default function Touchable({ style, role = 'button', ...props }) {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,7 @@
+module.exports = {
+  name: 'Tidemark preview',
+  slug: 'tidemark-preview',
+  platforms: ['web'],
+  userInterfaceStyle: 'automatic',
+  extra: { serverUrl: process.env.TIDEMARK_SERVER_URL },
+};

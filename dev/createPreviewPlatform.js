@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { captureRef } from 'react-native-view-shot';
+
+import { version } from '../package.json';
+import { camera } from '../platform/camera';
+import { clipboard } from '../platform/clipboard';
+import { images } from '../platform/images';
+import { sqlite } from '../platform/sqlite';
+import DateTimePicker from './standIns/DateTimePicker';
+import { openFiles } from './standIns/files';
+import PhotoViewer from './standIns/PhotoViewer';
+import {
+  createHttpAdapter,
+  createLocation,
+  createNetwork,
+  createPermissionMethods,
+} from './standIns/sensors';
+import { share } from './standIns/share';
+
+const FIX_INTERVAL_MS = 1000;
+const doNothing = () => {};
+
+/** Builds the platform object of the browser preview: real adapters where a browser can run them. */
+export async function createPreviewPlatform(simulator) {
+  return {
+    serverUrl: Constants.expoConfig.extra.serverUrl,
+    httpAdapter: createHttpAdapter(simulator, getAdapter('xhr')),
+    createId: randomUUID,
+    keyValueStorage: AsyncStorage,
+    camera: { ...camera, ...createPermissionMethods(simulator, 'cameraPermission') },
+    clipboard,
+    files: await openFiles(),
+    haptics: { notifySuccess: doNothing },
+    images: {
+      ...images,
+      captureView: (viewRef) => captureRef(viewRef, { format: 'jpg', result: 'data-uri' }),
+    },
+    keepAwake: { activate: doNothing, deactivate: doNothing },
+    location: createLocation(simulator, FIX_INTERVAL_MS),
+    network: createNetwork(simulator),
+    share,
+    sqlite,
+    system: {
+      appVersion: version,
+      getLocale: () => ({ countryCode: 'AU', timeZone: 'Australia/Brisbane' }),
+      // As if the user allowed everything in the system settings and came back.
+      openSettings: () =>
+        simulator.setState({ locationPermission: 'granted', cameraPermission: 'granted' }),
+      restart: () => window.location.reload(),
+      hideSplashScreen: doNothing,
+      setTheme: doNothing,
+    },
+    DateTimePicker,
+    PhotoViewer,
+  };
+}

@@ -1,0 +1,14 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const appConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.blockList = appConfig.resolver.blockList;
+// expo-sqlite runs SQLite as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

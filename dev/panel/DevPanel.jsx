@@ -1,0 +1,79 @@
+import { useContext, useEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { useStore } from 'zustand';
+
+import { AppContext } from '../../context/AppContext';
+import { loadSampleData } from '../samples/loadSampleData';
+import GpsControls from './GpsControls';
+
+const PERMISSION_LABELS = { granted: 'Allowed', undetermined: 'Not asked', blocked: 'Denied' };
+
+function PermissionSelect({ label, name, simulator }) {
+  const value = useStore(simulator, (state) => state[name]);
+  return (
+    <label>
+      {label}
+      <select value={value} onChange={({ target }) => simulator.setState({ [name]: target.value })}>
+        {Object.entries(PERMISSION_LABELS).map(([permission, text]) => (
+          <option key={permission} value={permission}>
+            {text}
+          </option>
+        ))}
+      </select>
+    </label>
+  );
+}
+
+/** Controls for the simulated phone. Browser tests reach the same ones as `window.preview`. */
+export default function DevPanel({ simulator }) {
+  const application = useContext(AppContext);
+  const isOnline = useStore(simulator, (state) => state.isOnline);
+  const [sampleStatus, setSampleStatus] = useState('');
+
+  useEffect(() => {
+    window.preview = {
+      ...application,
+      simulator,
+      loadSampleData: () => loadSampleData(application.services),
+    };
+    return simulator.subscribe((state, previousState) => {
+      if (state.locationPermission === previousState.locationPermission) return;
+      application.stores.position.getState().restart();
+    });
+  }, [application, simulator]);
+
+  async function loadSamples() {
+    setSampleStatus('Loading…');
+    await loadSampleData(application.services);
+    setSampleStatus('Sample data loaded.');
+  }
+
+  return createPortal(
+    <aside className="panel">
+      <h2>Dev panel</h2>
+      <fieldset>
+        <legend>Sample data</legend>
+        <button onClick={loadSamples}>Load a sample Moreton Bay season</button>
+        <p>{sampleStatus}</p>
+      </fieldset>
+      <GpsControls simulator={simulator} />
+      <fieldset>
+        <legend>Permissions</legend>
+        <PermissionSelect label="Location access" name="locationPermission" simulator={simulator} />
+        <PermissionSelect label="Camera access" name="cameraPermission" simulator={simulator} />
+      </fieldset>
+      <fieldset>
+        <legend>Network</legend>
+        <label>
+          Phone has signal
+          <input
+            type="checkbox"
+            checked={isOnline}
+            onChange={({ target }) => simulator.setState({ isOnline: target.checked })}
+          />
+        </label>
+      </fieldset>
+    </aside>,
+    document.body,
+  );
+}

@@ -1,0 +1,61 @@
+// `npm run dev`: migrates the server's database, then runs the server, its stand-ins and Expo.
+const { spawnSync } = require('node:child_process');
+const path = require('node:path');
+
+const { concurrently } = require('concurrently');
+
+const {
+  PYTHON_PATH,
+  SERVER_DIRECTORY,
+  requireServerPackages,
+} = require('../scripts/serverEnvironment');
+const ports = require('./ports');
+
+const appUrl = `http://localhost:${ports.app}`;
+const serverUrl = `http://127.0.0.1:${ports.api}`;
+
+const env = {
+  TIDEMARK_DATA_DIRECTORY: path.join(__dirname, 'data'),
+  ...process.env,
+  TIDEMARK_SECRET: 'development-secret-for-loopback-use-only',
+  TIDEMARK_CORS_ORIGINS: JSON.stringify([appUrl]),
+  TIDEMARK_SERVER_URL: serverUrl,
+};
+
+function runServerCommand(...commandArguments) {
+  const { status } = spawnSync(PYTHON_PATH, ['-m', 'tidemark', ...commandArguments], {
+    cwd: SERVER_DIRECTORY,
+    env,
+    stdio: 'inherit',
+  });
+  if (status === 0) return;
+  console.error(
+    `\nThe server command "${commandArguments[0]}" failed. If a module is missing, run:\n`,
+  );
+  console.error('  poetry -C server install\n');
+  process.exit(1);
+}
+
+requireServerPackages();
+runServerCommand('migrate');
+
+console.log(`\nApp preview  ${appUrl}\nAPI          ${serverUrl}/docs\n`);
+
+const { result } = concurrently(
+  [
+    {
+      name: 'server',
+      command: `"${PYTHON_PATH}" -m tidemark serve --port ${ports.api}`,
+      cwd: SERVER_DIRECTORY,
+      env,
+    },
+    {
+      name: 'app',
+      command: `expo start --port ${ports.app} --offline`,
+      cwd: __dirname,
+      env,
+    },
+  ],
+  { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
+);
+result.catch(() => process.exit(1));

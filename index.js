@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import App from './App';
+import { camera } from './platform/camera';
+import { clipboard } from './platform/clipboard';
+import DateTimePicker from './platform/DateTimePicker';
+import { files } from './platform/files';
+import { haptics } from './platform/haptics';
+import { images } from './platform/images';
+import { keepAwake } from './platform/keepAwake';
+import { location } from './platform/location';
+import { network } from './platform/network';
+import PhotoViewer from './platform/PhotoViewer';
+import { share } from './platform/share';
+import { sqlite } from './platform/sqlite';
+import { system } from './platform/system';
+
+const platform = {
+  serverUrl: Constants.expoConfig.extra.serverUrl,
+  createId: randomUUID,
+  keyValueStorage: AsyncStorage,
+  camera,
+  clipboard,
+  files,
+  haptics,
+  images,
+  keepAwake,
+  location,
+  network,
+  share,
+  sqlite,
+  system,
+  DateTimePicker,
+  PhotoViewer,
+};
+
+preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { platform }));

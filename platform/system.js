@@ -1,0 +1,22 @@
+import { reloadAppAsync } from 'expo';
+import Constants from 'expo-constants';
+import { openSettings } from 'expo-linking';
+import { getCalendars, getLocales } from 'expo-localization';
+import { hide } from 'expo-splash-screen';
+import { Appearance } from 'react-native';
+
+export const system = {
+  appVersion: Constants.expoConfig.version,
+  getLocale: () => ({
+    countryCode: getLocales()[0].regionCode,
+    timeZone: getCalendars()[0].timeZone,
+  }),
+  openSettings: () => openSettings(),
+  restart: () => reloadAppAsync(),
+  hideSplashScreen: () => hide(),
+
+  /** Makes native pickers and the keyboard follow `theme`: 'system', 'light' or 'dark'. */
+  setTheme(theme) {
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  },
+};

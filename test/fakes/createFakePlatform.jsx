@@ -1,0 +1,38 @@
+import { TextInput } from 'react-native';
+
+import PhotoViewer from '../../dev/standIns/PhotoViewer';
+import { createPermissionMethods } from '../../dev/standIns/sensors';
+import { createServicePlatform } from './createServicePlatform';
+
+function FakeDateTimePicker({ label, value, onChange }) {
+  return <TextInput accessibilityLabel={label} value={value} onChangeText={onChange} />;
+}
+
+/** The whole platform object, for screen tests. Takes the options of `createServicePlatform`. */
+export function createFakePlatform(options) {
+  const platform = createServicePlatform(options);
+  return {
+    ...platform,
+    camera: {
+      ...createPermissionMethods(platform.simulator, 'cameraPermission'),
+      takePhoto: jest.fn(async () => ({ uri: 'file:///cache/camera.jpg', exif: null })),
+      pickPhoto: jest.fn(async () => ({ uri: 'file:///cache/library.jpg', exif: null })),
+      getPendingPhoto: jest.fn(async () => null),
+    },
+    clipboard: { copyText: jest.fn(async () => true), readText: jest.fn(async () => '') },
+    haptics: { notifySuccess: jest.fn() },
+    images: { ...platform.images, captureView: jest.fn(async () => 'file:///cache/capture.jpg') },
+    keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    share: { shareFile: jest.fn(async () => {}) },
+    system: {
+      appVersion: '0.0.0',
+      getLocale: () => ({ countryCode: 'AU', timeZone: 'Australia/Brisbane' }),
+      openSettings: jest.fn(),
+      restart: jest.fn(),
+      hideSplashScreen: jest.fn(),
+      setTheme: jest.fn(),
+    },
+    DateTimePicker: FakeDateTimePicker,
+    PhotoViewer,
+  };
+}

@@ -1,0 +1,98 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+const BUNDLE_TIMEOUT_MS = 240_000;
+const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
+// A failed request is the browser's message, and React Navigation causes the deprecation notice.
+const IGNORED_MESSAGES = /Failed to load resource|props\.pointerEvents is deprecated/;
+const SCREENSHOT_VARIANTS = [
+  { directory: 'light', colorScheme: 'light', width: 390, height: 844 },
+  { directory: 'dark', colorScheme: 'dark', width: 390, height: 844 },
+  { directory: 'narrow', colorScheme: 'light', width: 320, height: 640 },
+];
+
+// react-native-web ignores the system text size, so this doubles each text as a phone would.
+function setLargeText(isLarge) {
+  document.getElementById('large-text')?.remove();
+  if (!isLarge) return;
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    `<style id="large-text">
+      .phone :is(div[dir]:not([aria-hidden], h1, [role="tablist"] a *), input, textarea, select) { zoom: 2 }
+    </style>`,
+  );
+}
+
+/** Returns the actions of a user of the preview in `page`. Controls are found by accessible name. */
+export function createPhone(page) {
+  const waitForLaunch = () =>
+    page.waitForFunction(() => window.preview, null, { timeout: BUNDLE_TIMEOUT_MS });
+  const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true });
+
+  async function saveScreenshot(directory, name) {
+    await page.waitForTimeout(350);
+    await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
+  }
+
+  return {
+    page,
+    getControl,
+    getText: (text) => page.getByText(text).filter({ visible: true }).first(),
+    tap: (name, role) => getControl(name, role).first().click(),
+    openTab: (name) => page.getByLabel(`${name} tab`).click(),
+    typeText: (label, text) =>
+      page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text),
+    simulate: (state) => page.evaluate((next) => window.preview.simulator.setState(next), state),
+    loadSampleData: () => page.evaluate(() => window.preview.loadSampleData()),
+
+    /** Opens the preview as a fresh install, with the simulator in `simulatorState`. */
+    async launch(simulatorState = {}) {
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+      await page.addInitScript((state) => (window.simulatorState = state), simulatorState);
+      await page.goto('/', { timeout: BUNDLE_TIMEOUT_MS });
+      await waitForLaunch();
+    },
+
+    async relaunch() {
+      await page.reload();
+      await waitForLaunch();
+    },
+
+    /** Taps `buttonName` and answers the file dialog that it opens with `file`. */
+    async chooseFile(buttonName, file) {
+      const chooser = page.waitForEvent('filechooser');
+      await getControl(buttonName).click();
+      await (await chooser).setFiles(file);
+    },
+
+    /** Saves the screen as screenshots/{light,dark,narrow,large-text}/<name>.png. */
+    async capture(name) {
+      await expect(page.getByTestId('toast')).toBeHidden();
+      for (const { directory, colorScheme, width, height } of SCREENSHOT_VARIANTS) {
+        await page.emulateMedia({ colorScheme });
+        await page.setViewportSize({ width, height });
+        await saveScreenshot(directory, name);
+      }
+      await page.setViewportSize({ width: 390, height: 844 });
+      await page.evaluate(setLargeText, true);
+      await saveScreenshot('large-text', name);
+      await page.evaluate(setLargeText, false);
+    },
+  };
+}
+
+/** Playwright's `test` with a `phone` fixture. A test fails if the app logs a warning or an error. */
+export const test = baseTest.extend({
+  phone: async ({ page }, provide) => {
+    const problems = [];
+    page.on('pageerror', (error) => problems.push(error.message));
+    page.on('console', (message) => {
+      const isProblem = ['warning', 'error'].includes(message.type());
+      if (isProblem && !IGNORED_MESSAGES.test(message.text())) problems.push(message.text());
+    });
+    await provide(createPhone(page));
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };
