@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from tidemark import health
+from tidemark.admin.site import mount_back_office
 from tidemark.auth import routes as auth_routes
 from tidemark.body_limits import MEGABYTE, BodyLimitMiddleware
 from tidemark.conditions import routes as conditions_routes
@@ -72,4 +73,5 @@ def create_app(settings: Settings) -> FastAPI:
     app.include_router(photo_routes.router)
     app.include_router(reference_routes.router)
     app.include_router(conditions_routes.router)
+    mount_back_office(app)
     return app

@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends
-from pydantic import Field, HttpUrl, SecretStr
+from pydantic import EmailStr, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from starlette.requests import HTTPConnection
 
@@ -32,6 +32,9 @@ class Settings(StorageSettings):
     cors_origins: list[str] = []
     account_storage_bytes: int = Field(default=10 * 1024**3, gt=0)
     code_requests_per_client_per_hour: int = Field(default=30, gt=0)
+
+    maintainer_emails: list[EmailStr] = []
+    admin_requires_https: bool = True
 
     smtp_host: str | None = None
     smtp_port: int = 587

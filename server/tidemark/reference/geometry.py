@@ -39,7 +39,7 @@ def unwrap_longitudes(polygon: shapely.Polygon) -> shapely.Polygon:
 def repair_area(geometry: BaseGeometry) -> tuple[BaseGeometry, bool]:
     """Return the valid area of `geometry` within ±180°, and whether a ring needed repair."""
     polygons = [unwrap_longitudes(polygon) for polygon in extract_polygons(geometry)]
-    needs_repair = not all(polygon.is_valid for polygon in polygons)
+    needs_repair = not shapely.MultiPolygon(polygons).is_valid
     area = shapely.union_all(
         [
             shapely.make_valid(polygon, method="structure", keep_collapsed=False)

@@ -1,8 +1,8 @@
 """Plans the zones of a file, and the coverage that tells "no zone here" from "no data here"."""
 
 from collections.abc import Callable
-from dataclasses import replace
 from datetime import UTC, datetime
+from textwrap import shorten
 
 import shapely
 from shapely.geometry.base import BaseGeometry
@@ -20,9 +20,10 @@ from tidemark.reference.imports.options import ImportOptions
 from tidemark.reference.imports.plan import ImportPlan
 from tidemark.reference.imports.presets import GENERIC_ZONE_TYPES, PRESETS, ZoneType
 from tidemark.reference.registry import ZONE_COVERAGE, ZONES
+from tidemark.reference.schemas import MAX_SHORT_TEXT_LENGTH
 
-# About 11 m. Neighbouring zones that were digitised separately leave gaps of up to twice this.
-GAP_CLOSING_DEGREES = 0.0001
+# About 11 m. Neighbouring zones that were digitised separately leave gaps narrower than this.
+MAX_SLIVER_WIDTH_DEGREES = 0.0001
 
 Classifier = Callable[[Feature], ZoneType | None]
 
@@ -66,18 +67,27 @@ def create_classifier(table: FeatureTable, options: ImportOptions) -> Classifier
     return classify
 
 
+def fill_slivers(polygon: shapely.Polygon) -> shapely.Polygon:
+    holes = [
+        ring
+        for ring in polygon.interiors
+        if 2 * shapely.Polygon(ring).area / ring.length > MAX_SLIVER_WIDTH_DEGREES
+    ]
+    return shapely.Polygon(polygon.exterior, holes)
+
+
 def compute_coverage(known_areas: list[BaseGeometry], unused_rows: list[Feature]) -> BaseGeometry:
     """Merge the classified areas. A row that was filtered out or skipped stays uncovered."""
     merged = shapely.union_all(known_areas)
-    closed = merged.buffer(GAP_CLOSING_DEGREES, join_style="mitre").buffer(
-        -GAP_CLOSING_DEGREES, join_style="mitre"
-    )
-    unknown = shapely.union_all(
-        [repair_area(row.geometry)[0] for row in unused_rows if row.geometry]
-    )
-    return (
-        shapely.MultiPolygon(extract_polygons(closed & shapely.box(-180, -90, 180, 90))) - unknown
-    )
+    known = shapely.union_all([fill_slivers(polygon) for polygon in extract_polygons(merged)])
+    unknown = [repair_area(row.geometry)[0] for row in unused_rows if row.geometry]
+    return known - shapely.union_all(unknown) if unknown else known
+
+
+def format_zone_name(name: str, code: str) -> str:
+    """Shorten a long description, since a zone must not be skipped for its name."""
+    suffix = f" ({code})" if name and code else code
+    return shorten(name, MAX_SHORT_TEXT_LENGTH - len(suffix), placeholder="…") + suffix
 
 
 def plan_zones(
@@ -100,14 +110,12 @@ def plan_zones(
             zone_type = classify(feature)
             area = plan.read_area(feature)
             if zone_type:
-                zone_type = replace(zone_type, rules=options.rules or zone_type.rules)
-                name, code = feature.get_text(name_key), feature.get_text(code_key)
                 plan.add_record(
                     ZONES,
-                    name=f"{name} ({code})" if name and code else name or code,
+                    name=format_zone_name(feature.get_text(name_key), feature.get_text(code_key)),
                     kind=zone_type.kind,
                     zone_type=zone_type.name,
-                    rules=zone_type.rules,
+                    rules=options.rules or zone_type.rules,
                     rules_url=options.rules_url or (preset.rules_url if preset else None),
                     source_date=source_date,
                     **encode_area(area),
