@@ -6,6 +6,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import App from './App';
+import GridMap from './components/map/grid/GridMap';
 import { camera } from './platform/camera';
 import { clipboard } from './platform/clipboard';
 import DateTimePicker from './platform/DateTimePicker';
@@ -14,14 +15,17 @@ import { haptics } from './platform/haptics';
 import { images } from './platform/images';
 import { keepAwake } from './platform/keepAwake';
 import { location } from './platform/location';
+import { createMapboxMaps } from './platform/mapbox';
 import { network } from './platform/network';
 import PhotoViewer from './platform/PhotoViewer';
 import { share } from './platform/share';
 import { sqlite } from './platform/sqlite';
 import { system } from './platform/system';
 
+const { mapboxToken, serverUrl } = Constants.expoConfig.extra;
+
 const platform = {
-  serverUrl: Constants.expoConfig.extra.serverUrl,
+  serverUrl,
   createId: randomUUID,
   keyValueStorage: AsyncStorage,
   camera,
@@ -31,6 +35,7 @@ const platform = {
   images,
   keepAwake,
   location,
+  maps: mapboxToken ? createMapboxMaps(mapboxToken) : { MapView: GridMap, offlineAreas: null },
   network,
   share,
   sqlite,

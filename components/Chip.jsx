@@ -1,18 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, sizes, spacing } from '../config/theme';
+import { radius, shadows, sizes, spacing } from '../config/theme';
 import { useStyles } from '../context/ThemeContext';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** A pill that filters or picks. Its touch target is taller than the pill. */
-export default function Chip({ label, icon, isSelected = false, onPress }) {
+/**
+ * A pill that filters or picks. Its touch target is taller than the pill.
+ * @param {import('react').ReactNode} [leading] A disc shown instead of `icon`.
+ * @param {boolean} [isFloating] Raises the pill, for use over a map.
+ */
+export default function Chip({
+  label,
+  icon,
+  leading,
+  isSelected = false,
+  isFloating = false,
+  onPress,
+}) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable aria-selected={isSelected} onPress={() => onPress()} style={styles.target}>
-      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+      <View
+        style={[styles.pill, isFloating && styles.floatingPill, isSelected && styles.selectedPill]}
+      >
+        {leading && <View style={styles.leading}>{leading}</View>}
         {icon && <Icon name={icon} color={color} size={16} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -36,6 +50,8 @@ const createStyles = (colors) =>
       borderColor: colors.border,
       backgroundColor: colors.chip,
     },
+    floatingPill: { backgroundColor: colors.raised, borderColor: colors.raised, ...shadows.card },
+    leading: { marginLeft: -spacing.sm + 1, marginVertical: -1 },
     selectedPill: { backgroundColor: colors.primary, borderColor: colors.primary },
     label: { flexShrink: 1 },
   });

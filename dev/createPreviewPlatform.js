@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { captureRef } from 'react-native-view-shot';
 
+import GridMap from '../components/map/grid/GridMap';
 import { version } from '../package.json';
 import { camera } from '../platform/camera';
 import { clipboard } from '../platform/clipboard';
@@ -11,6 +12,7 @@ import { images } from '../platform/images';
 import { sqlite } from '../platform/sqlite';
 import DateTimePicker from './standIns/DateTimePicker';
 import { openFiles } from './standIns/files';
+import { createOfflineAreas } from './standIns/offlineAreas';
 import PhotoViewer from './standIns/PhotoViewer';
 import {
   createHttpAdapter,
@@ -21,6 +23,7 @@ import {
 import { share } from './standIns/share';
 
 const FIX_INTERVAL_MS = 1000;
+const DOWNLOAD_STEP_MS = 700;
 const doNothing = () => {};
 
 /** Builds the platform object of the browser preview: real adapters where a browser can run them. */
@@ -40,6 +43,7 @@ export async function createPreviewPlatform(simulator) {
     },
     keepAwake: { activate: doNothing, deactivate: doNothing },
     location: createLocation(simulator, FIX_INTERVAL_MS),
+    maps: { MapView: GridMap, offlineAreas: createOfflineAreas(simulator, DOWNLOAD_STEP_MS) },
     network: createNetwork(simulator),
     share,
     sqlite,

@@ -2,6 +2,8 @@ import { createCatchRepository } from './catches/catchRepository';
 import { LOG_MIGRATIONS } from './database/logMigrations';
 import { openDatabase } from './database/openDatabase';
 import { createDrafts } from './drafts';
+import { createLocationRepository } from './marks/locationRepository';
+import { createMarkQueries } from './marks/markQueries';
 import { createPhotoStore } from './photos/photoStore';
 import { createRecordStore } from './records/recordStore';
 
@@ -17,5 +19,7 @@ export async function openLogServices(platform, logName = 'log') {
     photos,
     drafts: createDrafts(database),
     catches: createCatchRepository({ database, records, photos }),
+    locations: createLocationRepository({ database, records, photos }),
+    marks: createMarkQueries(database),
   };
 }

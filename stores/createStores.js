@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createOfflineAreaStore } from './offlineAreaStore';
 import { createPositionStore } from './positionStore';
 import { createSettingsStore } from './settingsStore';
 
@@ -8,6 +9,7 @@ export async function createStores(platform) {
   return {
     settings: await createSettingsStore(platform),
     position: createPositionStore(platform),
+    offlineAreas: createOfflineAreaStore(platform),
     network: createStore(() => ({ isOnline: true })),
   };
 }

@@ -8,5 +8,6 @@ export function createSettingsStore(platform) {
     units: locale.countryCode === 'US' ? 'imperial' : 'metric',
     regionCode: detectRegionCode(locale),
     theme: 'system',
+    prefersGridMap: false,
   }));
 }

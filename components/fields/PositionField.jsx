@@ -12,6 +12,7 @@ import {
 import Banner from '../Banner';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
+import PinOnMapChip from '../map/PinOnMapChip';
 import ExpandableRow from './ExpandableRow';
 import FieldError from './FieldError';
 import TextField from './TextField';
@@ -31,11 +32,16 @@ function GpsNotice({ input, status, onRequestAccess }) {
   }
   if (input.coordinates || status === 'locating' || status === 'ready') return null;
   if (status === 'unavailable') {
-    return <Banner tone="warning" message="No GPS fix yet. You can enter the position yourself." />;
+    return (
+      <Banner
+        tone="warning"
+        message="No GPS fix yet. You can pin the position on the map or type it."
+      />
+    );
   }
   return (
     <Banner
-      message="Tidemark can’t see your location. Allow it, or enter the position yourself."
+      message="Tidemark can’t see your location. Allow it, or pin or type the position."
       actionLabel="Allow"
       onAction={onRequestAccess}
     />
@@ -88,6 +94,11 @@ export default function PositionField({ name = 'position', isRequired = false })
             setKeepsRestoredFix(false);
             onChange(createPositionInput('gps'));
           }}
+        />
+        <PinOnMapChip
+          coordinates={coordinates}
+          isSelected={input.source === 'pin'}
+          onPin={(pinCoordinates) => onChange(createPositionInput('pin', pinCoordinates))}
         />
         {!isRequired && input.source !== 'none' && (
           <Chip label="Clear" icon="close" onPress={() => onChange(createPositionInput('none'))} />

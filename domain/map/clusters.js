@@ -18,7 +18,12 @@ const MERGED_MARKER_ZOOM_STEP = 2;
 /** Returns the GeoJSON features that both maps cluster. `index` points into `markers`. */
 export function createMarkerFeatures(markers) {
   return markers.map((marker, index) =>
-    createPointFeature(marker, { index, kind: marker.kind, count: marker.count ?? 1 }),
+    createPointFeature(marker, {
+      index,
+      id: marker.id,
+      kind: marker.kind,
+      count: marker.count ?? 1,
+    }),
   );
 }
 

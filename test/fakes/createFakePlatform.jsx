@@ -1,8 +1,10 @@
 import { TextInput } from 'react-native';
 
+import { createOfflineAreas } from '../../dev/standIns/offlineAreas';
 import PhotoViewer from '../../dev/standIns/PhotoViewer';
 import { createPermissionMethods } from '../../dev/standIns/sensors';
 import { createServicePlatform } from './createServicePlatform';
+import FakeMapView from './FakeMapView';
 
 function FakeDateTimePicker({ label, value, onChange }) {
   return <TextInput accessibilityLabel={label} value={value} onChangeText={onChange} />;
@@ -23,6 +25,7 @@ export function createFakePlatform(options) {
     haptics: { notifySuccess: jest.fn() },
     images: { ...platform.images, captureView: jest.fn(async () => 'file:///cache/capture.jpg') },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    maps: { MapView: FakeMapView, offlineAreas: createOfflineAreas(platform.simulator, 0) },
     share: { shareFile: jest.fn(async () => {}) },
     system: {
       appVersion: '0.0.0',

@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { useStyles } from '../../context/ThemeContext';
+import { useLivePosition } from '../../context/usePosition';
+import { formatLatitude, formatLongitude } from '../../domain/coordinates';
+import AppText from '../AppText';
+import Button from '../Button';
+import Icon from '../Icon';
+import LocateButton from './LocateButton';
+import MapView from './MapView';
+import useHomeCamera from './useHomeCamera';
+import useViewportMarkers from './useViewportMarkers';
+
+const PIN_SIZE = 44;
+const TARGET_SIZE = 8;
+
+/** A map that the user moves under a fixed pin, with a button that confirms the pin's position. */
+export default function PinMap({ initialCoordinates, confirmLabel, onConfirm }) {
+  const styles = useStyles(createStyles);
+  const gps = useLivePosition({ shouldPrompt: false });
+  const { camera, viewport, moveCamera, focusOn, handleViewportChange } = useHomeCamera(
+    gps.position,
+    initialCoordinates,
+  );
+  const markers = useViewportMarkers(viewport).data;
+  const center = viewport?.center;
+  const movePin = ({ lat, lon }) => moveCamera({ center: { lat, lon } });
+
+  return (
+    <View style={styles.fill}>
+      <View style={styles.fill}>
+        <MapView
+          markers={markers}
+          position={gps.position}
+          camera={camera}
+          onPress={movePin}
+          onLongPress={movePin}
+          onMarkerPress={movePin}
+          onViewportChange={handleViewportChange}
+        />
+        <View style={[StyleSheet.absoluteFill, styles.pinLayer]}>
+          <View style={styles.target} />
+          <Icon name="location" color="danger" size={PIN_SIZE} style={styles.pin} />
+        </View>
+        <LocateButton gps={gps} onLocate={focusOn} style={styles.locateButton} />
+      </View>
+      <View style={styles.footer}>
+        <View>
+          <AppText variant="strong" style={styles.centered}>
+            {center ? `${formatLatitude(center.lat)}  ${formatLongitude(center.lon)}` : ' '}
+          </AppText>
+          <AppText variant="secondary" color="textMuted" style={styles.centered}>
+            Tap or drag the map to move the pin.
+          </AppText>
+        </View>
+        <Button label={confirmLabel} isDisabled={!center} onPress={() => onConfirm(center)} />
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    pinLayer: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    pin: { position: 'absolute', bottom: '50%' },
+    target: {
+      width: TARGET_SIZE,
+      height: TARGET_SIZE,
+      borderRadius: TARGET_SIZE / 2,
+      borderWidth: 1.5,
+      borderColor: colors.surface,
+      backgroundColor: colors.text,
+    },
+    locateButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
+    footer: { padding: spacing.lg, gap: spacing.md, backgroundColor: colors.surface },
+    centered: { textAlign: 'center' },
+  });

@@ -1,0 +1,127 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { HEADING_ICON, MAP_STYLE } from '../../../config/map';
+import { CLUSTER_COLOR, MARKER_FOREGROUND_COLOR, MARKER_KINDS } from '../../../config/markKinds';
+import { useTheme } from '../../../context/ThemeContext';
+import { formatClusterCount } from '../../../domain/map/clusters';
+import { getTravelHeading } from '../../../domain/map/heading';
+import MarkIcon from '../../marks/MarkIcon';
+
+const { markerSize, selectedMarkerSize, positionSize, positionHaloSize } = MAP_STYLE;
+
+const describeMarker = (marker) => `${marker.name}, ${MARKER_KINDS[marker.kind].label}`;
+const createCircle = (size) => ({ width: size, height: size, borderRadius: size / 2 });
+
+/** Centres its children on a screen point. Touches go to the map, which finds the nearest symbol. */
+function Anchor({ point, children, ...accessibilityProps }) {
+  const offset = positionHaloSize / 2;
+  return (
+    <View
+      accessible
+      {...accessibilityProps}
+      style={[styles.anchor, { left: point.x - offset, top: point.y - offset }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+function PositionSymbol({ position, point }) {
+  const { colors } = useTheme();
+  const headingDegrees = getTravelHeading(position);
+  return (
+    <Anchor point={point} role="img" aria-label="Your position">
+      <View style={[styles.halo, { backgroundColor: colors.primary }]} />
+      {headingDegrees === null ? (
+        <View style={[styles.dot, { backgroundColor: colors.primary }]} />
+      ) : (
+        <Ionicons
+          name={HEADING_ICON.name}
+          size={MAP_STYLE.headingArrowSize}
+          color={colors.text}
+          style={{ transform: [{ rotate: `${headingDegrees - HEADING_ICON.bearingDegrees}deg` }] }}
+        />
+      )}
+    </Anchor>
+  );
+}
+
+/** The grid map's markers, clusters and position. */
+export default function GridSymbols({
+  projection: { toScreenPoint },
+  symbols,
+  selectedMarker,
+  position,
+  onSymbolPress,
+}) {
+  return (
+    <>
+      {symbols.map((symbol) => (
+        <Anchor
+          key={symbol.key}
+          point={toScreenPoint(symbol)}
+          role="button"
+          aria-label={symbol.count > 1 ? `${symbol.count} marks` : describeMarker(symbol.marker)}
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={() => onSymbolPress(symbol)}
+        >
+          {symbol.count > 1 ? (
+            <View style={[styles.outline, styles.cluster]}>
+              <Text allowFontScaling={false} style={styles.count}>
+                {formatClusterCount(symbol.count)}
+              </Text>
+            </View>
+          ) : (
+            <MarkIcon kind={symbol.marker.kind} size={markerSize} style={styles.outline} />
+          )}
+        </Anchor>
+      ))}
+      {selectedMarker && (
+        <Anchor
+          point={toScreenPoint(selectedMarker)}
+          role="img"
+          aria-label={`Selected: ${describeMarker(selectedMarker)}`}
+        >
+          <MarkIcon kind={selectedMarker.kind} size={selectedMarkerSize} style={styles.outline} />
+        </Anchor>
+      )}
+      {position && <PositionSymbol position={position} point={toScreenPoint(position)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: {
+    position: 'absolute',
+    width: positionHaloSize,
+    height: positionHaloSize,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  outline: {
+    borderWidth: MAP_STYLE.markerOutlineWidth,
+    borderColor: MARKER_FOREGROUND_COLOR,
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.3)',
+  },
+  cluster: {
+    minWidth: markerSize,
+    height: markerSize,
+    borderRadius: markerSize / 2,
+    paddingHorizontal: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: CLUSTER_COLOR,
+  },
+  count: { color: MARKER_FOREGROUND_COLOR, fontSize: MAP_STYLE.clusterFontSize, fontWeight: '700' },
+  halo: {
+    ...createCircle(positionHaloSize),
+    position: 'absolute',
+    opacity: MAP_STYLE.positionHaloOpacity,
+  },
+  dot: {
+    ...createCircle(positionSize + MAP_STYLE.markerOutlineWidth),
+    borderWidth: MAP_STYLE.markerOutlineWidth + 1,
+    borderColor: MARKER_FOREGROUND_COLOR,
+  },
+});
