@@ -1,5 +1,10 @@
-import pytest
+import json
 
+import pytest
+from shapely.geometry import mapping
+
+from tidemark.reference.imports.options import ImportOptions
+from tidemark.reference.imports.planner import create_plan
 from tidemark.reference.schemas import RampRecord
 
 
@@ -27,3 +32,32 @@ def list_records(client):
         return client.get(f"/reference/{type_name}", params=parameters).json()["records"]
 
     return list_page
+
+
+@pytest.fixture
+def write_geojson(tmp_path):
+    """Returns a function that writes (properties, geometry) pairs as a FeatureCollection."""
+
+    def write(*rows, **members):
+        features = [
+            {
+                "type": "Feature",
+                "properties": properties,
+                "geometry": geometry and mapping(geometry),
+            }
+            for properties, geometry in rows
+        ]
+        path = tmp_path / "input.geojson"
+        path.write_text(json.dumps({"type": "FeatureCollection", "features": features} | members))
+        return path
+
+    return write
+
+
+@pytest.fixture
+def plan_import():
+    def plan(dataset, path, **options):
+        defaults = {"region": "AU-QLD", "source": "Test agency"}
+        return create_plan(path, ImportOptions(dataset=dataset, **defaults | options))
+
+    return plan

@@ -11,7 +11,7 @@ from pathlib import Path
 from typing import Literal
 
 import shapely
-from charset_normalizer import from_bytes
+from bs4.dammit import UnicodeDammit
 
 from tidemark.reference.imports.features import (
     Feature,
@@ -104,10 +104,8 @@ def read_rows(lines: list[str], first_index: int, delimiter: str) -> list[tuple[
 
 
 def read_csv(path: Path, options: ImportOptions) -> FeatureTable:
-    text = from_bytes(path.read_bytes(), cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
-    if text is None:
-        raise ImportFileError("The file is not text in UTF-8, UTF-16 or Windows-1252.")
-    lines = io.StringIO(str(text), newline="").readlines()
+    decoded = UnicodeDammit(path.read_bytes(), user_encodings=["utf-8", "windows-1252"])
+    lines = io.StringIO(decoded.unicode_markup, newline="").readlines()
     header_index, delimiter, latitude_key, longitude_key = find_header(lines, options)
     (_, header), *rows = read_rows(lines, header_index, delimiter)
     keys = [normalize_name(name) for name in header]
