@@ -1,4 +1,6 @@
 import { createApiClient } from './api/client';
+import { createConditionsService } from './conditions/conditionsService';
+import { createTideService } from './conditions/tideService';
 import { CACHE_MIGRATIONS } from './database/cacheMigrations';
 import { openDatabase } from './database/openDatabase';
 import { createReferenceStore } from './reference/referenceStore';
@@ -8,6 +10,8 @@ export async function openDeviceServices(platform) {
   const api = createApiClient(platform);
   const cacheDatabase = await openDatabase(platform.sqlite, 'cache.db', CACHE_MIGRATIONS);
   const reference = createReferenceStore({ database: cacheDatabase, api });
+  const tides = createTideService({ database: cacheDatabase, reference });
+  const conditions = createConditionsService({ database: cacheDatabase, api, tides });
 
-  return { api, cacheDatabase, reference };
+  return { api, cacheDatabase, reference, tides, conditions };
 }

@@ -14,6 +14,10 @@ CREATE TABLE referenceRecords (
 CREATE TABLE referenceCells (
   type TEXT NOT NULL, latIndex INTEGER NOT NULL, lonIndex INTEGER NOT NULL, id TEXT NOT NULL,
   PRIMARY KEY (type, latIndex, lonIndex, id)) WITHOUT ROWID;
+
+CREATE TABLE conditionsSnapshots (
+  placeKey TEXT PRIMARY KEY NOT NULL, lat REAL NOT NULL, lon REAL NOT NULL,
+  fetchedAt TEXT NOT NULL, expiresAt TEXT NOT NULL, weather TEXT NOT NULL, marine TEXT NOT NULL);
 `;
 
 /** Migrations of the database of downloads, which all accounts on the phone share. */

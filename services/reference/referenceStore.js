@@ -3,7 +3,8 @@ import { createEmitter } from '../createEmitter';
 import { readRecords, readRecordsInBounds, replaceRecords } from './referenceTables';
 import { REFERENCE_TYPES } from './referenceTypes';
 
-function isForRegion(record, regionCode) {
+/** Returns whether `record` applies to `regionCode`, directly or through its country. */
+export function isForRegion(record, regionCode) {
   const recordCodes = record.regionCodes ?? (record.regionCode ? [record.regionCode] : []);
   if (!regionCode || recordCodes.length === 0) return true;
   return recordCodes.includes(regionCode) || recordCodes.includes(regionCode.split('-')[0]);

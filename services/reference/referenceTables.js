@@ -34,6 +34,18 @@ function createCellRows(type, record) {
 export async function replaceRecords(transaction, type, records) {
   await transaction.run('DELETE FROM referenceRecords WHERE type = ?', [type]);
   await transaction.run('DELETE FROM referenceCells WHERE type = ?', [type]);
+  await insertRecords(transaction, type, records);
+}
+
+/** Stores one record of `type`, replacing any with its id. */
+export async function saveRecord(transaction, type, record) {
+  const key = [type, record.id];
+  await transaction.run('DELETE FROM referenceRecords WHERE type = ? AND id = ?', key);
+  await transaction.run('DELETE FROM referenceCells WHERE type = ? AND id = ?', key);
+  await insertRecords(transaction, type, [record]);
+}
+
+async function insertRecords(transaction, type, records) {
   await insertRows(
     transaction,
     'referenceRecords',
