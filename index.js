@@ -10,6 +10,7 @@ import GridMap from './components/map/grid/GridMap';
 import { camera } from './platform/camera';
 import { clipboard } from './platform/clipboard';
 import DateTimePicker from './platform/DateTimePicker';
+import { documents } from './platform/documents';
 import { files } from './platform/files';
 import { haptics } from './platform/haptics';
 import { images } from './platform/images';
@@ -30,6 +31,7 @@ const platform = {
   keyValueStorage: AsyncStorage,
   camera,
   clipboard,
+  documents,
   files,
   haptics,
   images,

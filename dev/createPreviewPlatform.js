@@ -11,6 +11,7 @@ import { clipboard } from '../platform/clipboard';
 import { images } from '../platform/images';
 import { sqlite } from '../platform/sqlite';
 import DateTimePicker from './standIns/DateTimePicker';
+import { documents } from './standIns/documents';
 import { openFiles } from './standIns/files';
 import { createOfflineAreas } from './standIns/offlineAreas';
 import PhotoViewer from './standIns/PhotoViewer';
@@ -35,6 +36,7 @@ export async function createPreviewPlatform(simulator) {
     keyValueStorage: AsyncStorage,
     camera: { ...camera, ...createPermissionMethods(simulator, 'cameraPermission') },
     clipboard,
+    documents,
     files: await openFiles(),
     haptics: { notifySuccess: doNothing },
     images: {

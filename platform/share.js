@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 export const share = {
   /**
@@ -6,4 +7,7 @@ export const share = {
    * @param {{ mimeType: string, UTI?: string, dialogTitle: string }} options
    */
   shareFile: (uri, options) => shareAsync(uri, options),
+
+  /** Opens the system share sheet for a text. */
+  shareText: (message) => Share.share({ message }),
 };

@@ -3,4 +3,6 @@ export const share = {
   async shareFile(uri, { dialogTitle }) {
     Object.assign(document.createElement('a'), { href: uri, download: dialogTitle }).click();
   },
+  shareText: (text) =>
+    share.shareFile(URL.createObjectURL(new Blob([text])), { dialogTitle: 'message.txt' }),
 };

@@ -3,16 +3,28 @@ import Papa from 'papaparse';
 import { InvalidFileError } from './errors';
 
 // Excel reads a CSV file as UTF-8 only if it starts with a byte-order mark.
-export const BYTE_ORDER_MARK = '\uFEFF';
+const BYTE_ORDER_MARK = '\uFEFF';
 
 // A spreadsheet evaluates a cell that starts with one of these characters. Apostrophes before them
 // are escaped too, which makes the escape reversible.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 const CHUNK_LENGTH = 64 * 1024;
 
-/** Formats `rows` as CSV lines. Strings stay text in a spreadsheet; null is an empty cell. */
-export function formatCsvRows(rows) {
+function formatLines(rows) {
   return rows.length === 0 ? '' : `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+/**
+ * Formats the start of a CSV file.
+ * @param {import('./csvExports').CsvColumn[]} columns
+ */
+export function formatCsvHeader(columns) {
+  return BYTE_ORDER_MARK + formatLines([columns.map(([header]) => header)]);
+}
+
+/** Formats `records` as CSV lines. Strings stay text in a spreadsheet; null is an empty cell. */
+export function formatCsvRecords(columns, records) {
+  return formatLines(records.map((record) => columns.map(([, getCell]) => getCell(record))));
 }
 
 function cleanCell(cell) {

@@ -1,4 +1,6 @@
+import { UserError } from '../errors';
+
 /** A file that cannot be imported or restored. `message` names the cause in the user's words. */
-export class InvalidFileError extends Error {
+export class InvalidFileError extends UserError {
   name = 'InvalidFileError';
 }

@@ -1,3 +1,4 @@
+import { NAME_MAX_LENGTH, NOTES_MAX_LENGTH } from '../recordFields';
 import { guessLocationKind } from './gpxSymbols';
 
 /**
@@ -7,8 +8,6 @@ import { guessLocationKind } from './gpxSymbols';
  * @property {{ kind, name, lat, lon, notes, createdAt }} location
  */
 
-const MAX_NAME_LENGTH = 200;
-const MAX_NOTES_LENGTH = 10_000;
 // About one metre, which absorbs the rounding of a trip through a chartplotter.
 const POSITION_STEPS_PER_DEGREE = 1e5;
 
@@ -39,11 +38,11 @@ export function createMarkIndex() {
  * @returns {{ candidate: MarkCandidate } | { isDuplicate: true } | { reason: string }}
  */
 export function convertGpxPoint(point, pointNumber, markIndex, now) {
-  if (point.name.length > MAX_NAME_LENGTH) {
-    return { reason: `The name is longer than ${MAX_NAME_LENGTH} characters` };
+  if (point.name.length > NAME_MAX_LENGTH) {
+    return { reason: `The name is longer than ${NAME_MAX_LENGTH} characters` };
   }
-  if (point.notes.length > MAX_NOTES_LENGTH) {
-    return { reason: 'The notes are longer than 10,000 characters' };
+  if (point.notes.length > NOTES_MAX_LENGTH) {
+    return { reason: `The notes are longer than ${NOTES_MAX_LENGTH} characters` };
   }
   if (markIndex.has(point)) return { isDuplicate: true };
   markIndex.add(point);

@@ -16,13 +16,14 @@ CREATE TABLE catches (${RECORD_COLUMNS_V1},
   methodType TEXT, methodColour TEXT, methodDetail TEXT, technique TEXT, bottom TEXT,
   lat REAL, lon REAL, tideState TEXT, tideTime TEXT, tideIsManual INTEGER,
   moonPhase TEXT, moonIllum REAL, moonIsManual INTEGER, notes TEXT,
-  speciesKey TEXT, searchText TEXT, latBand INTEGER);
+  speciesKey TEXT, searchText TEXT, latBand INTEGER, localDate TEXT, localHour INTEGER);
 CREATE INDEX catchesByTime ON catches (caughtAt) WHERE deleted = 0;
 CREATE INDEX catchesBySize ON catches (weightKg, lengthCm, caughtAt DESC) WHERE deleted = 0;
 CREATE INDEX catchesBySpeciesTime ON catches (speciesKey, caughtAt) WHERE deleted = 0;
 CREATE INDEX catchesBySpeciesSize ON catches (speciesKey, weightKg, lengthCm, caughtAt DESC)
   WHERE deleted = 0;
 CREATE INDEX catchesByMethod ON catches (methodType, caughtAt) WHERE deleted = 0;
+CREATE INDEX catchesByDeletion ON catches (updatedAt) WHERE deleted = 1;
 CREATE INDEX catchesByPosition ON catches (latBand, lon, lat) WHERE deleted = 0;
 
 -- Counts of live catches, kept by triggers so that no list has to count the whole log.
@@ -48,6 +49,7 @@ END;
 CREATE TABLE locations (${RECORD_COLUMNS_V1},
   kind TEXT, name TEXT, lat REAL, lon REAL, notes TEXT, searchText TEXT, latBand INTEGER);
 CREATE INDEX locationsByPosition ON locations (latBand, lon, lat, kind) WHERE deleted = 0;
+CREATE INDEX locationsByDeletion ON locations (updatedAt) WHERE deleted = 1;
 CREATE INDEX locationsByName ON locations (name COLLATE NOCASE) WHERE deleted = 0;
 CREATE INDEX locationsByKind ON locations (kind, name COLLATE NOCASE) WHERE deleted = 0;
 

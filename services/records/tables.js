@@ -1,3 +1,4 @@
+import { getLocalCatchDate, getLocalHour } from '../../domain/catchTime';
 import { getFieldEntries } from '../../domain/recordTypes';
 import { normalizeText } from '../../domain/text';
 import { createPlaceholders, getLatBand, insertRows, splitIntoBatches } from '../database/sql';
@@ -22,6 +23,8 @@ export const TABLES = {
           record.notes,
         ),
       latBand: getRecordLatBand,
+      localDate: getLocalCatchDate,
+      localHour: getLocalHour,
     },
   },
   location: {

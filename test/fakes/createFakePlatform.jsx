@@ -26,7 +26,7 @@ export function createFakePlatform(options) {
     images: { ...platform.images, captureView: jest.fn(async () => 'file:///cache/capture.jpg') },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     maps: { MapView: FakeMapView, offlineAreas: createOfflineAreas(platform.simulator, 0) },
-    share: { shareFile: jest.fn(async () => {}) },
+    share: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     system: {
       appVersion: '0.0.0',
       getLocale: () => ({ countryCode: 'AU', timeZone: 'Australia/Brisbane' }),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createHttpAdapter, createLocation, createNetwork } from '../../dev/standIns/sensors';
 import { createSimulator } from '../../dev/simulator';
+import { createFakeDocuments } from './createFakeDocuments';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeSqlite } from './createFakeSqlite';
 
@@ -35,6 +36,7 @@ export function createServicePlatform({
     httpAdapter: createHttpAdapter(simulator, sendRequest ?? refuseRequest),
     createId: randomUUID,
     keyValueStorage: createKeyValueStorage(),
+    documents: createFakeDocuments(),
     files: createFakeFiles(),
     images: {
       encodeJpeg: async (uri) => ({ uri: `${uri}.encoded.jpg`, width: 2048, height: 1536 }),

@@ -1,0 +1,138 @@
+import { getBoundsAround, getDistanceKm } from '../../domain/geo';
+import { AROUND_MARK_RADIUS_KM } from '../../domain/marks';
+import { normalizeText } from '../../domain/text';
+import { CATCH_COLUMNS, SIZE_ORDER } from '../catches/catchSearch';
+import { createBoundsCondition } from '../database/sql';
+
+/**
+ * @typedef {object} InsightFilter
+ * @property {string} [speciesName]
+ * @property {string} [firstDate] Local dates, 'YYYY-MM-DD', both included.
+ * @property {string} [lastDate]
+ * @property {number[]} [hours]
+ * @property {number} [month] 1 to 12.
+ * @property {string} [tideState]
+ * @property {string} [moonPhase]
+ * @property {string} [lureKey]
+ * @property {{ lat: number, lon: number }} [spot]
+ */
+
+const PAGE_SIZE = 30;
+const RANKING_LENGTH = 3;
+const SPOT_CANDIDATE_COUNT = 10;
+const SPOT_CELLS_PER_DEGREE = 150;
+const MONTH_SQL = 'CAST(substr(localDate, 6, 2) AS INTEGER)';
+const LURE_NAME_SQL = `trim(trim(methodColour) || ' ' || trim(methodDetail))`;
+
+function createCondition(filter) {
+  const { speciesName, hours, spot } = filter;
+  const comparisons = [
+    ['speciesKey = ?', speciesName && normalizeText(speciesName)],
+    ['localDate >= ?', filter.firstDate],
+    ['localDate <= ?', filter.lastDate],
+    ['localHour IN (SELECT value FROM json_each(?))', hours && JSON.stringify(hours)],
+    [`${MONTH_SQL} = ?`, filter.month],
+    ['tideState = ?', filter.tideState],
+    ['moonPhase = ?', filter.moonPhase],
+    [`lower(${LURE_NAME_SQL}) = ?`, filter.lureKey],
+  ];
+  const conditions = [
+    { sql: 'deleted = 0', parameters: [] },
+    ...comparisons
+      .filter(([, value]) => value)
+      .map(([sql, value]) => ({ sql, parameters: [value] })),
+    ...(spot ? [createBoundsCondition(getBoundsAround(spot, AROUND_MARK_RADIUS_KM))] : []),
+  ];
+  return {
+    sql: conditions.map(({ sql }) => sql).join(' AND '),
+    parameters: conditions.flatMap(({ parameters }) => parameters),
+  };
+}
+
+/** Aggregates the catch log in SQL. No result grows with the number of catches. */
+export function createInsightsRepository({ database, records, locations }) {
+  function aggregate(filter, columns, clauses = '') {
+    const { sql, parameters } = createCondition(filter);
+    return database.getAll(
+      `SELECT count(*) AS catchCount, ${columns} FROM catches WHERE ${sql} ${clauses}`,
+      parameters,
+    );
+  }
+
+  /** Finds the busiest grid cells, then counts around each, since a spot can span two cells. */
+  async function findBestSpots(filter) {
+    const cells = await aggregate(
+      filter,
+      'avg(lat) AS lat, avg(lon) AS lon',
+      `AND lat IS NOT NULL
+       GROUP BY round(lat * ${SPOT_CELLS_PER_DEGREE}), round(lon * ${SPOT_CELLS_PER_DEGREE})
+       ORDER BY catchCount DESC LIMIT ${SPOT_CANDIDATE_COUNT}`,
+    );
+    const spots = [];
+    for (const { lat, lon } of cells) {
+      const spot = { lat, lon };
+      if (spots.some((other) => getDistanceKm(other, spot) < 2 * AROUND_MARK_RADIUS_KM)) continue;
+      const [{ catchCount }] = await aggregate({ ...filter, spot }, 'NULL');
+      const [nearestMark] = await locations.findNear(spot, AROUND_MARK_RADIUS_KM);
+      spots.push({ ...spot, catchCount, name: nearestMark?.name ?? null });
+    }
+    return spots.sort((a, b) => b.catchCount - a.catchCount).slice(0, RANKING_LENGTH);
+  }
+
+  /** Returns the largest catch of each species, largest first. */
+  function findPersonalBests(filter) {
+    const { sql, parameters } = createCondition(filter);
+    return records.select(
+      'catch',
+      `SELECT ${CATCH_COLUMNS} FROM catches WHERE ifnull(weightKg, lengthCm) IS NOT NULL
+       AND rowid IN (
+         SELECT (SELECT rowid FROM catches WHERE speciesKey = species.logKey AND ${sql}
+                 ORDER BY ${SIZE_ORDER} LIMIT 1)
+         FROM (SELECT DISTINCT speciesKey AS logKey FROM catchTotals) AS species)
+       ORDER BY ${SIZE_ORDER}`,
+      parameters,
+    );
+  }
+
+  return {
+    /** @param {InsightFilter} filter */
+    async getSummary(filter) {
+      const [totals] = await aggregate(
+        filter,
+        `total(count * NOT released) AS keptCount, total(count * released) AS releasedCount,
+         count(DISTINCT localDate) AS dayCount`,
+      );
+      return {
+        ...totals,
+        conditionCounts: await aggregate(
+          filter,
+          'localHour AS hour, tideState, moonPhase',
+          'GROUP BY 2, 3, 4',
+        ),
+        monthCounts: await aggregate(filter, `${MONTH_SQL} AS month`, 'GROUP BY month'),
+        bestLures: await aggregate(
+          filter,
+          `lower(${LURE_NAME_SQL}) AS lureKey, min(${LURE_NAME_SQL}) AS name`,
+          `AND trim(methodDetail) <> '' GROUP BY lureKey
+           ORDER BY catchCount DESC, lureKey LIMIT ${RANKING_LENGTH}`,
+        ),
+        bestSpots: await findBestSpots(filter),
+        personalBests: await findPersonalBests(filter),
+      };
+    },
+
+    /** Returns one page of the catches behind a bar or a ranking, newest first. */
+    async searchCatches(filter, offset = 0) {
+      const { sql, parameters } = createCondition(filter);
+      const catches = await records.select(
+        'catch',
+        `SELECT ${CATCH_COLUMNS} FROM catches WHERE ${sql} ORDER BY caughtAt DESC LIMIT ? OFFSET ?`,
+        [...parameters, PAGE_SIZE + 1, offset],
+      );
+      return {
+        items: catches.slice(0, PAGE_SIZE),
+        nextOffset: catches.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
+      };
+    },
+  };
+}
