@@ -29,6 +29,7 @@ const platform = {
   serverUrl,
   createId: randomUUID,
   keyValueStorage: AsyncStorage,
+  WebSocket,
   camera,
   clipboard,
   documents,

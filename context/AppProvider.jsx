@@ -1,27 +1,41 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { openDeviceServices } from '../services/openDeviceServices';
-import { openLogServices } from '../services/openLogServices';
+import { createAccountStore } from '../stores/accountStore';
 import { createStores } from '../stores/createStores';
 import { AppContext } from './AppContext';
 import { createQueryClient } from './queries';
 import { ThemeProvider } from './ThemeContext';
 import { useForegroundEffect } from './useForegroundEffect';
 
-/** Opens the databases and loads the stores. Returns the value of `AppContext`. */
+/** Opens the databases and loads the stores. Returns the `application` of `AppProvider`. */
 export async function openApplication(platform) {
-  const [stores, deviceServices, logServices] = await Promise.all([
+  const [stores, deviceServices] = await Promise.all([
     createStores(platform),
     openDeviceServices(platform),
-    openLogServices(platform),
   ]);
-  return { platform, stores, services: { ...deviceServices, ...logServices } };
+  const account = await createAccountStore(platform, deviceServices.api);
+  return { platform, stores: { ...stores, account }, deviceServices };
 }
 
-/** Provides an opened application, its theme, and a query cache that follows its data. */
-export function AppProvider({ application, children }) {
+/** Provides an opened application with the current account's log. Another log remounts `children`. */
+export function AppProvider({ application: { platform, stores, deviceServices }, children }) {
+  const log = useStore(stores.account, (account) => account.log);
+  const application = useMemo(
+    () => ({ platform, stores, services: { ...deviceServices, ...log } }),
+    [platform, stores, deviceServices, log],
+  );
+  return (
+    <LogProvider key={log.logName} application={application}>
+      {children}
+    </LogProvider>
+  );
+}
+
+/** Provides `AppContext`, the theme, and a query cache that follows the data. */
+function LogProvider({ application, children }) {
   const { platform, services, stores } = application;
   const [queryClient] = useState(createQueryClient);
   const themePreference = useStore(stores.settings, (settings) => settings.theme);

@@ -34,6 +34,7 @@ export async function createPreviewPlatform(simulator) {
     httpAdapter: createHttpAdapter(simulator, getAdapter('xhr')),
     createId: randomUUID,
     keyValueStorage: AsyncStorage,
+    WebSocket,
     camera: { ...camera, ...createPermissionMethods(simulator, 'cameraPermission') },
     clipboard,
     documents,

@@ -119,6 +119,11 @@ export function applyFieldDefaults(type, values) {
   return record;
 }
 
+/** Returns whether every declared field of `record` is valid. */
+export function isValidRecord(type, record) {
+  return FIELD_ENTRIES[type].every(([name, field]) => isValidFieldValue(field, record[name]));
+}
+
 /** Throws a RangeError that names the first invalid field of `record`. */
 export function validateRecord(type, record) {
   for (const [name, field] of FIELD_ENTRIES[type]) {

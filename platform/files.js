@@ -15,6 +15,12 @@ export const files = {
   exists: async (path) => getFile(path).exists,
   readBytes: (path) => getFile(path).bytes(),
   writeBytes: async (path, bytes) => prepareFile(path).write(bytes),
+  /** Returns a stored photo in the form that React Native's FormData uploads from disk. */
+  createFormFile: async (path) => ({
+    uri: getFile(path).uri,
+    name: 'photo.jpg',
+    type: 'image/jpeg',
+  }),
   moveIntoDocuments: (sourceUri, path) =>
     new File(sourceUri).move(prepareFile(path), { overwrite: true }),
 

@@ -12,6 +12,7 @@ import TileGrid from '../../components/TileGrid';
 import { radius, spacing } from '../../config/theme';
 import { useLogQuery } from '../../context/queries';
 import { useStyles } from '../../context/ThemeContext';
+import SessionBanner from '../more/account/SessionBanner';
 
 const RECENT_CATCH_COUNT = 5;
 
@@ -33,6 +34,7 @@ export default function FishHomeScreen({ navigation }) {
 
   return (
     <Screen title="Fish" isHome>
+      <SessionBanner />
       <QueryState query={query}>
         {() =>
           recentCatches.length > 0 ? (

@@ -6,6 +6,7 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import { usePlatform } from '../../context/AppContext';
+import AccountCard from './account/AccountCard';
 import PreferencesCard from './PreferencesCard';
 
 /** The More tab's home: preferences, and the way to the account, data and help screens. */
@@ -14,6 +15,7 @@ export default function MoreHomeScreen({ navigation }) {
   const openPage = (name) => () => navigation.navigate(name);
   return (
     <Screen title="More" isHome>
+      <AccountCard />
       <SectionHeader title="Preferences" />
       <PreferencesCard />
       <SectionHeader title="This phone" />

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../../components/Icon';
+import { useAppStore } from '../../context/AppContext';
 import { useTheme } from '../../context/ThemeContext';
 import { PAGES, TABS } from './routes';
 
@@ -26,8 +27,11 @@ function TabStack({ route }) {
 export default function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // Changing account remounts the tabs, and the user was in More.
+  const hasSwitchedLog = useAppStore('account', (account) => account.hasSwitchedLog);
   return (
     <Tabs.Navigator
+      initialRouteName={hasSwitchedLog ? 'More' : undefined}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,

@@ -1,9 +1,10 @@
 import { fishRoutes } from '../fish/routes';
 import FishHomeScreen from '../fish/FishHomeScreen';
+import { accountRoutes } from '../more/account/routes';
 import MoreHomeScreen from '../more/MoreHomeScreen';
 import { moreRoutes } from '../more/routes';
 
-const ROUTE_GROUPS = [fishRoutes, moreRoutes];
+const ROUTE_GROUPS = [fishRoutes, moreRoutes, accountRoutes];
 
 /** The bottom tabs, in order. A tab's home screen is the route `<name>Home`. */
 export const TABS = [

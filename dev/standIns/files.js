@@ -23,6 +23,7 @@ export async function openFiles() {
     exists: async (path) => objectUrls.has(path),
     readBytes: async (path) => new Uint8Array(await (await cache.match(`/${path}`)).arrayBuffer()),
     writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
+    createFormFile: async (path) => (await cache.match(`/${path}`)).blob(),
     moveIntoDocuments: async (uri, path) => writeBlob(path, await (await fetch(uri)).blob()),
     remove,
     async removeDirectory(directory) {

@@ -7,6 +7,23 @@ const RECORD_COLUMNS_V1 = `
   syncState TEXT NOT NULL,
   syncError TEXT`;
 
+const RECORD_TABLES_V1 = [
+  'catches',
+  'locations',
+  'moorings',
+  'photos',
+  'vessels',
+  'trips',
+  'fuelEntries',
+  'serviceEntries',
+  'reminders',
+];
+
+// What awaits a push and what awaits the purge, so that neither reads a whole table.
+const createSyncIndexes = (table) => `
+CREATE INDEX ${table}Pending ON ${table} (syncError) WHERE syncState != 'synced';
+CREATE INDEX ${table}Deleted ON ${table} (updatedAt) WHERE deleted = 1 AND createdAt IS NOT NULL;`;
+
 const CREATE_LOG = `
 CREATE TABLE keyValues (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
 
@@ -59,6 +76,9 @@ CREATE TABLE photos (${RECORD_COLUMNS_V1},
   ownerId TEXT, width INTEGER, height INTEGER, sortOrder INTEGER,
   localUri TEXT, uploadState TEXT NOT NULL DEFAULT 'pending');
 CREATE INDEX photosByOwner ON photos (ownerId, sortOrder);
+CREATE INDEX photosByTransfer ON photos (uploadState, localUri) WHERE deleted = 0;
+CREATE INDEX photosWithPurgedFile ON photos (localUri)
+  WHERE createdAt IS NULL AND localUri IS NOT NULL;
 
 CREATE TABLE vessels (${RECORD_COLUMNS_V1}, name TEXT, engineType TEXT, defaultRatio INTEGER);
 
@@ -78,6 +98,7 @@ CREATE TABLE serviceEntries (${RECORD_COLUMNS_V1},
 CREATE INDEX serviceEntriesByVessel ON serviceEntries (vesselId, date) WHERE deleted = 0;
 
 CREATE TABLE reminders (${RECORD_COLUMNS_V1}, vesselId TEXT, kind TEXT, label TEXT, dueDate TEXT);
+${RECORD_TABLES_V1.map(createSyncIndexes).join('')}
 `;
 
 /** Migrations of a log database. Entry N moves it to version N + 1; a released one never changes. */

@@ -11,6 +11,7 @@ export function createFakeFiles() {
       return contents.get(path);
     },
     writeBytes: async (path, bytes) => void contents.set(path, bytes),
+    createFormFile: async (path) => new Blob([await files.readBytes(path)]),
     moveIntoDocuments: (uri, path) => files.writeBytes(path, new Uint8Array(Buffer.from(uri))),
     remove: async (path) => void contents.delete(path),
     async removeDirectory(directory) {

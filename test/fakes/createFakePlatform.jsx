@@ -28,7 +28,7 @@ export function createFakePlatform(options) {
     maps: { MapView: FakeMapView, offlineAreas: createOfflineAreas(platform.simulator, 0) },
     share: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     system: {
-      appVersion: '0.0.0',
+      ...platform.system,
       getLocale: () => ({ countryCode: 'AU', timeZone: 'Australia/Brisbane' }),
       openSettings: jest.fn(),
       restart: jest.fn(),

@@ -15,6 +15,11 @@ function createKeyValueStorage() {
   };
 }
 
+/** A socket that never connects. Sync is correct without notifications. */
+class StubWebSocket {
+  close() {}
+}
+
 async function refuseRequest(config) {
   throw new Error(`No sendRequest was given to answer ${config.url}`);
 }
@@ -27,6 +32,7 @@ async function refuseRequest(config) {
 export function createServicePlatform({
   serverUrl = 'http://127.0.0.1',
   sendRequest,
+  WebSocket = StubWebSocket,
   ...simulatorState
 } = {}) {
   const simulator = createSimulator({ isOnline: Boolean(sendRequest), ...simulatorState });
@@ -34,6 +40,7 @@ export function createServicePlatform({
     simulator,
     serverUrl,
     httpAdapter: createHttpAdapter(simulator, sendRequest ?? refuseRequest),
+    WebSocket,
     createId: randomUUID,
     keyValueStorage: createKeyValueStorage(),
     documents: createFakeDocuments(),
@@ -44,5 +51,6 @@ export function createServicePlatform({
     location: createLocation(simulator),
     network: createNetwork(simulator),
     sqlite: createFakeSqlite(),
+    system: { appVersion: '0.0.0' },
   };
 }

@@ -1,0 +1,144 @@
+import { useMutation } from '@tanstack/react-query';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import SectionHeader from '../../../components/SectionHeader';
+import StatisticRow from '../../../components/StatisticRow';
+import SummaryCard from '../../../components/SummaryCard';
+import { useAppStore, useServices, useStores } from '../../../context/AppContext';
+import { useFeedback } from '../../../context/FeedbackContext';
+import { useLogQuery } from '../../../context/queries';
+import { UserError } from '../../../domain/errors';
+import { describeRecordCounts, describeUnsyncedRecords } from '../../../domain/syncSummary';
+import { describeAccountError } from '../../../services/accounts/accountErrors';
+import { countLiveRecords } from '../../../services/accounts/logs';
+import { getBacklog } from '../../../services/sync/backlog';
+import SyncStatus from './SyncStatus';
+import { useBacklog } from './useBacklog';
+
+const STATISTIC_LABELS = { catch: 'Catches', location: 'Marks', photo: 'Photos' };
+
+function createSignOutDialog(email, unsyncedText) {
+  return unsyncedText
+    ? {
+        title: 'Sign out before backing up?',
+        message: `Not backed up yet: ${unsyncedText}. Your log stays on this phone, hidden, and backup carries on when you next sign in here as ${email}.`,
+        confirmLabel: 'Sign out anyway',
+        cancelLabel: 'Stay signed in',
+        isDestructive: true,
+      }
+    : {
+        title: 'Sign out?',
+        message: `Your log is backed up. It will be hidden on this phone until you sign in again as ${email}.`,
+        confirmLabel: 'Sign out',
+      };
+}
+
+function createDeletionDialog(email) {
+  return {
+    title: 'Delete your account?',
+    message: `This erases every catch, mark, boat record and photo of ${email} from the backup and from this phone. It can’t be undone. To keep a copy, first save a backup file from More.`,
+    confirmLabel: 'Delete everything',
+    isDestructive: true,
+  };
+}
+
+function LogSummary({ email }) {
+  const { data: counts } = useLogQuery(['liveCounts'], ({ database }) =>
+    countLiveRecords(database),
+  );
+  const statistics = Object.entries(STATISTIC_LABELS).map(([type, label]) => ({
+    label,
+    parts: counts ? [{ value: counts[type].toLocaleString('en-AU') }] : null,
+  }));
+  return (
+    <SummaryCard>
+      <AppText variant="section" color="onSummary">
+        {email}
+      </AppText>
+      <StatisticRow statistics={statistics} isOnSummary />
+    </SummaryCard>
+  );
+}
+
+function Rejections() {
+  const rejections = useBacklog().data?.rejections ?? [];
+  if (rejections.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Only on this phone" />
+      <RowGroup>
+        {rejections.map(({ type, reason, recordCount, name }) => (
+          <ListRow
+            key={`${type} ${reason}`}
+            title={(recordCount === 1 && name) || describeRecordCounts({ [type]: recordCount })}
+            subtitle={reason}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+/** The signed-in account: its backup, sign-out and deletion. */
+export default function AccountScreen() {
+  const { database } = useServices();
+  const { signOut, deleteAccount } = useStores().account.getState();
+  const email = useAppStore('account', (account) => account.email);
+  const { confirm, showError } = useFeedback();
+
+  const signingOut = useMutation({
+    mutationFn: signOut,
+    onError: (error) => showError('Still signed in', error),
+  });
+  const deletion = useMutation({
+    mutationFn: deleteAccount,
+    onError: (error) =>
+      showError('Account not deleted', new UserError(describeAccountError(error))),
+  });
+
+  async function confirmSignOut() {
+    const unsyncedText = describeUnsyncedRecords(await getBacklog(database));
+    if (await confirm(createSignOutDialog(email, unsyncedText))) signingOut.mutate();
+  }
+
+  async function confirmDeletion() {
+    if (await confirm(createDeletionDialog(email))) deletion.mutate();
+  }
+
+  return (
+    <Screen title="Account">
+      <LogSummary email={email} />
+      <Card isFlush>
+        <SyncStatus hasSyncNow />
+      </Card>
+      <Rejections />
+      <RowGroup>
+        <ListRow
+          icon="lock-closed-outline"
+          title="Your spots stay yours"
+          subtitle="Other anglers can’t see your log, and photos are stored without their position."
+        />
+      </RowGroup>
+      <Button
+        label="Sign out"
+        icon="log-out-outline"
+        variant="secondary"
+        isLoading={signingOut.isPending}
+        isDisabled={deletion.isPending}
+        onPress={confirmSignOut}
+      />
+      <Button
+        label="Delete account"
+        icon="trash-outline"
+        variant="dangerText"
+        isLoading={deletion.isPending}
+        onPress={confirmDeletion}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { FormProvider, useForm } from 'react-hook-form';
+import { object, string } from 'yup';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import FormTextField from '../../../components/fields/FormTextField';
+import Screen from '../../../components/Screen';
+import { useServices } from '../../../context/AppContext';
+import {
+  describeAccountError,
+  INVALID_EMAIL_MESSAGE,
+} from '../../../services/accounts/accountErrors';
+import { requestCode } from '../../../services/api/auth';
+import StepIntroduction from './StepIntroduction';
+
+const SCHEMA = object({
+  email: string().trim().required(INVALID_EMAIL_MESSAGE).email(INVALID_EMAIL_MESSAGE),
+});
+
+/**
+ * Asks for an email address and sends a code to it.
+ * @param {boolean} isReauthentication Fixes the address: changing account takes a sign-out.
+ */
+export default function EmailStep({ initialEmail, isReauthentication, onCodeSent }) {
+  const { api } = useServices();
+  const form = useForm({ defaultValues: { email: initialEmail }, resolver: yupResolver(SCHEMA) });
+  const { isSubmitting } = form.formState;
+
+  const sendCode = form.handleSubmit(async ({ email }) => {
+    try {
+      await requestCode(api, email);
+      onCodeSent(email);
+    } catch (error) {
+      form.setError('email', { message: describeAccountError(error) });
+    }
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title="Sign in"
+        footer={<Button label="Email me a code" isLoading={isSubmitting} onPress={sendCode} />}
+      >
+        {isReauthentication ? (
+          <StepIntroduction icon="key-outline" title="Welcome back">
+            Your log is safe on this phone. Confirm it’s you to keep backing it up.
+          </StepIntroduction>
+        ) : (
+          <StepIntroduction icon="cloud-upload-outline" title="Never lose a catch">
+            Back up your log and photos, and find them on any phone you sign in to.
+          </StepIntroduction>
+        )}
+        <FormTextField
+          name="email"
+          label="Email"
+          placeholder="name@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus={!isReauthentication}
+          readOnly={isReauthentication}
+          enterKeyHint="send"
+          onSubmitEditing={isSubmitting ? undefined : sendCode}
+        />
+        <AppText variant="secondary" color="textMuted">
+          {isReauthentication
+            ? 'To use another email, sign out first in More, under Account.'
+            : 'No password needed. New to Tidemark? This creates your account. What you’ve logged on this phone joins it.'}
+        </AppText>
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,7 @@
+import AccountScreen from './AccountScreen';
+import SignInScreen from './SignInScreen';
+
+export const accountRoutes = {
+  pages: { Account: AccountScreen },
+  modals: { SignIn: SignInScreen },
+};

@@ -1,0 +1,48 @@
+import { RECORD_TYPES } from '../../domain/recordTypes';
+import { convertRow, TABLES } from '../records/tables';
+import { mergeNewerRecords } from '../sync/mergeRecords';
+
+const COPY_BATCH_SIZE = 500;
+
+/** Returns the number of live records of each type. */
+export function countLiveRecords(database) {
+  const columns = RECORD_TYPES.map(
+    (type) => `(SELECT count(*) FROM ${TABLES[type].name} WHERE deleted = 0) AS "${type}"`,
+  );
+  return database.getFirst(`SELECT ${columns.join(', ')}`);
+}
+
+async function copyRecords(source, destination, type) {
+  let rows = [];
+  do {
+    rows = await source.database.getAll(
+      `SELECT * FROM ${TABLES[type].name} WHERE id > ? ORDER BY id LIMIT ${COPY_BATCH_SIZE}`,
+      [rows[rows.length - 1]?.id ?? ''],
+    );
+    const records = rows.map((row) => convertRow(type, row));
+    await destination.database.runTransaction((transaction) =>
+      mergeNewerRecords(transaction, type, records),
+    );
+  } while (rows.length === COPY_BATCH_SIZE);
+}
+
+async function copyPhotoFiles(source, destination, files) {
+  const rows = await source.database.getAll(
+    'SELECT id, localUri FROM photos WHERE localUri IS NOT NULL',
+  );
+  for (const { id, localUri } of rows) {
+    if (!(await files.exists(localUri))) continue;
+    const destinationUri = destination.photos.getLocalUri(id);
+    await files.writeBytes(destinationUri, await files.readBytes(localUri));
+    await destination.database.run('UPDATE photos SET localUri = ? WHERE id = ?', [
+      destinationUri,
+      id,
+    ]);
+  }
+}
+
+/** Merges the records and photo files of `source` into `destination`. It is safe to repeat. */
+export async function copyLog(source, destination, files) {
+  for (const type of RECORD_TYPES) await copyRecords(source, destination, type);
+  await copyPhotoFiles(source, destination, files);
+}
