@@ -22,7 +22,10 @@ export default function App({ platform, children }) {
   useEffect(() => {
     openApplication(platform).then(
       (openedApplication) => setLaunch({ application: openedApplication }),
-      (launchError) => setLaunch({ error: launchError }),
+      (launchError) => {
+        console.error(launchError);
+        setLaunch({ error: launchError });
+      },
     );
   }, [platform]);
 

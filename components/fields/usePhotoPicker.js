@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { usePlatform, useServices } from '../../context/AppContext';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -15,9 +15,10 @@ export function usePhotoPicker(onPhoto) {
   const { showError } = useFeedback();
   const [isImporting, setIsImporting] = useState(false);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const [checkPermission] = useState(() => async () => {
-    setIsCameraDenied((await camera.getPermission()) === 'blocked');
-  });
+  const checkPermission = useCallback(
+    () => camera.getPermission().then((permission) => setIsCameraDenied(permission === 'blocked')),
+    [camera],
+  );
 
   async function importPhoto(getAsset, isFromLibrary) {
     try {
@@ -34,11 +35,11 @@ export function usePhotoPicker(onPhoto) {
   }
 
   // Android may kill the app while the camera is open, and hands over the photo at the next launch.
-  const recoverPendingPhoto = useEffectEvent(() => importPhoto(camera.getPendingPhoto, false));
+  const importPendingPhoto = useEffectEvent((asset) => importPhoto(() => asset, false));
   useEffect(() => {
     checkPermission();
-    recoverPendingPhoto();
-  }, [checkPermission]);
+    camera.getPendingPhoto().then((asset) => importPendingPhoto(asset));
+  }, [camera, checkPermission]);
   useForegroundEffect(checkPermission);
 
   async function takePhoto() {

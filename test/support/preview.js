@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 const BUNDLE_TIMEOUT_MS = 240_000;
+const LAUNCH_TIMEOUT_MS = 90_000;
 const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
 // A failed request is the browser's message, and React Navigation causes the deprecation notice.
 const IGNORED_MESSAGES = /Failed to load resource|props\.pointerEvents is deprecated/;
@@ -25,7 +26,7 @@ function setLargeText(isLarge) {
 /** Returns the actions of a user of the preview in `page`. Controls are found by accessible name. */
 export function createPhone(page) {
   const waitForLaunch = () =>
-    page.waitForFunction(() => window.preview, null, { timeout: BUNDLE_TIMEOUT_MS });
+    page.waitForFunction(() => window.preview, null, { timeout: LAUNCH_TIMEOUT_MS });
   const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true });
 
   async function saveScreenshot(directory, name) {
