@@ -7,10 +7,12 @@ import { createElement } from 'react';
 
 import App from './App';
 import GridMap from './components/map/grid/GridMap';
+import { alarm } from './platform/alarm';
 import { camera } from './platform/camera';
 import { clipboard } from './platform/clipboard';
 import DateTimePicker from './platform/DateTimePicker';
 import { documents } from './platform/documents';
+import { dialer } from './platform/dialer';
 import { files } from './platform/files';
 import { haptics } from './platform/haptics';
 import { images } from './platform/images';
@@ -30,8 +32,10 @@ const platform = {
   createId: randomUUID,
   keyValueStorage: AsyncStorage,
   WebSocket,
+  alarm,
   camera,
   clipboard,
+  dialer,
   documents,
   files,
   haptics,

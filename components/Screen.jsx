@@ -8,12 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../config/theme';
 import { useStyles } from '../context/ThemeContext';
 import Header from './Header';
+import SosButton from './SosButton';
 
 const FOOTER_HEIGHT = sizes.button + 2 * spacing.md;
 
 /**
  * The frame of every screen: header, padded scrolling content, and a footer that stays above the
- * keyboard. A page in a tab gets a back button, and a screen over the tabs a close button.
+ * keyboard. A page in a tab gets back and SOS buttons, and a screen over the tabs a close button.
  * @param {boolean} [isHome] Set on the first screen of a tab.
  * @param {boolean} [isScrollable] False hands the unpadded area to a list or a map.
  * @param {import('react').ReactNode} [actions] Icon buttons for the header.
@@ -41,6 +42,7 @@ export default function Screen({
     <View style={styles.screen}>
       <Header title={title} leaveButton={isHome ? null : leaveButton} onLeave={navigation.goBack}>
         {actions}
+        {isInTab && <SosButton />}
       </Header>
       {isScrollable ? (
         <KeyboardAwareScrollView

@@ -9,10 +9,11 @@ export const MARK_KINDS = {
   location: { label: 'Waypoint', pluralLabel: 'Waypoints', icon: 'flag', color: '#0F766E' },
 };
 
-/** Every kind of marker that a map draws: the user's marks, and reference points. */
+/** Every kind of marker that a map draws: the user's marks, reference points and a man overboard. */
 export const MARKER_KINDS = {
   ...MARK_KINDS,
   ramp: { label: 'Boat ramp', pluralLabel: 'Boat ramps', icon: 'trail-sign', color: '#455A75' },
+  manOverboard: { label: 'Man overboard', icon: 'help-buoy', color: '#C62828' },
 };
 
 /** Markers keep their colours in both themes, so their glyph and outline are always white. */

@@ -6,6 +6,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import GridMap from '../components/map/grid/GridMap';
 import { version } from '../package.json';
+import { alarm } from '../platform/alarm';
 import { camera } from '../platform/camera';
 import { clipboard } from '../platform/clipboard';
 import { images } from '../platform/images';
@@ -35,8 +36,11 @@ export async function createPreviewPlatform(simulator) {
     createId: randomUUID,
     keyValueStorage: AsyncStorage,
     WebSocket,
+    alarm,
     camera: { ...camera, ...createPermissionMethods(simulator, 'cameraPermission') },
     clipboard,
+    // Like a tablet with no phone, so that the preview never dials an emergency number.
+    dialer: { open: async () => false },
     documents,
     files: await openFiles(),
     haptics: { notifySuccess: doNothing },

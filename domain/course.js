@@ -2,24 +2,25 @@ import { magvar } from 'magvar';
 
 import { getClosestApproach } from './courseLine';
 import { getBearingDegrees, getDistanceKm, KM_PER_NM, toRadians } from './geo';
-import { MINUTE_MS } from './time';
+import { hasPoorAccuracy } from './positionInput';
+import { formatClockTime, MINUTE_MS } from './time';
 import { mpsToKnots } from './units';
 
 /**
  * @typedef {{ lat: number, lon: number }} Coordinates
- * @typedef {Coordinates & { name: string, kind: string, locationId?: string, catchId?: string }} Target
+ * @typedef {Coordinates & { name: string, kind: string, locationId?: string, catchId?: string,
+ *   rampId?: string }} Target
  * @typedef {object} Course
  * @property {Target | null} target null while a man overboard course waits for its first fix
  * @property {Coordinates[]} track the points travelled so far
  * @property {number | null} arrivedAt epoch milliseconds
- * @property {{ reportedAt: number, fixTime: number | null } | null} manOverboard
+ * @property {{ reportedAt: number, fixTime: number | null, locationId: string } | null} manOverboard
  */
 
 export const ARRIVAL_RADIUS_M = 50;
 export const STALE_FIX_MS = 15_000;
 // Below about one knot, the GPS heading is noise.
 const MIN_MOVING_SPEED_MPS = 0.5;
-const MAX_USABLE_ACCURACY_M = 100;
 const ON_COURSE_TOLERANCE_DEGREES = 2;
 const MIN_TRACK_SPACING_M = 20;
 const MAX_TRACK_POINT_COUNT = 500;
@@ -31,6 +32,11 @@ export function createCourse(target, manOverboard = null) {
   return { target, track: [], arrivedAt: null, manOverboard };
 }
 
+/** Tests whether `course` exists and has not yet arrived. */
+export function isCourseUnderway(course) {
+  return course?.arrivedAt === null;
+}
+
 /** Returns the age of `position` in milliseconds, and 0 if the GPS clock is ahead of `now`. */
 export function getFixAgeMs(position, now) {
   return Math.max(0, now - position.timestamp);
@@ -39,11 +45,6 @@ export function getFixAgeMs(position, now) {
 /** Tests whether `position` is too old to steer by. */
 export function isFixStale(position, now) {
   return getFixAgeMs(position, now) >= STALE_FIX_MS;
-}
-
-/** Tests whether `position` is too inaccurate for the track and the arrival alert. */
-export function isFixInaccurate(position) {
-  return position.accuracyM > MAX_USABLE_ACCURACY_M;
 }
 
 // iOS reports an unknown speed or heading as -1.
@@ -92,7 +93,7 @@ export function formatSteering(steeringDegrees) {
 /** Formats a time to go, such as "14 min" or "2 h 5 min". */
 export function formatTimeToGo(milliseconds) {
   const totalMinutes = Math.round(milliseconds / MINUTE_MS);
-  if (totalMinutes === 0) return 'under 1 min';
+  if (totalMinutes === 0) return '<1 min';
   if (totalMinutes < 60) return `${totalMinutes} min`;
   const hours = Math.floor(totalMinutes / 60);
   return hours < 24
@@ -107,11 +108,19 @@ export function formatFixAge(milliseconds) {
     : formatTimeToGo(milliseconds);
 }
 
+/** Says when the man overboard mark was made, and from how old a fix. */
+export function describeManOverboard({ reportedAt, fixTime }, timeZone) {
+  const report = `Man overboard at ${formatClockTime(reportedAt, timeZone)}.`;
+  if (fixTime === null) return `${report} The first GPS fix will be marked.`;
+  const gapText = formatFixAge(Math.abs(reportedAt - fixTime));
+  return `${report} Marked from a fix ${gapText} ${fixTime > reportedAt ? 'later' : 'old'}.`;
+}
+
 /** A fast boat can cross the whole arrival circle between two fixes, so the segment counts too. */
 function hasReachedTarget(target, position, previousPosition) {
   const isConsecutive =
     previousPosition &&
-    !isFixInaccurate(previousPosition) &&
+    !hasPoorAccuracy(previousPosition) &&
     !isFixStale(previousPosition, position.timestamp);
   const origin = isConsecutive ? previousPosition : position;
   return getClosestApproach(origin, position, target).offsetKm * 1000 <= ARRIVAL_RADIUS_M;
@@ -127,13 +136,34 @@ function extendTrack(track, { lat, lon }) {
 }
 
 /**
+ * Tests whether `position` should become the man overboard mark: there was no recent fix when the
+ * button was pressed, and `position` is nearer in time to that moment.
+ */
+function isBetterManOverboardFix({ reportedAt, fixTime }, position) {
+  if (fixTime === null) return true;
+  const fixAgeMs = reportedAt - fixTime;
+  return (
+    fixAgeMs > MAX_MAN_OVERBOARD_FIX_AGE_MS && Math.abs(position.timestamp - reportedAt) < fixAgeMs
+  );
+}
+
+function markManOverboard(manOverboard, { lat, lon, timestamp }) {
+  const { locationId } = manOverboard;
+  const target = { kind: 'manOverboard', name: 'Man overboard', lat, lon, locationId };
+  return createCourse(target, { ...manOverboard, fixTime: timestamp });
+}
+
+/**
  * Returns `course` after one more fix, or the same object if nothing changed.
  * `arrivedAt` is set once, and never for a man overboard.
  * @param {Course} course
  * @returns {Course}
  */
 export function advanceCourse(course, position, previousPosition = null) {
-  if (!course.target || isFixInaccurate(position)) return course;
+  if (course.manOverboard && isBetterManOverboardFix(course.manOverboard, position)) {
+    return markManOverboard(course.manOverboard, position);
+  }
+  if (hasPoorAccuracy(position)) return course;
   const track = extendTrack(course.track, position);
   const isArriving =
     !course.manOverboard &&
@@ -141,18 +171,6 @@ export function advanceCourse(course, position, previousPosition = null) {
     hasReachedTarget(course.target, position, previousPosition);
   if (isArriving) return { ...course, track, arrivedAt: position.timestamp };
   return track === course.track ? course : { ...course, track };
-}
-
-/**
- * Tests whether `position` should become the man overboard mark: there was no recent fix when the
- * button was pressed, and `position` is nearer in time to that moment.
- */
-export function isBetterManOverboardFix({ reportedAt, fixTime }, position) {
-  if (fixTime === null) return true;
-  const fixAgeMs = reportedAt - fixTime;
-  return (
-    fixAgeMs > MAX_MAN_OVERBOARD_FIX_AGE_MS && Math.abs(position.timestamp - reportedAt) < fixAgeMs
-  );
 }
 
 /**

@@ -11,11 +11,14 @@ import {
   toRadians,
 } from './geo';
 import { isPointInMultiPolygon } from './polygon';
+import { formatKilometres, formatNauticalMiles } from './units';
 
 export const HAZARD_KINDS = ['snag', 'obstacle'];
 const HAZARD_CORRIDOR_KM = 0.1;
 // Over this length a great circle stays within a few metres of a straight line in degrees.
 const MAX_SEGMENT_KM = 10;
+const MIN_NAUTICAL_MILE_DISTANCE_KM = 0.5;
+const LAND_AT_BOAT_KM = 0.06;
 
 /**
  * Returns how close the line from `origin` to `destination` comes to `point` (`offsetKm`), and how
@@ -117,4 +120,23 @@ export function findLandCrossing(origin, destination, landTiles) {
     }
   }
   return null;
+}
+
+function formatDistanceAhead(km) {
+  return `${km < MIN_NAUTICAL_MILE_DISTANCE_KM ? formatKilometres(km) : formatNauticalMiles(km)} ahead`;
+}
+
+/** Returns the warning for a non-empty result of `findHazardsAhead`. */
+export function describeHazardsAhead([{ hazard, offsetKm, alongKm }, ...laterHazards]) {
+  const moreText = laterHazards.length > 0 ? `, then ${laterHazards.length} more` : '';
+  const offsetText = `${formatKilometres(offsetKm)} off your line`;
+  return `Saved ${hazard.kind} ${offsetText}, ${formatDistanceAhead(alongKm)}${moreText}`;
+}
+
+/** Returns the warning for a `crossing` that `findLandCrossing` found. */
+export function describeLandCrossing(position, crossing) {
+  const distanceKm = getDistanceKm(position, crossing);
+  return distanceKm < LAND_AT_BOAT_KM
+    ? 'Your line crosses land from where you are'
+    : `Your line crosses land ${formatDistanceAhead(distanceKm)}`;
 }

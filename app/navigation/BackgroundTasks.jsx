@@ -1,9 +1,11 @@
 import { useBackgroundSync } from '../../context/useBackgroundSync';
+import { useCourseTracking } from '../../context/useCourseTracking';
 import { useReferenceRefresh } from '../../context/useReferenceRefresh';
 
 /** Runs the work that goes on whichever screen is open. It renders nothing. */
 export default function BackgroundTasks() {
   useBackgroundSync();
+  useCourseTracking();
   useReferenceRefresh();
   return null;
 }

@@ -1,14 +1,20 @@
+import BoatHomeScreen from '../boat/BoatHomeScreen';
+import { emergencyRoutes } from '../emergency/routes';
 import { fishRoutes } from '../fish/routes';
 import FishHomeScreen from '../fish/FishHomeScreen';
 import { accountRoutes } from '../more/account/routes';
 import MoreHomeScreen from '../more/MoreHomeScreen';
 import { moreRoutes } from '../more/routes';
+import NavHomeScreen from '../nav/NavHomeScreen';
+import { navRoutes } from '../nav/routes';
 
-const ROUTE_GROUPS = [fishRoutes, moreRoutes, accountRoutes];
+const ROUTE_GROUPS = [fishRoutes, navRoutes, emergencyRoutes, moreRoutes, accountRoutes];
 
 /** The bottom tabs, in order. A tab's home screen is the route `<name>Home`. */
 export const TABS = [
   { name: 'Fish', icon: 'fish', HomeScreen: FishHomeScreen },
+  { name: 'Boat', icon: 'boat', HomeScreen: BoatHomeScreen },
+  { name: 'Nav', icon: 'compass', HomeScreen: NavHomeScreen },
   { name: 'More', icon: 'ellipsis-horizontal-circle', HomeScreen: MoreHomeScreen },
 ];
 

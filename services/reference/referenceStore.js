@@ -14,7 +14,10 @@ export function isForRegion(record, regionCode) {
 export function createReferenceStore({ database, api }) {
   const changeEmitter = createEmitter();
 
-  const getBundled = (type) => REFERENCE_TYPES[type].loadBundled?.() ?? [];
+  const getBundled = (type, regionCode = null) =>
+    (REFERENCE_TYPES[type].loadBundled?.() ?? []).filter((record) =>
+      isForRegion(record, regionCode),
+    );
   const getCopy = (type) =>
     database.getFirst('SELECT * FROM referenceCopies WHERE type = ?', [type]);
 
@@ -53,7 +56,7 @@ export function createReferenceStore({ database, api }) {
     async getAll(type, regionCode) {
       const copy = await getCopy(type);
       if (copy && copy.regionCode === regionCode) return readRecords(database, type);
-      return getBundled(type).filter((record) => isForRegion(record, regionCode));
+      return getBundled(type, regionCode);
     },
 
     /** Returns the downloaded records of `type` that intersect `bounds`. */

@@ -8,7 +8,6 @@ import {
   formatSteering,
   formatTimeToGo,
   getCourseFigures,
-  isBetterManOverboardFix,
   isFixStale,
 } from '../../domain/course';
 import { getDestination } from '../../domain/geo';
@@ -103,7 +102,7 @@ test.each([
 });
 
 test.each([
-  [20_000, 'under 1 min'],
+  [20_000, '<1 min'],
   [840_000, '14 min'],
   [3_599_000, '1 h 0 min'],
   [97_200_000, '1 d 3 h'],
@@ -175,16 +174,17 @@ describe('track', () => {
   });
 });
 
-describe('isBetterManOverboardFix', () => {
-  const nextFix = createFix(TARGET, { timestamp: NOW + 2000 });
+describe('the man overboard mark', () => {
+  const nextFix = createFixSouthOfTarget(200, { timestamp: NOW + 2000 });
 
   test.each([
-    ['accepts the first fix when there was none', null, true],
-    ['keeps a mark made from a recent fix', NOW - 40_000, false],
-    ['replaces a mark made from an hour-old fix', NOW - 3_600_000, true],
-    ['keeps a mark that was already replaced', NOW + 1000, false],
-  ])('%s', (_, fixTime, expected) => {
-    expect(isBetterManOverboardFix({ reportedAt: NOW, fixTime }, nextFix)).toBe(expected);
+    ['is the first fix when there was none', null, nextFix.lat],
+    ['stays when it came from a recent fix', NOW - 40_000, TARGET.lat],
+    ['moves to the next fix when it came from an hour-old one', NOW - 3_600_000, nextFix.lat],
+    ['does not move a second time', NOW + 1000, TARGET.lat],
+  ])('%s', (_, fixTime, expectedLat) => {
+    const course = createCourse(fixTime && TARGET, { reportedAt: NOW, fixTime });
+    expect(advanceCourse(course, nextFix).target.lat).toBe(expectedLat);
   });
 });
 

@@ -15,6 +15,7 @@ export function createFakePlatform(options) {
   const platform = createServicePlatform(options);
   return {
     ...platform,
+    alarm: { signalArrival: jest.fn() },
     camera: {
       ...createPermissionMethods(platform.simulator, 'cameraPermission'),
       takePhoto: jest.fn(async () => ({ uri: 'file:///cache/camera.jpg', exif: null })),
@@ -22,6 +23,7 @@ export function createFakePlatform(options) {
       getPendingPhoto: jest.fn(async () => null),
     },
     clipboard: { copyText: jest.fn(async () => true), readText: jest.fn(async () => '') },
+    dialer: { open: jest.fn(async () => true) },
     haptics: { notifySuccess: jest.fn() },
     images: { ...platform.images, captureView: jest.fn(async () => 'file:///cache/capture.jpg') },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },

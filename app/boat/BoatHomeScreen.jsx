@@ -1,0 +1,31 @@
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Screen from '../../components/Screen';
+import TileGrid from '../../components/TileGrid';
+
+/** The Boat tab's home: saving marks, the shortcuts and the nearest moorings. */
+export default function BoatHomeScreen({ navigation }) {
+  const openPage = (name, params) => () => navigation.navigate(name, params);
+  const tiles = [
+    { label: 'Moorings', icon: 'boat-outline', onPress: openPage('Moorings') },
+    { label: 'Emergency', icon: 'call-outline', tone: 'danger', onPress: openPage('Emergency') },
+  ];
+
+  return (
+    <Screen title="Boat" isHome>
+      <ButtonRow>
+        <Button
+          label="Save Mooring"
+          icon="boat-outline"
+          onPress={openPage('MarkForm', { kind: 'mooring' })}
+        />
+        <Button
+          label="Save Obstacle"
+          icon="warning-outline"
+          onPress={openPage('MarkForm', { kind: 'snag' })}
+        />
+      </ButtonRow>
+      <TileGrid tiles={tiles} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import Banner from '../../../components/Banner';
+import GpsBanner from '../../../components/course/GpsBanner';
+import { useAppStore, useStores } from '../../../context/AppContext';
+import { describeManOverboard } from '../../../domain/course';
+import { describeHazardsAhead, describeLandCrossing } from '../../../domain/courseLine';
+import { getDeviceTimeZone } from '../../../domain/time';
+
+function HazardNotice() {
+  const { session } = useStores();
+  const hasSeenNotice = useAppStore('session', (state) => state.hasSeenHazardNotice);
+  if (hasSeenNotice) return null;
+  return (
+    <Banner
+      message="Straight line – check charts for hazards"
+      actionLabel="OK"
+      onAction={() => session.setState({ hasSeenHazardNotice: true })}
+    />
+  );
+}
+
+/**
+ * The banners over the course map. None of them ever says that the line is clear.
+ * @param {ReturnType<import('./useLineWarnings').default>} warnings
+ */
+export default function CourseNotices({ course, gps, warnings }) {
+  const { manOverboard, arrivedAt, target } = course;
+  const { hazardsAhead, landCrossing, hasFailed } = warnings;
+  return (
+    <>
+      {manOverboard && (
+        <Banner
+          tone="danger"
+          icon="help-buoy"
+          message={describeManOverboard(manOverboard, getDeviceTimeZone())}
+        />
+      )}
+      {arrivedAt !== null && <Banner tone="success" message={`You reached ${target.name}`} />}
+      <GpsBanner gps={gps} />
+      {landCrossing && (
+        <Banner tone="danger" message={describeLandCrossing(gps.position, landCrossing)} />
+      )}
+      {hazardsAhead.length > 0 && (
+        <Banner tone="warning" message={describeHazardsAhead(hazardsAhead)} />
+      )}
+      {hasFailed && <Banner tone="warning" message="Saved hazards and land couldn’t be checked" />}
+      {!manOverboard && <HazardNotice />}
+    </>
+  );
+}

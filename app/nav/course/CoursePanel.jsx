@@ -1,0 +1,144 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Button from '../../../components/Button';
+import StatisticRow from '../../../components/StatisticRow';
+import { radius, shadows, spacing } from '../../../config/theme';
+import { useStyles } from '../../../context/ThemeContext';
+import { useStaleFixAge } from '../../../context/useStaleFixAge';
+import { formatSteering, formatTimeToGo, getCourseFigures } from '../../../domain/course';
+import { formatClockTime, getDeviceTimeZone } from '../../../domain/time';
+import { formatBearing, formatKilometres, getNauticalMileParts } from '../../../domain/units';
+import SteeringDial from './SteeringDial';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+const UNKNOWN_FIGURES = {
+  distanceKm: null,
+  bearingDegrees: null,
+  speedKnots: null,
+  headingDegrees: null,
+  steeringDegrees: null,
+  timeToGoMs: null,
+};
+
+/** The distance and bearing from a stale fix still help. Its speed and heading would mislead. */
+function getFigures(position, target, isStale) {
+  if (!position || !target) return UNKNOWN_FIGURES;
+  return getCourseFigures(isStale ? { ...position, speedMps: null } : position, target);
+}
+
+function describeDirection({ bearingDegrees, steeringDegrees }) {
+  if (bearingDegrees === null) return 'Waiting for GPS';
+  if (steeringDegrees === null) return `Head ${formatBearing(bearingDegrees)} true`;
+  return formatSteering(steeringDegrees);
+}
+
+function listStatistics(
+  { bearingDegrees, magneticBearingDegrees, speedKnots, timeToGoMs },
+  position,
+) {
+  const bearing =
+    bearingDegrees === null
+      ? { label: 'Bearing', parts: null }
+      : {
+          label: `Bearing, ${formatBearing(magneticBearingDegrees)} M`,
+          parts: [{ value: formatBearing(bearingDegrees), unit: 'T' }],
+        };
+  const speed = {
+    label: 'Speed',
+    parts: speedKnots === null ? null : [{ value: speedKnots.toFixed(1), unit: 'kn' }],
+  };
+  const eta =
+    timeToGoMs === null
+      ? { label: 'ETA', parts: null }
+      : {
+          label: `ETA, ${formatTimeToGo(timeToGoMs)}`,
+          parts: [{ value: formatClockTime(position.timestamp + timeToGoMs, getDeviceTimeZone()) }],
+        };
+  return [bearing, speed, eta];
+}
+
+/** The figures to steer by, and End Course. */
+export default function CoursePanel({ course, position, onEnd }) {
+  const styles = useStyles(createStyles);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isStale = useStaleFixAge(position) !== null;
+  const figures = getFigures(position, course.target, isStale);
+  const { distanceKm, bearingDegrees, headingDegrees } = figures;
+  const isLive = distanceKm !== null && !isStale;
+  const distanceText = distanceKm === null ? '–' : getNauticalMileParts(distanceKm)[0].value;
+  const accentColor = isLive ? 'primary' : 'textMuted';
+
+  return (
+    <View style={styles.panel}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.figures}>
+        <View style={styles.summary}>
+          <SteeringDial
+            bearingDegrees={bearingDegrees}
+            headingDegrees={headingDegrees}
+            color={accentColor}
+            size={isCompact ? 96 : 120}
+          />
+          <View style={styles.distance}>
+            <AppText
+              variant="display"
+              color={isLive ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={1.2}
+            >
+              {distanceText}
+              <AppText variant="section" color="textMuted" style={styles.unit}>
+                {' nm'}
+              </AppText>
+            </AppText>
+            <View style={styles.metricLine}>
+              {distanceKm !== null && (
+                <AppText color="textMuted">{`${formatKilometres(distanceKm)} to go`}</AppText>
+              )}
+              {isStale && <Badge label="Stale" tone="danger" />}
+            </View>
+            <AppText variant="section" color={accentColor}>
+              {describeDirection(figures)}
+            </AppText>
+          </View>
+        </View>
+        <View style={styles.statistics}>
+          <StatisticRow statistics={listStatistics(figures, position)} />
+        </View>
+        <AppText variant="caption" color="textMuted">
+          Alerts stop while the phone is locked or in another app.
+        </AppText>
+      </ScrollView>
+      <Button
+        label="End Course"
+        variant={course.arrivedAt === null ? 'secondary' : 'primary'}
+        onPress={onEnd}
+      />
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    panel: {
+      maxHeight: '62%',
+      gap: spacing.sm,
+      padding: spacing.lg,
+      paddingBottom: spacing.md,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.surface,
+      ...shadows.floating,
+    },
+    figures: { gap: spacing.sm },
+    summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+    distance: { flex: 1 },
+    unit: { fontWeight: '400', lineHeight: 62 },
+    metricLine: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
+    statistics: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+  });

@@ -1,0 +1,86 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import Screen from '../../../components/Screen';
+import { useAppStore, useStores } from '../../../context/AppContext';
+import { useFeedback } from '../../../context/FeedbackContext';
+import { useKeepAwake } from '../../../context/useKeepAwake';
+import { useLivePosition } from '../../../context/usePosition';
+import CourseMap from './CourseMap';
+import CoursePanel from './CoursePanel';
+
+const END_MAN_OVERBOARD_DIALOG = {
+  title: 'End the man overboard course?',
+  message: 'Its mark stays in Saved Waypoints.',
+  confirmLabel: 'End Course',
+  cancelLabel: 'Keep Course',
+  isDestructive: true,
+};
+
+/** Leads to the target's record, or offers to save a target that has none. */
+function TargetButton({ target, navigation }) {
+  const { lat, lon, locationId, catchId, rampId } = target;
+  const routeName =
+    (locationId && 'MarkDetail') || (catchId && 'CatchDetail') || (rampId && 'RampDetail');
+  return routeName ? (
+    <IconButton
+      icon="information-circle-outline"
+      label="Waypoint details"
+      onPress={() => navigation.push(routeName, { locationId, catchId, rampId })}
+    />
+  ) : (
+    <IconButton
+      icon="bookmark-outline"
+      label="Save as waypoint"
+      onPress={() => navigation.navigate('MarkForm', { coordinates: { lat, lon } })}
+    />
+  );
+}
+
+function ActiveCourse({ course, onEnd }) {
+  const gps = useLivePosition({ shouldPrompt: !course.manOverboard });
+  useKeepAwake(useIsFocused());
+  return (
+    <>
+      <CourseMap course={course} gps={gps} />
+      <CoursePanel course={course} position={gps.position} onEnd={onEnd} />
+    </>
+  );
+}
+
+/** The active course: its map, its warnings and the figures to steer by. */
+export default function CourseScreen({ navigation }) {
+  const stores = useStores();
+  const { confirm } = useFeedback();
+  const course = useAppStore('course', (state) => state.course);
+
+  async function endCourse() {
+    if (course.manOverboard && !(await confirm(END_MAN_OVERBOARD_DIALOG))) return;
+    if (!course.manOverboard) stores.session.setState({ hasSeenHazardNotice: true });
+    navigation.popToTop();
+    stores.course.getState().endCourse();
+  }
+
+  if (!course) {
+    return (
+      <Screen title="Course">
+        <EmptyState icon="compass-outline" title="Course ended">
+          <Button label="Set a New Course" onPress={navigation.popToTop} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const { target } = course;
+  return (
+    <Screen
+      title={target?.name ?? 'Man overboard'}
+      isScrollable={false}
+      actions={target && <TargetButton target={target} navigation={navigation} />}
+    >
+      <ActiveCourse course={course} onEnd={endCourse} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useLogQuery, useReferenceQuery } from '../../../context/queries';
+import {
+  findHazardsAhead,
+  findLandCrossing,
+  getLineBounds,
+  HAZARD_KINDS,
+} from '../../../domain/courseLine';
+import useAnchorPoint from './useAnchorPoint';
+
+const RELOAD_DISTANCE_KM = 0.5;
+// Wider than the reload distance plus the hazard corridor, so no hazard is missed between reloads.
+const QUERY_MARGIN_KM = 1;
+const LAND_CHECK_DISTANCE_KM = 0.05;
+const NO_ITEMS = [];
+
+/**
+ * Finds what lies on the line from `position` to `target`; either may be null.
+ * @returns {{ nearbyHazards: object[], hazardsAhead: object[], landCrossing: object | null,
+ *   hasFailed: boolean }} `nearbyHazards` are those to draw, and `hazardsAhead` those to warn of.
+ */
+export default function useLineWarnings(position, target) {
+  const queryOrigin = useAnchorPoint(position, RELOAD_DISTANCE_KM);
+  const landOrigin = useAnchorPoint(position, LAND_CHECK_DISTANCE_KM);
+  const bounds = useMemo(
+    () => queryOrigin && target && getLineBounds(queryOrigin, target, QUERY_MARGIN_KM),
+    [queryOrigin, target],
+  );
+  const options = { enabled: Boolean(bounds), placeholderData: keepPreviousData };
+
+  const hazardQuery = useLogQuery(
+    ['courseHazards', bounds],
+    ({ locations }) => locations.findInBounds(bounds, { kinds: HAZARD_KINDS }),
+    options,
+  );
+  const landQuery = useReferenceQuery(
+    ['coastline', bounds],
+    ({ reference }) => reference.getInBounds('coastline', bounds),
+    // Structural sharing would compare every vertex.
+    { ...options, structuralSharing: false },
+  );
+
+  const hazards = hazardQuery.data ?? NO_ITEMS;
+  const landTiles = landQuery.data ?? NO_ITEMS;
+  const nearbyHazards = useMemo(
+    () => hazards.filter(({ id }) => id !== target?.locationId),
+    [hazards, target],
+  );
+  const landCrossing = useMemo(
+    () => landOrigin && target && findLandCrossing(landOrigin, target, landTiles),
+    [landOrigin, target, landTiles],
+  );
+
+  return {
+    nearbyHazards,
+    hazardsAhead: position && target ? findHazardsAhead(position, target, nearbyHazards) : NO_ITEMS,
+    landCrossing,
+    hasFailed: hazardQuery.isError || landQuery.isError,
+  };
+}

@@ -1,0 +1,6 @@
+import CourseScreen from './course/CourseScreen';
+
+export const navRoutes = {
+  pages: { Course: CourseScreen },
+  modals: {},
+};

@@ -1,0 +1,33 @@
+import { useAppStore, useStores } from '../../context/AppContext';
+import { useOpenPage } from '../../context/useOpenPage';
+import { useLivePosition } from '../../context/usePosition';
+import { useStaleFixAge } from '../../context/useStaleFixAge';
+import { formatFixAge } from '../../domain/course';
+import Button from '../Button';
+
+/**
+ * Marks the latest fix and starts a course back to it. It keeps the GPS on while it is in view,
+ * so that the fix is recent. A second press returns to that course and never moves its mark.
+ */
+export default function ManOverboardButton() {
+  const store = useStores().course;
+  const openPage = useOpenPage();
+  const isActive = useAppStore('course', ({ course }) => Boolean(course?.manOverboard));
+  const { position } = useLivePosition({ shouldPrompt: false });
+  const staleAgeMs = useStaleFixAge(position);
+  const ageText = staleAgeMs === null ? '' : ` · fix ${formatFixAge(staleAgeMs)} old`;
+
+  function handlePress() {
+    if (!store.getState().course?.manOverboard) store.getState().startManOverboard();
+    openPage('Course', undefined, 'Nav');
+  }
+
+  return (
+    <Button
+      label={isActive ? 'Return to Man Overboard' : `Man Overboard${ageText}`}
+      icon="help-buoy-outline"
+      variant={isActive ? 'danger' : 'dangerSecondary'}
+      onPress={handlePress}
+    />
+  );
+}
