@@ -1,0 +1,62 @@
+import { drawFish } from '../fish/drawFish';
+
+export default drawFish({
+  back: '22,118 28,102 44,76 68,54 106,42 155,41 208,54 256,75 292,87 318,86',
+  belly: '22,121 33,132 62,146 106,156 158,158 212,149 258,131 292,119 318,120',
+  colours: ['#b3432f', '#d96644', '#e88c62', '#f0b08a', '#f6d3b8'],
+  finColour: '#d85c3e',
+  scaleSize: 6.4,
+  gloss: 0.18,
+  head: {
+    endX: 120,
+    eye: { at: [68, 76], radius: 6, iris: '#e9a64a' },
+    mouth: { corner: [62, 127], lip: 4.6, jawWidth: 8, teeth: { count: 3, length: 3.6 } },
+  },
+  dorsal: [
+    { x: [118, 196], spines: 10, heights: [8, 16, 18, 18, 18], lean: [24, 42] },
+    { x: [200, 282], rays: 16, heights: [24, 44, 38, 28, 20, 12], lean: [36, 66] },
+  ],
+  anal: [{ x: [218, 272], spines: 3, rays: 9, heights: [9, 26, 40, 27, 13], lean: [30, 64] }],
+  tail: { shape: 'concave', length: 62, span: 92 },
+  pectoral: { at: [120, 120], shape: 'pointed', length: 72, angle: 0, colour: '#ea8a5c' },
+  pelvic: { x: 126, length: 50 },
+  markings: [
+    {
+      type: 'bars',
+      x: [128, 292],
+      levels: [0, 0.85],
+      count: 7,
+      width: 12,
+      waviness: 2,
+      colour: '#9c2f26',
+      opacity: 0.4,
+      edge: 'ragged',
+    },
+    {
+      type: 'stripes',
+      x: [44, 314],
+      levels: [0.16, 0.72],
+      count: 7,
+      width: 1.7,
+      colour: '#8fc4ee',
+      opacity: 0.75,
+      edge: 'slight',
+    },
+    {
+      type: 'lines',
+      layer: 'top',
+      paths: ['60,79 54,83 49,88'],
+      width: 2.2,
+      colour: '#6e241c',
+      opacity: 0.8,
+      edge: 'slight',
+    },
+    {
+      type: 'filaments',
+      layer: 'top',
+      paths: ['226,36 244,20 280,14 330,26', '236,39 254,27 282,25 314,36'],
+      width: 2.4,
+      colour: '#e0703f',
+    },
+  ],
+});

@@ -1,0 +1,70 @@
+import { drawFish } from '../fish/drawFish';
+
+export default drawFish({
+  back: '24,106 29,97 46,83 76,64 120,52 175,51 230,63 278,86 304,96 322,96',
+  belly: '26,109 33,117 52,129 86,143 132,152 184,152 234,140 278,119 304,109 322,109',
+  colours: ['#55593a', '#7f8257', '#a3a47c', '#c3c3a4', '#dfdfcc'],
+  finColour: '#8d8a5a',
+  gloss: 0.2,
+  head: {
+    endX: 88,
+    eye: { at: [55, 92], radius: 7, iris: '#cfc487' },
+    mouth: { corner: [36, 109], lip: 3.4, jawWidth: 3.6 },
+  },
+  dorsal: [
+    {
+      x: [88, 228],
+      spines: 13,
+      heights: [15, 26, 28, 25, 21, 16],
+      lean: [14, 46],
+      notchDepth: 0.42,
+    },
+    { x: [232, 292], rays: 10, heights: [17, 21, 18, 10], lean: [44, 64] },
+  ],
+  anal: [
+    { x: [168, 232], spines: 7, heights: [16, 23, 21, 16], lean: [28, 46], notchDepth: 0.42 },
+    { x: [236, 292], rays: 9, heights: [16, 19, 16, 10], lean: [44, 64] },
+  ],
+  tail: { shape: 'notched', length: 58, span: 82 },
+  pectoral: { at: [89, 112], shape: 'pointed', length: 46, angle: -4, colour: '#c0b970' },
+  pelvic: { x: 104, length: 32 },
+  lateralLine: { levels: [0.22, 0.15, 0.17, 0.26, 0.5], opacity: 0.3 },
+  markings: [
+    {
+      type: 'spots',
+      x: [70, 310],
+      levels: [0.05, 0.9],
+      count: 40,
+      radius: [3, 7],
+      colour: '#3f4229',
+      opacity: 0.35,
+      edge: 'ragged',
+    },
+    {
+      type: 'spots',
+      x: [84, 316],
+      levels: [0.05, 0.88],
+      count: 300,
+      radius: [0.8, 1.4],
+      gap: 2.8,
+      stretch: 1.2,
+      colour: '#e6f1ee',
+      opacity: 0.85,
+    },
+    { type: 'blotches', at: '96,84', size: [6, 6], colour: '#22241a', opacity: 0.8, edge: 'soft' },
+    {
+      type: 'lines',
+      layer: 'fins',
+      paths: [
+        '338,76 336,102 338,128',
+        '350,70 346,102 350,134',
+        '362,66 356,88',
+        '362,138 356,116',
+      ],
+      width: 3,
+      colour: '#3f4229',
+      opacity: 0.4,
+      edge: 'ragged',
+    },
+  ],
+});

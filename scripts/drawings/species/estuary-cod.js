@@ -1,0 +1,57 @@
+import { drawFish } from '../fish/drawFish';
+
+export default drawFish({
+  back: '24,101 40,89 68,74 108,61 155,57 205,62 255,76 292,86 320,85',
+  belly: '18,104 26,116 54,131 100,143 152,146 206,140 254,128 292,118 320,120',
+  colours: ['#6b5d3f', '#94845e', '#b3a47d', '#cfc3a0', '#e8e0c8'],
+  finColour: '#857650',
+  scaleSize: 3.8,
+  scaleContrast: 0.5,
+  gloss: 0.14,
+  head: {
+    endX: 132,
+    eye: { at: [56, 90], radius: 5, iris: '#c9a45a' },
+    mouth: { corner: [68, 117], lip: 4, jawWidth: 10 },
+  },
+  dorsal: [
+    { x: [128, 214], spines: 11, heights: [10, 23, 23, 20, 18], lean: [26, 46] },
+    { x: [218, 284], rays: 15, heights: [22, 27, 28, 25, 12], lean: [38, 68] },
+  ],
+  anal: [{ x: [232, 274], spines: 3, rays: 8, heights: [9, 24, 32, 28, 13], lean: [32, 68] }],
+  tail: { shape: 'rounded', length: 60, span: 70 },
+  pectoral: {
+    at: [128, 116],
+    shape: 'rounded',
+    length: 50,
+    angle: -18,
+    rays: 17,
+    colour: '#a08d5e',
+  },
+  pelvic: { x: 134, length: 40 },
+  lateralLine: { opacity: 0.15 },
+  markings: [
+    {
+      type: 'bars',
+      x: [152, 304],
+      levels: [0, 0.92],
+      count: 5,
+      width: 19,
+      slant: -13,
+      waviness: 2,
+      colour: '#43372a',
+      opacity: 0.55,
+      edge: 'ragged',
+    },
+    {
+      type: 'spots',
+      layer: 'fins',
+      x: [32, 372],
+      y: [42, 140],
+      count: 380,
+      radius: [1.5, 2.2],
+      gap: 3.4,
+      colour: '#c8681c',
+      opacity: 0.9,
+    },
+  ],
+});

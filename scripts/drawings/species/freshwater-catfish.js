@@ -1,0 +1,60 @@
+import { drawFish } from '../fish/drawFish';
+
+export default drawFish({
+  back: '26,107 32,97 56,83 92,71 130,68 185,74 245,84 305,95 350,102',
+  belly: '29,111 38,120 64,130 104,138 150,138 200,131 255,123 310,114 350,108',
+  colours: ['#463e2c', '#70643f', '#96885c', '#c2b790', '#ebe5d0'],
+  finColour: '#5e5339',
+  gloss: 0.24,
+  head: {
+    endX: 98,
+    eye: { at: [58, 95], radius: 3.8, iris: '#d9bf62' },
+    mouth: { corner: [44, 113], lip: 4, jawWidth: 3.6 },
+  },
+  dorsal: [
+    {
+      x: [108, 128],
+      spines: 1,
+      rays: 6,
+      heights: [42, 36, 25, 13],
+      lean: [18, 58],
+      notchDepth: 0.05,
+    },
+    { x: [196, 350], rays: 44, heights: [2, 12, 17, 19, 19, 20], lean: [46, 50, 74] },
+  ],
+  anal: [{ x: [172, 350], rays: 50, heights: [10, 18, 20, 20, 20, 20], lean: [36, 48, 74] }],
+  tail: { shape: 'pointed', length: 30, span: 26 },
+  pectoral: { at: [98, 119], shape: 'pointed', length: 42, angle: 12, rays: 10, colour: '#7c6e48' },
+  pelvic: { x: 146, length: 24, colour: '#a3946a' },
+  lateralLine: { levels: [0.36, 0.46, 0.5, 0.5], opacity: 0.3 },
+  markings: [
+    {
+      type: 'spots',
+      layer: 'fins',
+      x: [60, 360],
+      levels: [0, 0.76],
+      count: 170,
+      radius: [1.6, 4.6],
+      gap: 0.6,
+      colour: '#2c271b',
+      opacity: 0.5,
+      edge: 'ragged',
+    },
+    {
+      type: 'filaments',
+      layer: 'top',
+      paths: [
+        '33,99 32,85 40,72 54,65',
+        '40,111 50,124 56,142 70,154',
+        '36,118 33,132 36,148',
+        '42,122 43,136 49,150',
+        '33,116 29,130 30,144',
+        '28,108 17,114 11,128 12,140',
+        '32,115 25,126 24,140',
+        '31,99 24,88 24,74',
+      ],
+      width: 2.6,
+      colour: '#8b7d55',
+    },
+  ],
+});

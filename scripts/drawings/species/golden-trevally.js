@@ -1,0 +1,58 @@
+import { drawFish } from '../fish/drawFish';
+
+export default drawFish({
+  back: '22,112 30,98 50,74 82,53 125,43 170,44 215,58 260,81 296,96 320,96',
+  belly: '25,116 34,126 62,140 108,151 165,154 212,145 260,122 296,107 320,107',
+  colours: ['#9b9a4e', '#d2c566', '#ead983', '#f1e5a8', '#f8f2d2'],
+  finColour: '#e8c22e',
+  scaleSize: 3.6,
+  scaleContrast: 0.35,
+  gloss: 0.36,
+  head: {
+    endX: 108,
+    eye: { at: [63, 89], radius: 5.4, iris: '#e2d488' },
+    mouth: { corner: [52, 121], lip: 5.4, jawWidth: 6.5, colour: '#ead98e' },
+  },
+  dorsal: [
+    { x: [128, 166], spines: 7, heights: [7, 17, 13, 4], lean: [28, 58] },
+    { x: [174, 294], rays: 26, heights: [36, 19, 11, 9, 8, 8, 8], lean: [44, 54] },
+  ],
+  anal: [{ x: [194, 294], rays: 22, heights: [32, 17, 10, 9, 8, 8], lean: [44, 54] }],
+  tail: { shape: 'scissor', length: 64, span: 118, edgeColour: '#6c6426', edgeWidth: 2 },
+  pectoral: { at: [108, 109], shape: 'sickle', length: 96, angle: -3, colour: '#edd04e' },
+  pelvic: { x: 116, length: 30 },
+  lateralLine: { levels: [0.3, 0.25, 0.3, 0.45, 0.5, 0.5, 0.5], scutesFromX: 266 },
+  markings: [
+    {
+      type: 'bars',
+      x: [112, 276],
+      levels: [0, 0.82],
+      count: 5,
+      width: 8,
+      colour: '#2d2e26',
+      opacity: 0.66,
+      edge: 'slight',
+    },
+    {
+      type: 'bars',
+      x: [133, 256],
+      levels: [0, 0.68],
+      count: 4,
+      width: 3,
+      colour: '#2d2e26',
+      opacity: 0.55,
+      edge: 'slight',
+    },
+    {
+      type: 'bars',
+      x: [70, 70],
+      levels: [0, 0.7],
+      count: 1,
+      width: 6,
+      slant: -12,
+      colour: '#2d2e26',
+      opacity: 0.6,
+      edge: 'slight',
+    },
+  ],
+});

@@ -1,0 +1,88 @@
+import { drawFish } from '../fish/drawFish';
+
+export default drawFish({
+  back: '22,113 34,102 49,87 54,73 54.5,56 64,39 86,32 112,38 135,40 170,41 218,51 264,69 296,78 320,78',
+  belly: '23,118 32,132 60,148 106,162 160,165 214,156 262,138 296,127 320,127',
+  colours: ['#1f6a6a', '#2f8f7d', '#55aa86', '#78bd98', '#a5d4b8'],
+  finColour: '#3b9481',
+  scaleSize: 13,
+  scaleContrast: 1.2,
+  gloss: 0.16,
+  head: {
+    endX: 130,
+    eye: { at: [76, 80], radius: 4.6, iris: '#c9c45c' },
+    mouth: { corner: [54, 123], lip: 9, jawWidth: 7, colour: '#4bb0b4' },
+  },
+  dorsal: [
+    {
+      x: [126, 290],
+      spines: 9,
+      rays: 12,
+      heights: [8, 14, 16, 19, 27, 42, 22],
+      lean: [32, 48, 72],
+      notchDepth: 0.14,
+    },
+  ],
+  anal: [
+    {
+      x: [208, 286],
+      spines: 3,
+      rays: 10,
+      heights: [10, 19, 27, 44, 22],
+      lean: [36, 52, 72],
+      notchDepth: 0.14,
+    },
+  ],
+  tail: {
+    shape: 'rounded',
+    length: 58,
+    span: 82,
+    colour: '#27737a',
+    edgeColour: '#d5dc62',
+    edgeWidth: 5,
+  },
+  pectoral: { at: [128, 114], shape: 'rounded', length: 50, angle: -10, colour: '#86c08a' },
+  pelvic: { x: 132, length: 40 },
+  lateralLine: { opacity: 0 },
+  markings: [
+    {
+      type: 'blotches',
+      at: '66,92',
+      size: [62, 70],
+      colour: '#2a8fb4',
+      opacity: 0.8,
+      edge: 'wide',
+    },
+    {
+      type: 'scaleMarks',
+      x: [128, 320],
+      levels: [0.04, 0.94],
+      size: [0.2, 0.95],
+      colour: '#143f48',
+      opacity: 0.75,
+    },
+    {
+      type: 'maze',
+      x: [50, 120],
+      levels: [0.44, 0.9],
+      count: 300,
+      length: 30,
+      width: 1.6,
+      colour: '#b6dc8a',
+      opacity: 0.75,
+    },
+    {
+      type: 'lines',
+      paths: ['82,77 94,73 106,72', '83,83 96,82 108,84'],
+      width: 2.4,
+      colour: '#11252e',
+    },
+    {
+      type: 'lines',
+      paths: ['70,83 58,93 46,101', '72,87 63,99 54,108'],
+      width: 1.3,
+      colour: '#16414e',
+      opacity: 0.8,
+    },
+  ],
+});

@@ -1,0 +1,65 @@
+import { drawFish } from '../fish/drawFish';
+
+export default drawFish({
+  back: '20,104 28,95 54,86 92,71 140,60 195,60 248,72 290,84 320,84',
+  belly: '20,108 27,119 54,133 100,146 155,151 210,145 256,131 292,120 320,121',
+  colours: ['#56622f', '#879349', '#b1b56c', '#d8d6a4', '#f3f0dc'],
+  finColour: '#525c36',
+  scaleSize: 3.6,
+  scaleContrast: 0.4,
+  gloss: 0.14,
+  head: {
+    endX: 122,
+    eye: { at: [50, 96], radius: 4, iris: '#9a8444' },
+    mouth: { corner: [62, 118], lip: 4.4, jawWidth: 9 },
+  },
+  dorsal: [
+    { x: [136, 216], spines: 11, heights: [7, 15, 17, 15, 13], lean: [28, 48] },
+    {
+      x: [220, 286],
+      rays: 15,
+      heights: [18, 28, 30, 27, 12],
+      lean: [36, 70],
+      edgeColour: '#f6f4e6',
+      edgeWidth: 3.4,
+    },
+  ],
+  anal: [
+    {
+      x: [232, 280],
+      rays: 13,
+      heights: [13, 27, 32, 28, 12],
+      lean: [32, 68],
+      edgeColour: '#f6f4e6',
+      edgeWidth: 3.4,
+    },
+  ],
+  tail: { shape: 'rounded', length: 60, span: 76, edgeColour: '#f6f4e6', edgeWidth: 3.4 },
+  pectoral: { at: [120, 119], shape: 'rounded', length: 42, angle: -14, colour: '#9a9c62' },
+  pelvic: { x: 122, length: 36, colour: '#dcd9bc' },
+  lateralLine: { opacity: 0.1 },
+  markings: [
+    {
+      type: 'maze',
+      x: [92, 324],
+      levels: [0, 0.76],
+      count: 3000,
+      length: 14,
+      width: 2.5,
+      colour: '#27331b',
+      opacity: 0.75,
+      edge: 'slight',
+    },
+    {
+      type: 'spots',
+      x: [36, 96],
+      levels: [0.03, 0.6],
+      count: 50,
+      radius: [1, 2.2],
+      stretch: 1.4,
+      colour: '#27331b',
+      opacity: 0.7,
+      edge: 'slight',
+    },
+  ],
+});

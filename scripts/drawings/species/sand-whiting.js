@@ -1,0 +1,70 @@
+import { drawFish } from '../fish/drawFish';
+
+export default drawFish({
+  back: '14,109 30,100 56,86 92,74 135,69 190,72 250,83 298,93 326,93',
+  belly: '16,111 34,117 66,124 110,130 165,133 220,128 270,118 302,112 326,113',
+  colours: ['#a8976a', '#cfc39b', '#e6e1cc', '#eeede4', '#f9f8f3'],
+  finColour: '#cfcaa5',
+  scaleSize: 4.8,
+  scaleContrast: 0.8,
+  gloss: 0.36,
+  head: {
+    endX: 98,
+    eye: { at: [60, 95], radius: 5.8, iris: '#e4dcb4' },
+    mouth: { corner: [28, 112], lip: 2.2 },
+  },
+  dorsal: [
+    { x: [116, 176], spines: 11, heights: [34, 34, 24, 14, 5], lean: [26, 56], notchDepth: 0.14 },
+    { x: [183, 292], spines: 1, rays: 17, heights: [19, 20, 16, 13, 9], lean: [34, 58] },
+  ],
+  anal: [
+    {
+      x: [192, 290],
+      spines: 2,
+      rays: 16,
+      heights: [12, 18, 15, 12, 9],
+      lean: [34, 58],
+      colour: '#efd24e',
+    },
+  ],
+  tail: {
+    shape: 'notched',
+    length: 54,
+    span: 66,
+    colour: '#c5bd86',
+    edgeColour: '#6f6a4b',
+    edgeWidth: 4,
+  },
+  pectoral: { at: [101, 108], shape: 'pointed', length: 46, angle: -4, colour: '#e2d9a8' },
+  pelvic: { x: 108, length: 36, colour: '#f3d23e' },
+  markings: [
+    {
+      type: 'spots',
+      layer: 'fins',
+      x: [186, 290],
+      y: [56, 72],
+      count: 36,
+      radius: [0.6, 0.9],
+      gap: 3,
+      colour: '#5e553a',
+      opacity: 0.55,
+    },
+    {
+      type: 'blotches',
+      layer: 'top',
+      at: '102,107',
+      size: [3.6, 4.6],
+      colour: '#23283a',
+      opacity: 0.9,
+      edge: 'slight',
+    },
+    {
+      type: 'blotches',
+      at: '28,103',
+      size: [16, 5],
+      colour: '#8a9aa6',
+      opacity: 0.5,
+      edge: 'soft',
+    },
+  ],
+});
