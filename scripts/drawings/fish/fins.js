@@ -17,6 +17,7 @@ const PAIRED_FIN_SHAPES = {
   pointed: { lengths: [1, 0.93, 0.74, 0.57, 0.43, 0.28], spread: 40, bend: -0.05 },
   rounded: { lengths: [0.68, 0.94, 1, 0.96, 0.82, 0.55], spread: 50, bend: -0.02 },
   fan: { lengths: [0.75, 0.97, 1, 0.95, 0.82, 0.6], spread: 100, bend: -0.02 },
+  flipper: { lengths: [0.45, 0.75, 1, 0.75, 0.45], spread: 26, bend: -0.08 },
   triangular: { lengths: [1, 0.93, 0.78, 0.66, 0.54], spread: 30, bend: -0.05 },
 };
 

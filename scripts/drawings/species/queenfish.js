@@ -13,7 +13,7 @@ export default drawFish({
   },
   dorsal: [
     { x: [122, 166], spines: 6, heights: [4, 6, 7], lean: [44, 52], notchDepth: 0.85 },
-    { x: [174, 222], rays: 14, heights: [38, 22, 9, 6], lean: [42, 56], tipColour: '#2c3836' },
+    { x: [174, 222], rays: 14, heights: [38, 22, 9, 6], lean: [42, 56] },
   ],
   anal: [{ x: [178, 222], rays: 14, heights: [34, 20, 9, 6], lean: [42, 56], colour: '#cfcb98' }],
   finlets: { x: [226, 298], count: 9, lowerColour: '#cfcb98' },

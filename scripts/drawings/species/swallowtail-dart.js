@@ -38,7 +38,7 @@ export default drawFish({
   markings: [
     {
       type: 'blotches',
-      at: '100,86 124,86 150,88 176,91 202,94 228,97',
+      at: '98,89 120,89 146,91 172,94 198,97 224,99',
       size: [3.8, 5],
       colour: '#263544',
       opacity: 0.85,

@@ -1,0 +1,3 @@
+import WebPageScreen from './WebPageScreen';
+
+export const browserRoutes = { pages: {}, modals: { WebPage: WebPageScreen } };

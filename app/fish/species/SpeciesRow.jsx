@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import SpeciesBadge from '../../../components/species/SpeciesBadge';
+import SpeciesPicture from '../../../components/species/SpeciesPicture';
+import Touchable from '../../../components/Touchable';
+import { radius, spacing } from '../../../config/theme';
+import { useStyles } from '../../../context/ThemeContext';
+import { findMatchingOtherName } from '../../../domain/species';
+
+/** A species in the guide's list, with a drawing large enough to recognise the fish by. */
+export default function SpeciesRow({ species, searchText }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const otherName = findMatchingOtherName(species, searchText);
+  return (
+    <Touchable
+      testID="species-row"
+      onPress={() => navigation.push('SpeciesDetail', { speciesId: species.id })}
+      style={styles.row}
+    >
+      <View style={styles.picture}>
+        <SpeciesPicture speciesId={species.id} width="100%" />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="strong">{species.commonName}</AppText>
+        <AppText variant="secondary" color="textMuted" style={!otherName && styles.scientificName}>
+          {otherName ? `Also called ${otherName}` : species.scientificName}
+        </AppText>
+        <SpeciesBadge species={species} />
+      </View>
+      <Icon name="chevron-forward" color="textMuted" size={18} />
+    </Touchable>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+    picture: {
+      width: '38%',
+      maxWidth: 160,
+      paddingHorizontal: spacing.xs,
+      paddingVertical: 6,
+      borderRadius: radius.field,
+      backgroundColor: colors.primaryTint,
+    },
+    texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
+    scientificName: { fontStyle: 'italic' },
+  });
