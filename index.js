@@ -24,6 +24,7 @@ import PhotoViewer from './platform/PhotoViewer';
 import { share } from './platform/share';
 import { sqlite } from './platform/sqlite';
 import { system } from './platform/system';
+import WebPage from './platform/WebPage';
 
 const { mapboxToken, serverUrl } = Constants.expoConfig.extra;
 
@@ -49,6 +50,7 @@ const platform = {
   system,
   DateTimePicker,
   PhotoViewer,
+  WebPage,
 };
 
 preventAutoHideAsync();

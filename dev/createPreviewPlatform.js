@@ -23,6 +23,7 @@ import {
   createPermissionMethods,
 } from './standIns/sensors';
 import { share } from './standIns/share';
+import WebPage from './standIns/WebPage';
 
 const FIX_INTERVAL_MS = 1000;
 const DOWNLOAD_STEP_MS = 700;
@@ -60,11 +61,13 @@ export async function createPreviewPlatform(simulator) {
       // As if the user allowed everything in the system settings and came back.
       openSettings: () =>
         simulator.setState({ locationPermission: 'granted', cameraPermission: 'granted' }),
+      openUrl: async (url) => window.open(url, '_blank', 'noopener'),
       restart: () => window.location.reload(),
       hideSplashScreen: doNothing,
       setTheme: doNothing,
     },
     DateTimePicker,
     PhotoViewer,
+    WebPage,
   };
 }

@@ -34,6 +34,11 @@ export function getRegionName(code) {
   return REGIONS.find((region) => region.code === code)?.name ?? null;
 }
 
+/** Returns whether region `code` is `areaCode` or one of its states: 'AU-QLD' is within 'AU'. */
+export function isWithinRegion(code, areaCode) {
+  return code === areaCode || code.startsWith(`${areaCode}-`);
+}
+
 /**
  * Returns the region that the phone is in, or null if that is unknown or not supported.
  * The time zone follows a traveller and the locale does not, so `countryCode` decides only when

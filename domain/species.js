@@ -65,7 +65,9 @@ export function findMatchingOtherName(species, text) {
 
 /** Returns the no-take rules of `regionCode`, or those of every region if `regionCode` is null. */
 export function getNoTakeRules(species, regionCode) {
-  return species.noTake.filter((rule) => !regionCode || isWithinRegion(regionCode, rule.regionCode));
+  return species.noTake.filter(
+    (rule) => !regionCode || isWithinRegion(regionCode, rule.regionCode),
+  );
 }
 
 /**

@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 import { Appearance } from 'react-native';
@@ -12,6 +12,7 @@ export const system = {
     timeZone: getCalendars()[0].timeZone,
   }),
   openSettings: () => openSettings(),
+  openUrl: (url) => openURL(url),
   restart: () => reloadAppAsync(),
   hideSplashScreen: () => hide(),
 

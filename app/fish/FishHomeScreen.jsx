@@ -27,6 +27,7 @@ export default function FishHomeScreen({ navigation }) {
   const tiles = [
     { label: 'My Catches', icon: 'list-outline', onPress: openPage('MyCatches') },
     { label: 'Search', icon: 'search-outline', onPress: openPage('MyCatches', { isSearch: true }) },
+    { label: 'Species', icon: 'fish-outline', onPress: openPage('SpeciesList') },
   ];
   const logCatchButton = (
     <Button label="Log Catch" icon="add-circle-outline" onPress={openPage('CatchForm')} />

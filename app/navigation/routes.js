@@ -1,14 +1,24 @@
 import BoatHomeScreen from '../boat/BoatHomeScreen';
+import { browserRoutes } from '../browser/routes';
 import { emergencyRoutes } from '../emergency/routes';
 import { fishRoutes } from '../fish/routes';
 import FishHomeScreen from '../fish/FishHomeScreen';
+import { speciesRoutes } from '../fish/species/routes';
 import { accountRoutes } from '../more/account/routes';
 import MoreHomeScreen from '../more/MoreHomeScreen';
 import { moreRoutes } from '../more/routes';
 import NavHomeScreen from '../nav/NavHomeScreen';
 import { navRoutes } from '../nav/routes';
 
-const ROUTE_GROUPS = [fishRoutes, navRoutes, emergencyRoutes, moreRoutes, accountRoutes];
+const ROUTE_GROUPS = [
+  fishRoutes,
+  speciesRoutes,
+  browserRoutes,
+  navRoutes,
+  emergencyRoutes,
+  moreRoutes,
+  accountRoutes,
+];
 
 /** The bottom tabs, in order. A tab's home screen is the route `<name>Home`. */
 export const TABS = [

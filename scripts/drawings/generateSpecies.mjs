@@ -4,6 +4,7 @@ import { readdir, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+import { format, resolveConfig } from 'prettier';
 import sharp from 'sharp';
 
 const SOURCE_DIRECTORY = path.join(import.meta.dirname, 'species');
@@ -38,4 +39,6 @@ function formatIndex(ids) {
 const allIds = (await readdir(SOURCE_DIRECTORY)).map((name) => path.basename(name, '.js')).sort();
 const requestedIds = process.argv.slice(2);
 for (const id of requestedIds.length > 0 ? requestedIds : allIds) await renderSpecies(id);
-await writeFile(path.join(ROOT_DIRECTORY, INDEX_PATH), formatIndex(allIds));
+const indexPath = path.join(ROOT_DIRECTORY, INDEX_PATH);
+const prettierOptions = { ...(await resolveConfig(indexPath)), filepath: indexPath };
+await writeFile(indexPath, await format(formatIndex(allIds), prettierOptions));

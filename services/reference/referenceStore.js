@@ -1,3 +1,4 @@
+import { isWithinRegion } from '../../domain/regions';
 import { fetchReferenceRecords } from '../api/reference';
 import { createEmitter } from '../createEmitter';
 import { readRecords, readRecordsInBounds, replaceRecords } from './referenceTables';
@@ -7,7 +8,7 @@ import { REFERENCE_TYPES } from './referenceTypes';
 export function isForRegion(record, regionCode) {
   const recordCodes = record.regionCodes ?? (record.regionCode ? [record.regionCode] : []);
   if (!regionCode || recordCodes.length === 0) return true;
-  return recordCodes.includes(regionCode) || recordCodes.includes(regionCode.split('-')[0]);
+  return recordCodes.some((recordCode) => isWithinRegion(regionCode, recordCode));
 }
 
 /** Keeps one downloaded copy of each reference type, and falls back to the bundled seed. */

@@ -4,6 +4,7 @@ import { createOfflineAreas } from '../../dev/standIns/offlineAreas';
 import PhotoViewer from '../../dev/standIns/PhotoViewer';
 import { createPermissionMethods } from '../../dev/standIns/sensors';
 import { createServicePlatform } from './createServicePlatform';
+import FakeWebPage from './FakeWebPage';
 import FakeMapView from './FakeMapView';
 
 function FakeDateTimePicker({ label, value, onChange }) {
@@ -33,11 +34,13 @@ export function createFakePlatform(options) {
       ...platform.system,
       getLocale: () => ({ countryCode: 'AU', timeZone: 'Australia/Brisbane' }),
       openSettings: jest.fn(),
+      openUrl: jest.fn(async () => true),
       restart: jest.fn(),
       hideSplashScreen: jest.fn(),
       setTheme: jest.fn(),
     },
     DateTimePicker: FakeDateTimePicker,
     PhotoViewer,
+    WebPage: FakeWebPage,
   };
 }

@@ -100,7 +100,7 @@ export function drawScales(body, scales, contrast) {
       `${formatPath([[x - inset, y - radiusY]])}a${radiusX},${radiusY} 0 0 1 0,${radiusY * 2}`;
     const sheen = drawPath(getEdge(radiusX * 0.2), {
       fill: WHITE,
-      opacity: random(0.04, 0.26) * contrast * Math.sin(level * Math.PI),
+      opacity: random(0.04, 0.26) * Math.min(contrast, 1) * Math.sin(level * Math.PI),
     });
     const edge = drawPath(getEdge(0), {
       fill: 'none',

@@ -108,6 +108,8 @@ class WarningForm(EntryForm):
 
 class NoTakeForm(EntryForm):
     region_code = OptionalSelectField("Region", REGION_CHOICES)
+    applies_to = StringField("Applies only to (such as Females)")
+    source_name = StringField("Source name")
     source_url = StringField("Source page")
     source_date = StringField("Source date")
     text = TextAreaField("Text")

@@ -64,7 +64,9 @@ class SpeciesWarning(ReferenceModel):
 
 class NoTakeRule(ReferenceModel):
     region_code: RegionCode
+    applies_to: ShortText = ""
     text: RequiredLongText
+    source_name: ShortText = ""
     source_url: WebUrl
     source_date: Name
 
