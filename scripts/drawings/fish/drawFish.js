@@ -9,16 +9,7 @@ import {
 import { createFinlets, createMedianFins, createPairedFin, createTail, drawFin } from './fins';
 import { createHead, drawEye, drawGillCover, drawMouth, drawNostrils } from './head';
 import { drawMarkings } from './markings';
-import {
-  INK,
-  clipTo,
-  createDocument,
-  drawGlow,
-  drawLine,
-  drawRim,
-  drawShape,
-  mixColours,
-} from './svg';
+import { INK, clipTo, createDocument, drawGlow, drawLine, drawRim, mixColours } from './svg';
 
 const DEFAULT_LATERAL_LINE = { levels: [0.27, 0.25, 0.3, 0.42, 0.5] };
 
