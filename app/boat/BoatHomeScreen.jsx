@@ -8,6 +8,11 @@ export default function BoatHomeScreen({ navigation }) {
   const openPage = (name, params) => () => navigation.navigate(name, params);
   const tiles = [
     { label: 'Moorings', icon: 'boat-outline', onPress: openPage('Moorings') },
+    {
+      label: 'Knots',
+      icon: 'infinite-outline',
+      onPress: openPage('Knots', { category: 'boating' }),
+    },
     { label: 'Emergency', icon: 'call-outline', tone: 'danger', onPress: openPage('Emergency') },
   ];
 

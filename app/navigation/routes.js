@@ -3,6 +3,7 @@ import { browserRoutes } from '../browser/routes';
 import { emergencyRoutes } from '../emergency/routes';
 import { fishRoutes } from '../fish/routes';
 import FishHomeScreen from '../fish/FishHomeScreen';
+import { knotRoutes } from '../fish/knots/routes';
 import { speciesRoutes } from '../fish/species/routes';
 import { accountRoutes } from '../more/account/routes';
 import MoreHomeScreen from '../more/MoreHomeScreen';
@@ -12,6 +13,7 @@ import { navRoutes } from '../nav/routes';
 
 const ROUTE_GROUPS = [
   fishRoutes,
+  knotRoutes,
   speciesRoutes,
   browserRoutes,
   navRoutes,

@@ -85,6 +85,15 @@ describe('Knots', () => {
     ]);
   });
 
+  test('opens on the boating knots from the Boat tab', async () => {
+    await launchApp();
+    await openTab('Boat');
+
+    await tap('Knots');
+
+    expect(screen.getByRole('tab', { name: 'Boating' })).toBeSelected();
+  });
+
   test('offers Show All when the selected line has no knots', async () => {
     await replaceKnots(await openKnotsOffline(), [palomar]);
     await tap('Mono');
