@@ -53,7 +53,7 @@ def describe_offset(landmark: RampRecord, ramp: RampRecord) -> str:
     if metres > MAX_LANDMARK_METRES:
         return ""
     if metres < 100:
-        return f"Beside {landmark.name}"
+        return f"beside {landmark.name}"
     return f"{metres / 1000:.1f} km {COMPASS_POINTS[round(bearing / 45) % 8]} of {landmark.name}"
 
 

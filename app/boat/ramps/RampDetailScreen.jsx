@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import NavigateHereButton from '../../../components/course/NavigateHereButton';
+import DetailRow from '../../../components/DetailRow';
+import Icon from '../../../components/Icon';
+import MiniMap from '../../../components/map/MiniMap';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import SectionHeader from '../../../components/SectionHeader';
+import { spacing } from '../../../config/theme';
+import { formatCoordinates } from '../../../domain/coordinates';
+import { toRampMarker } from '../../../domain/ramps';
+
+/** One boat ramp: where it is, its facilities, and Navigate Here. */
+export default function RampDetailScreen({ navigation, route }) {
+  /** @type {{ ramp: import('../../../domain/ramps').Ramp }} */
+  const { ramp } = route.params;
+  const marker = toRampMarker(ramp);
+  const { kind, name, lat, lon } = marker;
+
+  return (
+    <Screen title="Boat Ramp" footer={<NavigateHereButton target={{ kind, name, lat, lon }} />}>
+      <AppText variant="title" role="heading">
+        {name}
+      </AppText>
+      <MiniMap marker={marker} height={190} onPress={null} />
+      <RowGroup>
+        {ramp.name && ramp.locality && (
+          <DetailRow icon="map-outline" label="Area" value={ramp.locality} />
+        )}
+        <DetailRow icon="location-outline" label="Position" value={formatCoordinates(ramp)} />
+        <DetailRow
+          icon="partly-sunny-outline"
+          label="Tide and weather here"
+          onPress={() => navigation.push('Conditions', { area: { name, lat, lon } })}
+        />
+      </RowGroup>
+
+      <SectionHeader title="Facilities" />
+      <Card style={styles.facilities}>
+        {ramp.facilities.map((facility) => (
+          <View key={facility} style={styles.facility}>
+            <Icon name="checkmark-circle-outline" color="success" size={20} />
+            <AppText style={styles.facilityName}>{facility}</AppText>
+          </View>
+        ))}
+        {ramp.facilities.length === 0 && (
+          <AppText color="textMuted">None are listed for this ramp.</AppText>
+        )}
+        {ramp.notes ? <AppText color="textMuted">{ramp.notes}</AppText> : null}
+      </Card>
+      {ramp.source ? (
+        <AppText variant="caption" color="textMuted">
+          Source: {ramp.source}
+        </AppText>
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  facilities: { gap: spacing.sm },
+  facility: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  facilityName: { flex: 1 },
+});

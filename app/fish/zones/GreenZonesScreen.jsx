@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import AreaPrompt from '../../../components/area/AreaPrompt';
+import AreaSelector from '../../../components/area/AreaSelector';
+import useArea from '../../../components/area/useArea';
+import Screen from '../../../components/Screen';
+import { spacing } from '../../../config/theme';
+import { useStyles } from '../../../context/ThemeContext';
+import { useLivePosition } from '../../../context/usePosition';
+import ZoneMap from './ZoneMap';
+import ZoneNotices from './ZoneNotices';
+
+/** The marine park zones around the user or a chosen area, and whether fishing is allowed there. */
+export default function GreenZonesScreen() {
+  const styles = useStyles(createStyles);
+  const areaState = useArea();
+  const { center, mode } = areaState;
+  const isNearMe = mode === 'nearMe';
+  // The boat drifts, so the banner follows the GPS, while the map stays on the first fix.
+  const { position } = useLivePosition({ isEnabled: isNearMe, shouldPrompt: false });
+  const [selection, setSelection] = useState(null);
+
+  if (!center) {
+    return (
+      <Screen title="Green Zones">
+        <AreaSelector areaState={areaState} />
+        <AreaPrompt areaState={areaState} />
+      </Screen>
+    );
+  }
+
+  const spot = isNearMe ? (position ?? center) : center;
+  return (
+    <Screen title="Green Zones" isScrollable={false}>
+      <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+        <AreaSelector areaState={areaState} />
+        <ZoneNotices spot={spot} isNearMe={isNearMe} onShowRules={(zone) => setSelection({ zone })} />
+      </ScrollView>
+      <ZoneMap
+        center={center}
+        spot={spot}
+        isNearMe={isNearMe}
+        selection={selection}
+        onSelect={setSelection}
+      />
+    </Screen>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    panel: { flexGrow: 0, flexShrink: 0, maxHeight: '45%', backgroundColor: colors.surface },
+    panelContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.sm },
+  });

@@ -1,0 +1,3 @@
+import GreenZonesScreen from './GreenZonesScreen';
+
+export const zoneRoutes = { pages: { GreenZones: GreenZonesScreen }, modals: {} };

@@ -1,0 +1,27 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, View } from 'react-native';
+
+import { radius } from '../../config/theme';
+import { ZONE_STYLES } from '../../config/zoneStyles';
+
+const TINT_ALPHA = '2E';
+
+/** The glyph of a kind of zone on a disc of its colour. */
+export default function ZoneIcon({ kind }) {
+  const { color, icon } = ZONE_STYLES[kind];
+  return (
+    <View aria-hidden style={[styles.disc, { backgroundColor: `${color}${TINT_ALPHA}` }]}>
+      <Ionicons name={icon} size={22} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+});
