@@ -10,7 +10,9 @@ const {
   requireServerPackages,
 } = require('../scripts/serverEnvironment');
 const ports = require('./ports');
+const { importSampleReference } = require('./samples/importSampleReference');
 
+const MAINTAINER_EMAIL = 'maintainer@example.com';
 const appUrl = `http://localhost:${ports.app}`;
 const serverUrl = `http://127.0.0.1:${ports.api}`;
 
@@ -19,6 +21,8 @@ const env = {
   ...process.env,
   TIDEMARK_SECRET: 'development-secret-for-loopback-use-only',
   TIDEMARK_CORS_ORIGINS: JSON.stringify([appUrl]),
+  TIDEMARK_MAINTAINER_EMAILS: JSON.stringify([MAINTAINER_EMAIL]),
+  TIDEMARK_ADMIN_REQUIRES_HTTPS: 'false',
   TIDEMARK_SERVER_URL: serverUrl,
 };
 
@@ -38,8 +42,10 @@ function runServerCommand(...commandArguments) {
 
 requireServerPackages();
 runServerCommand('migrate');
+importSampleReference(runServerCommand, env.TIDEMARK_DATA_DIRECTORY);
 
-console.log(`\nApp preview  ${appUrl}\nAPI          ${serverUrl}/docs\n`);
+console.log(`\nApp preview  ${appUrl}\nAPI          ${serverUrl}/docs`);
+console.log(`Back office  ${serverUrl}/admin (${MAINTAINER_EMAIL})\n`);
 
 const { result } = concurrently(
   [

@@ -18,7 +18,12 @@ export const ZONE_WARNING_DISTANCE_KM = 0.2;
 /** The kinds of zone, strictest first. */
 export const ZONE_KINDS = {
   'no-entry': { label: 'No entry', phrase: 'a pink zone', warning: 'No entry.', tone: 'danger' },
-  'no-take': { label: 'No fishing', phrase: 'a green zone', warning: 'No fishing.', tone: 'danger' },
+  'no-take': {
+    label: 'No fishing',
+    phrase: 'a green zone',
+    warning: 'No fishing.',
+    tone: 'danger',
+  },
   research: {
     label: 'Research only',
     phrase: 'an orange research zone',
@@ -88,8 +93,11 @@ export function getZoneStatus(coordinates, zones, coverageTiles) {
     coordinates,
     stricterZones,
     ZONE_WARNING_DISTANCE_KM,
-  ).sort((first, second) => compareStrictness(first, second) || first.distanceKm - second.distanceKm);
-  const coveringArea = currentZone ?? coverageTiles.find((tile) => containsPoint(tile, coordinates));
+  ).sort(
+    (first, second) => compareStrictness(first, second) || first.distanceKm - second.distanceKm,
+  );
+  const coveringArea =
+    currentZone ?? coverageTiles.find((tile) => containsPoint(tile, coordinates));
   return { currentZone, adjacentZone, parkName: coveringArea ? getParkName(coveringArea) : null };
 }
 

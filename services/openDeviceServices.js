@@ -4,6 +4,7 @@ import { createTideService } from './conditions/tideService';
 import { CACHE_MIGRATIONS } from './database/cacheMigrations';
 import { openDatabase } from './database/openDatabase';
 import { createReferenceStore } from './reference/referenceStore';
+import { createZoneService } from './zones/zoneService';
 
 /** Opens the services that do not depend on the account. */
 export async function openDeviceServices(platform) {
@@ -12,6 +13,7 @@ export async function openDeviceServices(platform) {
   const reference = createReferenceStore({ database: cacheDatabase, api });
   const tides = createTideService({ database: cacheDatabase, reference });
   const conditions = createConditionsService({ database: cacheDatabase, api, tides });
+  const zones = createZoneService({ reference });
 
-  return { api, cacheDatabase, reference, tides, conditions };
+  return { api, cacheDatabase, reference, zones, tides, conditions };
 }

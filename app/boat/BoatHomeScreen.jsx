@@ -8,6 +8,7 @@ export default function BoatHomeScreen({ navigation }) {
   const openPage = (name, params) => () => navigation.navigate(name, params);
   const tiles = [
     { label: 'Moorings', icon: 'boat-outline', onPress: openPage('Moorings') },
+    { label: 'Boat Ramps', icon: 'trail-sign-outline', onPress: openPage('BoatRamps') },
     {
       label: 'Knots',
       icon: 'infinite-outline',

@@ -28,6 +28,7 @@ export default function FishHomeScreen({ navigation }) {
     { label: 'My Catches', icon: 'list-outline', onPress: openPage('MyCatches') },
     { label: 'Search', icon: 'search-outline', onPress: openPage('MyCatches', { isSearch: true }) },
     { label: 'Species', icon: 'fish-outline', onPress: openPage('SpeciesList') },
+    { label: 'Green Zones', icon: 'leaf-outline', onPress: openPage('GreenZones') },
     { label: 'Knots', icon: 'infinite-outline', onPress: openPage('Knots') },
   ];
   const logCatchButton = (

@@ -1,10 +1,12 @@
 import BoatHomeScreen from '../boat/BoatHomeScreen';
+import { rampRoutes } from '../boat/ramps/routes';
 import { browserRoutes } from '../browser/routes';
 import { emergencyRoutes } from '../emergency/routes';
 import { fishRoutes } from '../fish/routes';
 import FishHomeScreen from '../fish/FishHomeScreen';
 import { knotRoutes } from '../fish/knots/routes';
 import { speciesRoutes } from '../fish/species/routes';
+import { zoneRoutes } from '../fish/zones/routes';
 import { accountRoutes } from '../more/account/routes';
 import MoreHomeScreen from '../more/MoreHomeScreen';
 import { moreRoutes } from '../more/routes';
@@ -15,6 +17,8 @@ const ROUTE_GROUPS = [
   fishRoutes,
   knotRoutes,
   speciesRoutes,
+  zoneRoutes,
+  rampRoutes,
   browserRoutes,
   navRoutes,
   emergencyRoutes,

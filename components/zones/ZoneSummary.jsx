@@ -32,7 +32,12 @@ export default function ZoneSummary({ zone }) {
         {zone.source}. {zone.sourceDate}. A guide only: the official maps and rules apply.
       </AppText>
       {zone.rulesUrl ? (
-        <Button label="Official Rules" icon="open-outline" variant="secondary" onPress={openRules} />
+        <Button
+          label="Official Rules"
+          icon="open-outline"
+          variant="secondary"
+          onPress={openRules}
+        />
       ) : null}
     </>
   );

@@ -43,15 +43,25 @@ def check_imports(data_directory: Path, database: Database) -> ImportPlan:
 
     def import_file(file_name: str, row_count: int, **options: str) -> tuple[ImportPlan, int]:
         values = {"dataset": file_name.split("/")[0], "region": "AU-QLD", "source": file_name}
-        plan = create_plan(data_directory / file_name, ImportOptions.model_validate(values | options))
-        check(f"{file_name}: rows read, skipped", (plan.row_count, plan.skipped_rows), (row_count, []))
+        plan = create_plan(
+            data_directory / file_name, ImportOptions.model_validate(values | options)
+        )
+        check(
+            f"{file_name}: rows read, skipped", (plan.row_count, plan.skipped_rows), (row_count, [])
+        )
         with database.write() as session:
             apply_plan(session, plan)
             return plan, count_source_records(session, plan.dataset, plan.source)
 
     reef, _ = import_file(REEF_FILE, 755, preset="great-barrier-reef")
     # No entry: 34 preservation zones, and the 2 research zones that are closed to the public.
-    reef_kinds = {"no-take": 161, "no-entry": 36, "limited-fishing": 102, "research": 8, "trolling-only": 11}
+    reef_kinds = {
+        "no-take": 161,
+        "no-entry": 36,
+        "limited-fishing": 102,
+        "research": 8,
+        "trolling-only": 11,
+    }
     check("  zones", count_kinds(reef), reef_kinds)
     check("  geometries repaired", reef.repaired_count, 9)
 
@@ -77,7 +87,9 @@ def measure_boundary_shift(original: shapely.Geometry, imported: shapely.Geometr
     distances = []
     for first, second in [(original, imported), (imported, original)]:
         rings = shapely.get_rings(shapely.get_parts(second))
-        edges = [shapely.linestrings(np.stack([r.coords[:-1], r.coords[1:]], axis=1)) for r in rings]
+        edges = [
+            shapely.linestrings(np.stack([r.coords[:-1], r.coords[1:]], axis=1)) for r in rings
+        ]
         vertices = shapely.points(shapely.get_coordinates(first))
         tree = shapely.STRtree(np.concatenate(edges))
         distances.append(tree.query_nearest(vertices, return_distance=True)[1].max())
@@ -88,7 +100,9 @@ def create_positions(areas: list[shapely.Geometry], zones: list[shapely.Geometry
     """Return positions spread evenly over the park, and as many within 100 m of a zone's edge."""
     generator = np.random.default_rng(1)
     west, south, east, north = shapely.total_bounds(areas)
-    candidates = shapely.points(generator.uniform([west, south], [east, north], (POSITION_COUNT * 4, 2)))
+    candidates = shapely.points(
+        generator.uniform([west, south], [east, north], (POSITION_COUNT * 4, 2))
+    )
     in_park = np.unique(shapely.STRtree(candidates).query(areas, "contains")[1])
     spread = shapely.get_coordinates(candidates[in_park[: POSITION_COUNT // 2]])
     edges = generator.choice(shapely.boundary(zones), POSITION_COUNT // 2)

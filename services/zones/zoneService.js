@@ -1,10 +1,5 @@
 import { getBoundsAround } from '../../domain/geo';
-import {
-  getParkName,
-  getZoneStatus,
-  selectZonesAt,
-  selectZonesNear,
-} from '../../domain/zones';
+import { getParkName, getZoneStatus, selectZonesAt, selectZonesNear } from '../../domain/zones';
 
 const CELLS_PER_DEGREE = 4;
 // Reaches past the corners of a cell (19.7 km) by more than ZONE_WARNING_DISTANCE_KM.
@@ -30,7 +25,10 @@ function createAreaCache(reference, type) {
     // A read that overlaps a download fills these maps, which the download then discards.
     const [cells, knownAreas] = [areasByCell, areasById];
     if (!cells.has(cellKey)) {
-      const areas = await reference.getInBounds(type, getBoundsAround({ lat, lon }, CELL_RADIUS_KM));
+      const areas = await reference.getInBounds(
+        type,
+        getBoundsAround({ lat, lon }, CELL_RADIUS_KM),
+      );
       for (const area of areas) {
         if (!knownAreas.has(area.id)) knownAreas.set(area.id, area);
       }

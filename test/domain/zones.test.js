@@ -1,4 +1,9 @@
-import { getZoneStatus, listZoneWarnings, selectZonesAt, selectZonesNear } from '../../domain/zones';
+import {
+  getZoneStatus,
+  listZoneWarnings,
+  selectZonesAt,
+  selectZonesNear,
+} from '../../domain/zones';
 import { createArea, createRing, createZone } from '../support/createReferenceRecords';
 
 const BOUNDS = { minLat: -27.4, maxLat: -27.3, minLon: 153.2, maxLon: 153.3 };
@@ -56,7 +61,11 @@ test('open water in a park is known to be in that park', () => {
 });
 
 test('water just outside a park has no data', () => {
-  const status = getZoneStatus({ lat: -26.999, lon: 153.25 }, [greenZone], [createArea(PARK_BOUNDS)]);
+  const status = getZoneStatus(
+    { lat: -26.999, lon: 153.25 },
+    [greenZone],
+    [createArea(PARK_BOUNDS)],
+  );
 
   expect(status.parkName).toBeNull();
 });
@@ -77,7 +86,9 @@ test('a zone is measured across the antimeridian', () => {
 
 test('both parts of a zone that is split at the antimeridian count as inside', () => {
   const bounds = { minLat: -17, maxLat: -16, minLon: 179, maxLon: -179 };
-  const parts = [{ maxLon: 180 }, { minLon: -180 }].map((edge) => [createRing({ ...bounds, ...edge })]);
+  const parts = [{ maxLon: 180 }, { minLon: -180 }].map((edge) => [
+    createRing({ ...bounds, ...edge }),
+  ]);
   const zone = createZone(bounds, { polygon: { type: 'MultiPolygon', coordinates: parts } });
 
   expect(selectZonesAt({ lat: -16.5, lon: 179.5 }, [zone])).toEqual([zone]);

@@ -17,7 +17,12 @@ import { spacing } from '../../../config/theme';
 import { useReferenceQuery } from '../../../context/queries';
 import { useStyles } from '../../../context/ThemeContext';
 import { getBoundsOfPoints } from '../../../domain/geo';
-import { describeRamp, getRampTitle, NEAR_RAMP_RADIUS_KM, toRampMarker } from '../../../domain/ramps';
+import {
+  describeRamp,
+  getRampTitle,
+  NEAR_RAMP_RADIUS_KM,
+  toRampMarker,
+} from '../../../domain/ramps';
 import { formatCount } from '../../../domain/text';
 import { formatKilometres } from '../../../domain/units';
 import { findRampsNear } from '../../../services/reference/findRampsNear';

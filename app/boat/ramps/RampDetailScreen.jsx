@@ -21,7 +21,10 @@ export default function RampDetailScreen({ navigation, route }) {
   const { kind, name, lat, lon } = marker;
 
   return (
-    <Screen title="Boat Ramp" footer={<NavigateHereButton target={{ kind, name, lat, lon }} />}>
+    <Screen
+      title="Boat Ramp"
+      footer={<NavigateHereButton target={{ kind, name, lat, lon, ramp }} />}
+    >
       <AppText variant="title" role="heading">
         {name}
       </AppText>

@@ -35,7 +35,11 @@ export default function GreenZonesScreen() {
     <Screen title="Green Zones" isScrollable={false}>
       <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
         <AreaSelector areaState={areaState} />
-        <ZoneNotices spot={spot} isNearMe={isNearMe} onShowRules={(zone) => setSelection({ zone })} />
+        <ZoneNotices
+          spot={spot}
+          isNearMe={isNearMe}
+          onShowRules={(zone) => setSelection({ zone })}
+        />
       </ScrollView>
       <ZoneMap
         center={center}

@@ -18,7 +18,9 @@ function FixWarning({ position }) {
   }
   if (position.accuracyM > MAX_ACCURACY_M) {
     const accuracy = formatKilometres(position.accuracyM / 1000);
-    return <Banner tone="warning" icon="navigate" message={`GPS is only accurate to ${accuracy}.`} />;
+    return (
+      <Banner tone="warning" icon="navigate" message={`GPS is only accurate to ${accuracy}.`} />
+    );
   }
   return null;
 }
@@ -31,7 +33,12 @@ export default function ZoneNotices({ spot, isNearMe, onShowRules }) {
   const { data: status, error, refetch } = useZoneStatus(spot);
   if (error) {
     return (
-      <Banner tone="danger" message="The zones didn’t load." actionLabel="Retry" onAction={refetch} />
+      <Banner
+        tone="danger"
+        message="The zones didn’t load."
+        actionLabel="Retry"
+        onAction={refetch}
+      />
     );
   }
   if (!status) return null;
