@@ -27,6 +27,12 @@ export default function MoreHomeScreen({ navigation }) {
           onPress={openPage('OfflineData')}
         />
         <ListRow
+          icon="map-outline"
+          title="Maps"
+          subtitle="Saved areas, and what Mapbox sees"
+          onPress={openPage('MapSettings')}
+        />
+        <ListRow
           icon="shield-checkmark-outline"
           title="Permissions"
           subtitle="Location, camera and photos"

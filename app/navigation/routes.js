@@ -7,6 +7,9 @@ import FishHomeScreen from '../fish/FishHomeScreen';
 import { knotRoutes } from '../fish/knots/routes';
 import { speciesRoutes } from '../fish/species/routes';
 import { zoneRoutes } from '../fish/zones/routes';
+import MapScreen from '../map/MapScreen';
+import { mapRoutes } from '../map/routes';
+import { markRoutes } from '../marks/routes';
 import { accountRoutes } from '../more/account/routes';
 import MoreHomeScreen from '../more/MoreHomeScreen';
 import { moreRoutes } from '../more/routes';
@@ -21,6 +24,8 @@ const ROUTE_GROUPS = [
   rampRoutes,
   browserRoutes,
   navRoutes,
+  mapRoutes,
+  markRoutes,
   emergencyRoutes,
   moreRoutes,
   accountRoutes,
@@ -31,6 +36,7 @@ export const TABS = [
   { name: 'Fish', icon: 'fish', HomeScreen: FishHomeScreen },
   { name: 'Boat', icon: 'boat', HomeScreen: BoatHomeScreen },
   { name: 'Nav', icon: 'compass', HomeScreen: NavHomeScreen },
+  { name: 'Map', icon: 'map', HomeScreen: MapScreen },
   { name: 'More', icon: 'ellipsis-horizontal-circle', HomeScreen: MoreHomeScreen },
 ];
 

@@ -1,0 +1,130 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Banner from '../../components/Banner';
+import IconButton from '../../components/IconButton';
+import MapSheet from '../../components/map/MapSheet';
+import MapView from '../../components/map/MapView';
+import useHomeCamera from '../../components/map/useHomeCamera';
+import useViewportMarkers from '../../components/map/useViewportMarkers';
+import Screen from '../../components/Screen';
+import { MARK_KINDS } from '../../config/markKinds';
+import { spacing } from '../../config/theme';
+import { useServices } from '../../context/AppContext';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useLivePosition } from '../../context/usePosition';
+import { getBoundsOfPoints, WORLD_BOUNDS } from '../../domain/geo';
+import KindFilter from './KindFilter';
+import MapActions from './MapActions';
+import MarkSummary from './MarkSummary';
+import SaveAreaButton from './SaveAreaButton';
+import useSelectedMark from './useSelectedMark';
+
+function MapNotice({ markersQuery, hasNoMarks }) {
+  if (markersQuery.error) {
+    return (
+      <Banner
+        tone="danger"
+        message="Your marks didn’t load."
+        actionLabel="Retry"
+        onAction={markersQuery.refetch}
+        style={styles.notice}
+      />
+    );
+  }
+  return (
+    hasNoMarks && (
+      <Banner message="No marks yet. Press and hold the map to add one." style={styles.notice} />
+    )
+  );
+}
+
+/** The user's catches and marks on a map: the Map tab, or a page that opens on `marker`. */
+export default function MapScreen({ navigation, route }) {
+  const initialMarker = route.params?.marker;
+  const { marks } = useServices();
+  const { confirm, showError } = useFeedback();
+  const gps = useLivePosition({ shouldPrompt: !initialMarker });
+  const homeCamera = useHomeCamera(gps.position, initialMarker);
+  const { camera, viewport, moveCamera } = homeCamera;
+  const [filterKinds, setFilterKinds] = useState([]);
+  const kinds = filterKinds.length > 0 ? filterKinds : undefined;
+  const markersQuery = useViewportMarkers(viewport, kinds);
+  const { selectedMark, marksAround, selectMarker } = useSelectedMark(initialMarker);
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const padding = useMemo(
+    () => ({ top: overlayHeight, bottom: sheetHeight }),
+    [overlayHeight, sheetHeight],
+  );
+
+  function handleFilterChange(nextKinds) {
+    setFilterKinds(nextKinds);
+    selectMarker(null);
+  }
+
+  async function showAllMarks() {
+    const bounds = getBoundsOfPoints(await marks.findInBounds(WORLD_BOUNDS, { kinds }));
+    if (bounds) {
+      moveCamera({ bounds });
+      return;
+    }
+    const labels = filterKinds.map((kind) => MARK_KINDS[kind].pluralLabel.toLowerCase());
+    const title = `No ${labels.join(' or ') || 'marks'} on the map yet`;
+    confirm({ title, confirmLabel: 'OK', cancelLabel: null });
+  }
+
+  const actions = (
+    <>
+      <SaveAreaButton viewport={viewport} />
+      <IconButton
+        icon="scan-outline"
+        label="Show all marks"
+        onPress={() => showAllMarks().catch((error) => showError('Your marks didn’t load', error))}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Map" isHome={!initialMarker} isScrollable={false} actions={actions}>
+      <MapView
+        markers={markersQuery.data}
+        selectedMarker={selectedMark}
+        position={gps.position}
+        camera={camera}
+        padding={padding}
+        onMarkerPress={selectMarker}
+        onPress={() => selectMarker(null)}
+        onLongPress={(coordinates) => navigation.navigate('MarkForm', { coordinates })}
+        onViewportChange={homeCamera.handleViewportChange}
+      />
+      <View
+        style={styles.overlay}
+        onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+      >
+        <KindFilter selectedKinds={filterKinds} onChange={handleFilterChange} />
+        <MapNotice markersQuery={markersQuery} hasNoMarks={homeCamera.hasNoMarks} />
+      </View>
+      <MapActions gps={gps} bottom={sheetHeight} onLocate={homeCamera.focusOn} />
+      <MapSheet
+        isOpen={Boolean(selectedMark)}
+        onClose={() => selectMarker(null)}
+        onHeightChange={setSheetHeight}
+      >
+        {selectedMark && (
+          <MarkSummary
+            mark={selectedMark}
+            marksAround={marksAround}
+            position={gps.position}
+            onSelect={selectMarker}
+          />
+        )}
+      </MapSheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  notice: { marginHorizontal: spacing.lg },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import NavigateHereButton from '../../components/course/NavigateHereButton';
+import { describeMark } from '../../components/marks/describeMark';
+import MarkRow from '../../components/marks/MarkRow';
+import { openMarkDetail, toCourseTarget } from '../../components/marks/markRoutes';
+import SectionHeader from '../../components/SectionHeader';
+import { spacing } from '../../config/theme';
+import { useUnits } from '../../context/AppContext';
+import { formatCount } from '../../domain/text';
+
+// Marks this close together share a symbol at the deepest zoom, so the sheet has to list them.
+const SAME_SPOT_KM = 0.025;
+const MAX_SAME_SPOT_ROW_COUNT = 3;
+
+/** The content of the Map tab's sheet: the selected mark, and the others at the same spot. */
+export default function MarkSummary({ mark, marksAround, position, onSelect }) {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const otherMarks = marksAround.filter(({ id }) => id !== mark.id);
+  const sameSpotMarks = otherMarks.filter(({ distanceKm }) => distanceKm <= SAME_SPOT_KM);
+  const catchCount = otherMarks.filter(({ kind }) => kind === 'catch').length;
+  const hasCatchCount = mark.kind !== 'catch' && catchCount > 0;
+  const catchText = hasCatchCount ? ` · ${formatCount(catchCount, 'catch', 'catches')} nearby` : '';
+  const { name, lat, lon } = mark;
+
+  return (
+    <>
+      <View style={styles.rows}>
+        <MarkRow
+          mark={mark}
+          origin={position}
+          subtitle={describeMark(mark, units) + catchText}
+          onPress={null}
+        />
+      </View>
+      <ButtonRow>
+        <NavigateHereButton target={toCourseTarget(mark)} />
+        <Button
+          label="Details"
+          variant="secondary"
+          onPress={() => openMarkDetail(navigation, mark)}
+        />
+      </ButtonRow>
+      {sameSpotMarks.length > 0 && (
+        <View>
+          <SectionHeader
+            title={`${sameSpotMarks.length} more at this spot`}
+            actionLabel="See all"
+            onAction={() => navigation.push('MarksAround', { center: { name, lat, lon } })}
+          />
+          <View style={styles.rows}>
+            {sameSpotMarks.slice(0, MAX_SAME_SPOT_ROW_COUNT).map((otherMark) => (
+              <MarkRow key={otherMark.id} mark={otherMark} onPress={() => onSelect(otherMark)} />
+            ))}
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A row has its own padding, which the sheet's would double.
+  rows: { marginHorizontal: -spacing.md, marginVertical: -spacing.sm },
+});

@@ -1,0 +1,241 @@
+import { offlineManager, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createQueryClient } from '../../context/queries';
+import { createMapboxMaps } from '../../platform/mapbox';
+import { createMapProps } from '../support/createMapProps';
+
+// The SDK needs native code. Its components become host elements, and its offline packs a Map.
+jest.mock('@rnmapbox/maps', () => {
+  const componentNames =
+    'Camera CircleLayer FillLayer Images LineLayer MapView ShapeSource SymbolLayer';
+  const packs = new Map();
+  return {
+    ...Object.fromEntries(componentNames.split(' ').map((name) => [name, name])),
+    setAccessToken: jest.fn(async () => {}),
+    setTelemetryEnabled: jest.fn(),
+    OfflinePackDownloadState: { Complete: 'complete' },
+    offlineManager: {
+      packs,
+      getPacks: async () => [...packs.values()],
+      getPack: async (name) => packs.get(name),
+      deletePack: async (name) => packs.delete(name),
+      unsubscribe: () => {},
+      createPack: jest.fn(async (options, onProgress) => {
+        const status = { state: 'complete', percentage: 100, completedResourceSize: 1000 };
+        packs.set(options.name, { ...options, status: async () => status });
+        onProgress(null, status);
+      }),
+    },
+  };
+});
+jest.mock('@expo/vector-icons/Ionicons', () => ({
+  getImageSource: async (name) => ({ uri: `file:///${name}.png` }),
+}));
+
+const MARKER = { id: 'a', kind: 'snag', name: 'Log', lat: -27.4, lon: 153.25 };
+const nativeMethods = {
+  setCamera: jest.fn(),
+  getClusterExpansionZoom: jest.fn(),
+  getClusterLeaves: async () => ({ features: [{ properties: { id: 'a' } }] }),
+};
+
+const getMap = () => screen.UNSAFE_getByType('MapView');
+const getSource = (name) => screen.UNSAFE_getByProps({ id: `tidemark-${name}` });
+const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+async function renderMap(overrides) {
+  const { MapView } = createMapboxMaps('pk.test');
+  const props = createMapProps(overrides);
+  render(
+    <QueryClientProvider client={createQueryClient()}>
+      <MapView {...props} />
+    </QueryClientProvider>,
+    { createNodeMock: () => nativeMethods },
+  );
+  await advanceTime(0);
+  await advanceTime(0);
+  return props;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+  jest.clearAllMocks();
+  offlineManager.packs.clear();
+});
+
+describe('the map', () => {
+  test('the SDK does not start until a map is shown', () => {
+    createMapboxMaps('pk.test');
+
+    expect(setAccessToken).not.toHaveBeenCalled();
+  });
+
+  test('telemetry is off', async () => {
+    await renderMap();
+
+    expect(setTelemetryEnabled.mock.calls).toEqual([[false]]);
+  });
+
+  test('a style that fails to load is reported', async () => {
+    const props = await renderMap();
+
+    fireEvent(getMap(), 'mapLoadingError');
+    await advanceTime(1500);
+
+    expect(props.onLoadError).toHaveBeenCalledTimes(1);
+  });
+
+  test('a style that never answers is reported', async () => {
+    const props = await renderMap();
+
+    await advanceTime(8000);
+
+    expect(props.onLoadError).toHaveBeenCalledTimes(1);
+  });
+
+  test('a missing tile in a loaded style is not reported', async () => {
+    const props = await renderMap();
+
+    fireEvent(getMap(), 'didFinishLoadingStyle');
+    fireEvent(getMap(), 'mapLoadingError');
+    await advanceTime(10_000);
+
+    expect(props.onLoadError).not.toHaveBeenCalled();
+  });
+
+  test('a long press past the antimeridian reports a longitude in range', async () => {
+    const props = await renderMap();
+
+    fireEvent(getMap(), 'longPress', { geometry: { coordinates: [180.5, -16.8] } });
+
+    expect(props.onLongPress).toHaveBeenCalledWith({ lat: -16.8, lon: -179.5 });
+  });
+
+  test('a course line across the antimeridian is short', async () => {
+    const origin = { lat: -16.8, lon: 179.9 };
+    await renderMap({ courseLine: { origin, destination: { lat: -16.8, lon: -179.9 } } });
+
+    const [start, end] = getSource('course').props.shape.features[0].geometry.coordinates;
+
+    expect(end[0] - start[0]).toBeCloseTo(0.2);
+  });
+
+  test('a gesture and its inertia are reported as one user move', async () => {
+    const props = await renderMap();
+    props.onViewportChange.mockClear();
+
+    for (const [lon, isGestureActive] of [
+      [153.3, true],
+      [153.4, false],
+    ]) {
+      const properties = { center: [lon, -27.4], zoom: 12 };
+      fireEvent(getMap(), 'cameraChanged', { properties, gestures: { isGestureActive } });
+    }
+    await advanceTime(200);
+
+    expect(props.onViewportChange.mock.calls).toMatchObject([
+      [{ center: { lon: 153.4 }, isUserGesture: true }],
+    ]);
+  });
+
+  test('a press on a marker selects it', async () => {
+    const props = await renderMap({ markers: [MARKER] });
+    const source = getSource('markers');
+
+    await act(() => source.props.onPress({ features: source.props.shape.features }));
+
+    expect(props.onMarkerPress).toHaveBeenCalledWith(MARKER);
+  });
+
+  describe('a press on a cluster', () => {
+    const cluster = { geometry: { coordinates: [153.25, -27.4] }, properties: { cluster: true } };
+    const pressCluster = () =>
+      act(() => getSource('markers').props.onPress({ features: [cluster] }));
+
+    test('zooms to its expansion zoom', async () => {
+      await renderMap({ markers: [MARKER] });
+      nativeMethods.getClusterExpansionZoom.mockResolvedValue(15);
+
+      await pressCluster();
+
+      expect(nativeMethods.setCamera.mock.calls).toMatchObject([[{ zoomLevel: 15 }]]);
+    });
+
+    test('selects a marker if no zoom separates it', async () => {
+      const props = await renderMap({ markers: [MARKER] });
+      nativeMethods.getClusterExpansionZoom.mockResolvedValue(19);
+
+      await pressCluster();
+
+      expect(props.onMarkerPress).toHaveBeenCalledWith(MARKER);
+    });
+  });
+});
+
+describe('offline areas', () => {
+  const AREA = {
+    id: 'area',
+    name: 'Mud Island',
+    createdAt: '2027-01-10T00:00:00.000Z',
+    includesSatellite: false,
+    bounds: { minLat: -27.5, maxLat: -27.3, minLon: 153.1, maxLon: 153.4 },
+  };
+  const { offlineAreas } = createMapboxMaps('pk.test');
+
+  test('the packs of both themes are listed as one area', async () => {
+    const onProgress = jest.fn();
+
+    await offlineAreas.downloadArea(AREA, onProgress);
+
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+    expect(await offlineAreas.listAreas()).toEqual([
+      { ...AREA, isComplete: true, sizeBytes: 2000 },
+    ]);
+  });
+
+  test('an area across the antimeridian is saved as its two sides', async () => {
+    const bounds = { minLat: -17, maxLat: -16, minLon: 179.8, maxLon: -179.8 };
+
+    await offlineAreas.downloadArea({ ...AREA, bounds }, jest.fn());
+
+    const lonRanges = [...offlineManager.packs.values()].map(
+      ({ bounds: [northEast, southWest] }) => [southWest[0], northEast[0]],
+    );
+    expect(lonRanges.slice(0, 2)).toEqual([
+      [179.8, 180],
+      [-180, -179.8],
+    ]);
+  });
+
+  test('resuming downloads only the missing pack', async () => {
+    await offlineAreas.downloadArea(AREA, jest.fn());
+    offlineManager.packs.delete('area-1');
+    const [storedArea] = await offlineAreas.listAreas();
+    expect(storedArea.isComplete).toBe(false);
+    offlineManager.createPack.mockClear();
+
+    await offlineAreas.downloadArea(storedArea, jest.fn());
+
+    expect(offlineManager.createPack).toHaveBeenCalledTimes(1);
+    expect(await offlineAreas.listAreas()).toMatchObject([{ isComplete: true }]);
+  });
+
+  test('a pack error rejects the download', async () => {
+    offlineManager.createPack.mockImplementationOnce(async (options, onProgress, onError) =>
+      onError(null, { message: 'Tile limit exceeded' }),
+    );
+
+    await expect(offlineAreas.downloadArea(AREA, jest.fn())).rejects.toThrow('Tile limit exceeded');
+  });
+
+  test('deleting an area deletes every pack', async () => {
+    const area = { ...AREA, includesSatellite: true };
+    await offlineAreas.downloadArea(area, jest.fn());
+
+    await offlineAreas.deleteArea(area);
+
+    expect(offlineManager.packs.size).toBe(0);
+  });
+});
