@@ -1,3 +1,4 @@
+import { mixColours } from '../mixColours';
 import { createRandom, getFractions, interpolate, parseSpline, sampleProfile } from './geometry';
 import {
   INK,
@@ -8,7 +9,6 @@ import {
   drawLine,
   drawShape,
   formatPath,
-  mixColours,
   sampleGradient,
 } from './svg';
 

@@ -1,3 +1,4 @@
+import { mixColours } from '../mixColours';
 import {
   createBody,
   drawLateralLine,
@@ -9,7 +10,7 @@ import {
 import { createFinlets, createMedianFins, createPairedFin, createTail, drawFin } from './fins';
 import { createHead, drawEye, drawGillCover, drawMouth, drawNostrils } from './head';
 import { drawMarkings } from './markings';
-import { INK, clipTo, createDocument, drawGlow, drawLine, drawRim, mixColours } from './svg';
+import { INK, clipTo, createDocument, drawGlow, drawLine, drawRim } from './svg';
 
 const DEFAULT_LATERAL_LINE = { levels: [0.27, 0.25, 0.3, 0.42, 0.5] };
 
@@ -67,7 +68,7 @@ export function drawFish(fish) {
       [body.outline],
       drawVolume(body, gloss),
       drawLateralLine(body, head.endX - 6, { ...DEFAULT_LATERAL_LINE, ...fish.lateralLine }),
-      drawGillCover(body, headGeometry, head.eye),
+      drawGillCover(body, headGeometry),
       drawGlow(pectoralShadow, INK, 5, 0.16),
     ),
     drawLine(body.backCurve, body.lineColour, 0.7),

@@ -1,3 +1,4 @@
+import { mixColours } from '../mixColours';
 import {
   getFractions,
   getTaperedOutline,
@@ -7,7 +8,7 @@ import {
   sampleArc,
   sampleProfile,
 } from './geometry';
-import { INK, WHITE, clipTo, createGroup, drawGlow, drawLine, drawShape, mixColours } from './svg';
+import { INK, WHITE, clipTo, createGroup, drawGlow, drawLine, drawShape } from './svg';
 
 const MAXIMUM_JOINED_GAP = 4;
 

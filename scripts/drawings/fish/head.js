@@ -1,3 +1,4 @@
+import { mixColours } from '../mixColours';
 import {
   getFractions,
   getTaperedOutline,
@@ -7,17 +8,7 @@ import {
   sampleArc,
   sampleSpline,
 } from './geometry';
-import {
-  INK,
-  WHITE,
-  applyFilter,
-  drawEllipse,
-  drawGlow,
-  drawLine,
-  drawShape,
-  mixColours,
-  sampleGradient,
-} from './svg';
+import { INK, WHITE, drawEllipse, drawGlow, drawLine, drawShape, sampleGradient } from './svg';
 
 /** Builds the gill cover, whose rear edge reaches `endX`, and the cheek bone in front of it. */
 export function createHead(body, { endX, eye, mouth }) {
@@ -65,21 +56,16 @@ export function createHead(body, { endX, eye, mouth }) {
   return { gillCover, cheek, scaledRegion, cheekRegion };
 }
 
-export function drawGillCover(body, { gillCover, cheek }, eye) {
+export function drawGillCover(body, { gillCover, cheek }) {
   const shift = (curve, offsetX) => curve.map(([x, y]) => [x + offsetX, y]);
   const drawCrease = (curve, width, colour, opacity) =>
     drawShape(getTaperedOutline(curve, [0, width, width, width * 0.8, 0]), colour, { opacity });
   return [
-    applyFilter(
-      'wide',
-      drawCrease(shift(gillCover, -9), 9, WHITE, 0.26),
-      drawEllipse([eye.at[0] + 3, eye.at[1] + eye.radius * 3], 10, 6, WHITE, { opacity: 0.2 }),
-    ),
-    applyFilter(
-      'soft',
-      drawCrease(shift(gillCover, 2), 4, body.lineColour, 0.4),
-      drawCrease(shift(cheek, 1.5), 3, body.lineColour, 0.22),
-    ),
+    drawGlow(shift(gillCover, -10).slice(12, -16), WHITE, 22, 0.18),
+    [1, 2, 3, 4, 5].map((width) => [
+      drawCrease(shift(gillCover, width * 0.6), width * 1.2, body.lineColour, 0.08),
+      drawCrease(shift(cheek, width * 0.5), width, body.lineColour, 0.04),
+    ]),
     drawCrease(shift(gillCover, -1), 1.1, WHITE, 0.35),
     drawCrease(gillCover, 0.95, body.lineColour, 0.85),
     drawCrease(shift(gillCover, -4).slice(20), 0.5, body.lineColour, 0.3),

@@ -1,3 +1,4 @@
+import { mixColours } from '../mixColours';
 import {
   createRandom,
   getDistance,
@@ -9,15 +10,7 @@ import {
   parseSpline,
   sampleSpline,
 } from './geometry';
-import {
-  WHITE,
-  applyFilter,
-  createGroup,
-  drawEllipse,
-  drawLine,
-  drawShape,
-  mixColours,
-} from './svg';
+import { WHITE, applyFilter, createGroup, drawEllipse, drawLine, drawShape } from './svg';
 
 const PLACEMENT_ATTEMPTS_PER_SPOT = 30;
 const MAZE_STEP = 1.5;

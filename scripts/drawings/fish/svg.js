@@ -1,4 +1,4 @@
-import { interpolate } from './geometry';
+import { mixColours } from '../mixColours';
 
 export const INK = '#1b1a1c';
 export const WHITE = '#ffffff';
@@ -71,17 +71,6 @@ export function clipTo(outlines, ...children) {
   );
 }
 
-/** Blends two '#rrggbb' colours; `fraction` 0 gives `from` and 1 gives `to`. */
-export function mixColours(from, to, fraction) {
-  const channels = [1, 3, 5].map((offset) => {
-    const [start, end] = [from, to].map((hex) => parseInt(hex.slice(offset, offset + 2), 16));
-    return Math.round(interpolate(start, end, fraction))
-      .toString(16)
-      .padStart(2, '0');
-  });
-  return `#${channels.join('')}`;
-}
-
 /** Returns the colour at `fraction` of a gradient through evenly spaced `colours`. */
 export function sampleGradient(colours, fraction) {
   const position = fraction * (colours.length - 1);
@@ -92,8 +81,8 @@ export function sampleGradient(colours, fraction) {
 /** Draws a pale rim behind `outlines`, which separates a dark animal from a dark background. */
 export function drawRim(outlines) {
   return createGroup(
-    { opacity: 0.4, stroke: '#e6f4fb', 'stroke-width': 2 },
-    outlines.map((outline) => drawShape(outline, '#e6f4fb')),
+    { opacity: 0.55, stroke: '#d9effa', 'stroke-width': 2.4 },
+    outlines.map((outline) => drawShape(outline, '#d9effa')),
   );
 }
 

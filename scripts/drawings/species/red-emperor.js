@@ -17,7 +17,7 @@ export default drawFish({
     {
       x: [215, 280],
       rays: 16,
-      heights: [19, 29, 38, 30, 12],
+      heights: [19, 27, 48, 25, 11],
       lean: [40, 68],
       edgeColour: '#9c2226',
     },
@@ -27,7 +27,7 @@ export default drawFish({
       x: [220, 272],
       spines: 3,
       rays: 10,
-      heights: [10, 27, 40, 28, 12],
+      heights: [10, 26, 50, 24, 11],
       lean: [30, 64],
       colour: '#c03a38',
     },
@@ -49,16 +49,16 @@ export default drawFish({
       outline:
         '146,8 166,6 186,14 178,60 168,110 166,162 166,162 132,160 132,160 136,110 144,58 146,8',
       colour: '#b3232a',
-      opacity: 0.74,
+      opacity: 0.64,
       edge: 'soft',
     },
     {
       type: 'patch',
       layer: 'fins',
       outline:
-        '226,30 256,36 270,74 304,98 350,116 386,150 386,150 346,146 300,118 252,92 230,60 226,30',
+        '222,16 256,20 272,74 304,98 350,116 386,150 386,150 346,146 300,118 252,92 230,60 222,16',
       colour: '#b3232a',
-      opacity: 0.74,
+      opacity: 0.64,
       edge: 'soft',
     },
     {

@@ -22,7 +22,8 @@
  * @property {string[]} [arrows] Paths of further arrows.
  * @property {{ x: number, y: number, scale: number }} [zoom] Centre and magnification of the view.
  */
-import { mixColours, PALETTE } from './palette';
+import { mixColours } from '../../mixColours';
+import { PALETTE } from './palette';
 import { getOffsetPoint, getTangent, samplePath } from './paths';
 import { findCrossings } from './topology';
 
