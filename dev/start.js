@@ -15,6 +15,7 @@ const { importSampleReference } = require('./samples/importSampleReference');
 const MAINTAINER_EMAIL = 'maintainer@example.com';
 const appUrl = `http://localhost:${ports.app}`;
 const serverUrl = `http://127.0.0.1:${ports.api}`;
+const weatherUrl = `http://127.0.0.1:${ports.weather}`;
 
 const env = {
   TIDEMARK_DATA_DIRECTORY: path.join(__dirname, 'data'),
@@ -24,6 +25,8 @@ const env = {
   TIDEMARK_MAINTAINER_EMAILS: JSON.stringify([MAINTAINER_EMAIL]),
   TIDEMARK_ADMIN_REQUIRES_HTTPS: 'false',
   TIDEMARK_SERVER_URL: serverUrl,
+  TIDEMARK_FORECAST_URL: weatherUrl,
+  TIDEMARK_MARINE_URL: weatherUrl,
 };
 
 function runServerCommand(...commandArguments) {
@@ -55,6 +58,7 @@ const { result } = concurrently(
       cwd: SERVER_DIRECTORY,
       env,
     },
+    { name: 'weather', command: 'tsx weather/start.js', cwd: __dirname, env },
     {
       name: 'app',
       command: `expo start --port ${ports.app} --offline`,

@@ -1,6 +1,6 @@
 import { getSunAndMoonTimes } from './astronomy';
 import { getMoonCycle, LUNAR_MONTH_DAYS } from './moon';
-import { addCalendarDays, HOUR_MS, MINUTE_MS } from './time';
+import { addCalendarDays, DAY_MS, formatEventTime, HOUR_MS, MINUTE_MS } from './time';
 
 export const WEEK_DAY_COUNT = 7;
 export const MAXIMUM_RATING = 5;
@@ -67,6 +67,12 @@ export function getAlmanacDay(coordinates, date) {
   return { ...times, date, moon, solunarPeriods, rating };
 }
 
+/** Returns the first date of the week that holds `date`, where weeks start on `today`'s weekday. */
+export function getWeekStartDate(date, today) {
+  const weekOffset = Math.floor((Date.parse(date) - Date.parse(today)) / (WEEK_DAY_COUNT * DAY_MS));
+  return addCalendarDays(today, weekOffset * WEEK_DAY_COUNT);
+}
+
 /** Returns the almanacs of the seven days from `firstDate` ('YYYY-MM-DD'). */
 export function getAlmanacWeek(coordinates, firstDate) {
   return Array.from({ length: WEEK_DAY_COUNT }, (_, dayIndex) =>
@@ -78,4 +84,9 @@ export function getAlmanacWeek(coordinates, firstDate) {
 export function findBestPeriod(solunarPeriods, now) {
   const remaining = solunarPeriods.filter((period) => period.end > now);
   return remaining.find((period) => period.type === 'major') ?? remaining[0] ?? null;
+}
+
+/** Formats a solunar period as '07:40–09:40'. */
+export function formatPeriod({ start, end }, timeZone) {
+  return `${formatEventTime(start, timeZone)}–${formatEventTime(end, timeZone)}`;
 }

@@ -37,9 +37,38 @@ export function getReadingAt(part, now) {
   return part.current && isCurrent(part, now) ? part.current : findHour(part.hours, now);
 }
 
+/**
+ * Returns the marine reading at `now` for display under the weather's update time, or null if the
+ * marine part is older than that time would suggest.
+ */
+export function getAccompanyingSeaReading({ weather, marine }, now) {
+  if (!marine) return null;
+  const lagMs = weather ? Date.parse(weather.fetchedAt) - Date.parse(marine.fetchedAt) : 0;
+  return lagMs > CURRENT_MAXIMUM_AGE_MS ? null : getReadingAt(marine, now);
+}
+
 /** Returns up to `hourCount` of `hours`, from the one that contains `time`. */
 export function getHoursFrom(hours, time, hourCount) {
   return hours.filter((hour) => Date.parse(hour.time) > time - HOUR_MS).slice(0, hourCount);
+}
+
+/**
+ * Splits `hours` into blocks of three. Returns the windiest hour of each block, with the `time` at
+ * which the block starts and its highest gust, so that a peak between two samples is not hidden.
+ */
+export function getWindPeaks(hours) {
+  const windHours = hours.filter((hour) => hour.windKn !== null);
+  return Array.from({ length: Math.ceil(windHours.length / 3) }, (_, blockIndex) => {
+    const block = windHours.slice(blockIndex * 3, blockIndex * 3 + 3);
+    const windiest = block.reduce((peak, hour) => (hour.windKn > peak.windKn ? hour : peak));
+    const gusts = block.map((hour) => hour.gustKn).filter((gustKn) => gustKn !== null);
+    return { ...windiest, time: block[0].time, gustKn: gusts.length ? Math.max(...gusts) : null };
+  });
+}
+
+/** Returns the elements of `hours` from `start` up to, not including, `end`. */
+export function getHoursWithin(hours, { start, end }) {
+  return hours.filter((hour) => Date.parse(hour.time) >= start && Date.parse(hour.time) < end);
 }
 
 /** Returns 'rising', 'falling' or 'steady' over the three hours before `now`, or null if unknown. */
@@ -51,10 +80,9 @@ export function getPressureTrend(hours, now) {
   return latestHpa > earlierHpa ? 'rising' : 'falling';
 }
 
-/** Returns the highest wave among `hours` from `start` up to `end`, or null if there is none. */
-export function getMaximumWaveHeightM(hours, { start, end }) {
-  const heights = hours
-    .filter((hour) => Date.parse(hour.time) >= start && Date.parse(hour.time) < end)
+/** Returns the highest wave of the `hours` within `interval`, or null if there is none. */
+export function getMaximumWaveHeightM(hours, interval) {
+  const heights = getHoursWithin(hours, interval)
     .map((hour) => hour.waveHeightM)
     .filter((heightM) => heightM !== null);
   return heights.length > 0 ? Math.max(...heights) : null;

@@ -55,3 +55,8 @@ export function getLitSide(cycleFraction, lat) {
   const isSouthernHemisphere = lat < 0;
   return isWaxing === isSouthernHemisphere ? 'left' : 'right';
 }
+
+/** Returns 'Waxing gibbous · 78% lit'. */
+export function describeMoon({ moonPhase, moonIllum }) {
+  return `${MOON_PHASE_LABELS[moonPhase]} · ${Math.round(moonIllum * 100)}% lit`;
+}

@@ -98,3 +98,11 @@ export function predictTideState(station, time) {
     tideTime: new Date(Math.round(extreme.time / MINUTE_MS) * MINUTE_MS).toISOString(),
   };
 }
+
+/** Predicts the `curve` and the `extremes` at `station` from `start` to `end`, both Dates. */
+export function predictTideDay(station, { start, end }) {
+  return {
+    curve: predictTideCurve(station, start, end),
+    extremes: predictTideExtremes(station, start, end),
+  };
+}

@@ -52,6 +52,19 @@ export function formatWholeNumber(value) {
   return isMissing(value) ? MISSING_VALUE : String(Math.round(value));
 }
 
+/** Returns the wind of a `reading`, which may be null, as `{ value: '12', unit: 'kn SE' }`. */
+export function getWindParts(reading) {
+  if (isMissing(reading?.windKn)) return { value: MISSING_VALUE, unit: '' };
+  const unit = `kn ${getCompassPoint(reading.windDirectionDegrees)}`.trim();
+  return { value: formatWholeNumber(reading.windKn), unit };
+}
+
+/** Returns 'wind 12 kn SE, gusts 17' for a screen reader. */
+export function describeWind(reading) {
+  const { value, unit } = getWindParts(reading);
+  return `wind ${value} ${unit}, gusts ${formatWholeNumber(reading.gustKn)}`;
+}
+
 /** Formats `celsius` as '26°', in Fahrenheit for imperial `units`. */
 export function formatTemperature(celsius, units) {
   if (isMissing(celsius)) return MISSING_VALUE;

@@ -2,12 +2,14 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Screen from '../../components/Screen';
 import TileGrid from '../../components/TileGrid';
+import ConditionsSummaryCard from './conditions/ConditionsSummaryCard';
 
 /** The Boat tab's home: saving marks, the shortcuts and the nearest moorings. */
 export default function BoatHomeScreen({ navigation }) {
   const openPage = (name, params) => () => navigation.navigate(name, params);
   const tiles = [
     { label: 'Moorings', icon: 'boat-outline', onPress: openPage('Moorings') },
+    { label: 'Conditions', icon: 'partly-sunny-outline', onPress: openPage('Conditions') },
     { label: 'Boat Ramps', icon: 'trail-sign-outline', onPress: openPage('BoatRamps') },
     {
       label: 'Knots',
@@ -19,6 +21,7 @@ export default function BoatHomeScreen({ navigation }) {
 
   return (
     <Screen title="Boat" isHome>
+      <ConditionsSummaryCard onPress={openPage('Conditions')} />
       <ButtonRow>
         <Button
           label="Save Mooring"

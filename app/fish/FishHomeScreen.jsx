@@ -13,6 +13,7 @@ import { radius, spacing } from '../../config/theme';
 import { useLogQuery } from '../../context/queries';
 import { useStyles } from '../../context/ThemeContext';
 import SessionBanner from '../more/account/SessionBanner';
+import AlmanacSummaryCard from './almanac/AlmanacSummaryCard';
 
 const RECENT_CATCH_COUNT = 5;
 
@@ -28,9 +29,11 @@ export default function FishHomeScreen({ navigation }) {
     { label: 'My Catches', icon: 'list-outline', onPress: openPage('MyCatches') },
     { label: 'Search', icon: 'search-outline', onPress: openPage('MyCatches', { isSearch: true }) },
     { label: 'Species', icon: 'fish-outline', onPress: openPage('SpeciesList') },
+    { label: 'Almanac', icon: 'moon-outline', onPress: openPage('Almanac') },
     { label: 'Green Zones', icon: 'leaf-outline', onPress: openPage('GreenZones') },
     { label: 'Knots', icon: 'infinite-outline', onPress: openPage('Knots') },
   ];
+  const summaryCard = <AlmanacSummaryCard onPress={openPage('Almanac')} />;
   const logCatchButton = (
     <Button label="Log Catch" icon="add-circle-outline" onPress={openPage('CatchForm')} />
   );
@@ -38,6 +41,7 @@ export default function FishHomeScreen({ navigation }) {
   return (
     <Screen title="Fish" isHome>
       <SessionBanner />
+      {recentCatches.length > 0 && summaryCard}
       <QueryState query={query}>
         {() =>
           recentCatches.length > 0 ? (
@@ -58,6 +62,7 @@ export default function FishHomeScreen({ navigation }) {
         }
       </QueryState>
       <TileGrid tiles={tiles} />
+      {query.isSuccess && recentCatches.length === 0 && summaryCard}
       {recentCatches.length > 0 && <SectionHeader title="Recent" />}
       <RowGroup>
         {recentCatches.map((record) => (

@@ -1,4 +1,5 @@
 import BoatHomeScreen from '../boat/BoatHomeScreen';
+import { conditionsRoutes } from '../boat/conditions/routes';
 import { rampRoutes } from '../boat/ramps/routes';
 import { browserRoutes } from '../browser/routes';
 import { emergencyRoutes } from '../emergency/routes';
@@ -18,6 +19,7 @@ import { navRoutes } from '../nav/routes';
 
 const ROUTE_GROUPS = [
   fishRoutes,
+  conditionsRoutes,
   knotRoutes,
   speciesRoutes,
   zoneRoutes,

@@ -73,6 +73,10 @@ export default function DevPanel({ simulator }) {
           />
         </label>
       </fieldset>
+      <fieldset>
+        <legend>Weather</legend>
+        <p>This is sample weather, not a forecast. Tides, sun and moon are real predictions.</p>
+      </fieldset>
     </aside>,
     document.body,
   );

@@ -1,4 +1,9 @@
-import { findBestPeriod, getAlmanacDay, getAlmanacWeek } from '../../domain/almanac';
+import {
+  findBestPeriod,
+  getAlmanacDay,
+  getAlmanacWeek,
+  getWeekStartDate,
+} from '../../domain/almanac';
 import { addCalendarDays, formatEventTime } from '../../domain/time';
 
 const BRISBANE = { lat: -27.47, lon: 153.03 };
@@ -45,6 +50,14 @@ test('a week is seven successive days', () => {
   const days = getAlmanacWeek(BRISBANE, '2026-12-29').map(({ date }) => date.slice(-2));
 
   expect(days).toEqual(['29', '30', '31', '01', '02', '03', '04']);
+});
+
+test.each([
+  ['2027-01-16', '2027-01-10'],
+  ['2027-01-17', '2027-01-17'],
+  ['2027-01-09', '2027-01-03'],
+])('on 10 January, the week that holds %s starts on %s', (date, expected) => {
+  expect(getWeekStartDate(date, '2027-01-10')).toBe(expected);
 });
 
 test.each([

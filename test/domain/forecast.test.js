@@ -1,10 +1,12 @@
 import {
   formatUpdateTime,
+  getAccompanyingSeaReading,
   getHoursFrom,
   getMaximumWaveHeightM,
   getPlaceKey,
   getPressureTrend,
   getReadingAt,
+  getWindPeaks,
 } from '../../domain/forecast';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 
@@ -44,6 +46,13 @@ describe('getReadingAt', () => {
   });
 });
 
+test('old waves are not shown beside fresh weather', () => {
+  const fetchedAt = new Date(FETCHED_MS - DAY_MS).toISOString();
+  const marine = { fetchedAt, hours: createHours('waveHeightM', [0.5]) };
+
+  expect(getAccompanyingSeaReading({ weather: WEATHER, marine }, FETCHED_MS)).toBeNull();
+});
+
 test('the hourly forecast starts at the present hour', () => {
   const hours = getHoursFrom(WEATHER.hours, FETCHED_MS + 70 * MINUTE_MS, 2);
 
@@ -59,6 +68,12 @@ test.each([
   const hours = createHours('pressureHpa', pressures);
 
   expect(getPressureTrend(hours, FETCHED_MS + 3 * HOUR_MS)).toBe(expected);
+});
+
+test('shows the peak of the wind in each three hours', () => {
+  const hours = createHours('windKn', [10, 25, 12, 8]).map((hour) => ({ ...hour, gustKn: null }));
+
+  expect(getWindPeaks(hours)).toEqual([{ ...hours[0], windKn: 25 }, hours[3]]);
 });
 
 test('finds the highest wave inside an interval', () => {

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import PositionGate from '../../../components/conditions/PositionGate';
+import RatingFish from '../../../components/conditions/RatingFish';
+import TideCaption from '../../../components/conditions/TideCaption';
+import TideChart from '../../../components/conditions/TideChart';
+import useAlmanacToday from '../../../components/conditions/useAlmanacToday';
+import useTideDay from '../../../components/conditions/useTideDay';
+import SummaryCard from '../../../components/SummaryCard';
+import { spacing } from '../../../config/theme';
+import { useNow } from '../../../context/useNow';
+import { findBestPeriod, formatPeriod, RATING_LABELS } from '../../../domain/almanac';
+import { MOON_PHASE_LABELS } from '../../../domain/moon';
+
+const CHART_HEIGHT = 88;
+
+function TodayCard({ coordinates, onPress }) {
+  const now = useNow();
+  const day = useAlmanacToday(coordinates, now);
+  const { station, tide, isPending } = useTideDay(coordinates, day);
+  const bestPeriod = findBestPeriod(day.solunarPeriods, now);
+
+  return (
+    <SummaryCard onPress={onPress} style={styles.card}>
+      <View>
+        <View style={styles.line}>
+          <AppText variant="secondary" color="onSummaryMuted">
+            Today · {MOON_PHASE_LABELS[day.moon.moonPhase]}
+          </AppText>
+          <RatingFish value={day.rating.value} />
+        </View>
+        <View style={styles.line}>
+          <AppText variant="title" color="onSummary">
+            {RATING_LABELS[day.rating.value]}
+          </AppText>
+          <AppText variant="secondary" color="onSummaryMuted">
+            {bestPeriod ? `Best ${formatPeriod(bestPeriod, day.timeZone)}` : 'Bite times over'}
+          </AppText>
+        </View>
+      </View>
+      {(tide || isPending) && (
+        <View style={styles.chart}>
+          {tide && <TideChart day={day} tide={tide} now={now} height={CHART_HEIGHT} isOnSummary />}
+        </View>
+      )}
+      {!isPending && <TideCaption station={station} />}
+    </SummaryCard>
+  );
+}
+
+/** Today's rating, best bite time and tide curve at the phone's position, for Fish home. */
+export default function AlmanacSummaryCard({ onPress }) {
+  return (
+    <PositionGate
+      title="Today’s fishing"
+      icon="moon-outline"
+      subject="tides and bite times"
+      onPress={onPress}
+    >
+      {(coordinates) => <TodayCard coordinates={coordinates} onPress={onPress} />}
+    </PositionGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingBottom: spacing.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  chart: { height: CHART_HEIGHT, marginHorizontal: -spacing.lg },
+});

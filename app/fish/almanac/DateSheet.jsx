@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import Button from '../../../components/Button';
+import DateField from '../../../components/fields/DateField';
+import Sheet from '../../../components/Sheet';
+
+// The years for which the sun's and the moon's positions are accurate.
+const MINIMUM_DATE = '1901-01-01';
+const MAXIMUM_DATE = '2099-12-31';
+
+function DateForm({ initialDate, onSubmit }) {
+  const [date, setDate] = useState(initialDate);
+  const isInRange = date >= MINIMUM_DATE && date <= MAXIMUM_DATE;
+  return (
+    <>
+      <DateField
+        label="Date"
+        value={date}
+        maximumDate={MAXIMUM_DATE}
+        error={isInRange ? undefined : 'Pick a date from 1901 to 2099'}
+        onChange={setDate}
+      />
+      <Button label="Show This Day" isDisabled={!isInRange} onPress={() => onSubmit(date)} />
+    </>
+  );
+}
+
+/** Picks the almanac's date, 'YYYY-MM-DD'. */
+export default function DateSheet({ initialDate, onSelect, onClose }) {
+  function handleSubmit(date) {
+    onClose();
+    onSelect(date);
+  }
+
+  return (
+    <Sheet title="Go to a date" onClose={onClose}>
+      <DateForm initialDate={initialDate} onSubmit={handleSubmit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MAXIMUM_RATING } from '../../domain/almanac';
+import Icon from '../Icon';
+
+/** A fishing rating as a row of five fish, for a `SummaryCard`. */
+export default function RatingFish({ value, size = 18 }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Rated ${value} of ${MAXIMUM_RATING}`}
+      style={styles.row}
+    >
+      {Array.from({ length: MAXIMUM_RATING }, (_, index) => (
+        <Icon
+          key={index}
+          name={index < value ? 'fish' : 'fish-outline'}
+          color={index < value ? 'aqua' : 'onSummaryMuted'}
+          size={size}
+          style={index >= value && styles.unearned}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 2 },
+  unearned: { opacity: 0.45 },
+});

@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useUnits } from '../../context/AppContext';
+import { describeExtremes, formatExtreme } from '../../domain/describeTide';
+import {
+  interpolateTideHeight,
+  MAXIMUM_STATION_DISTANCE_KM,
+  predictNextExtreme,
+} from '../../domain/tides';
+import { formatHeight } from '../../domain/weather';
+import AppText from '../AppText';
+import LoadingState from '../LoadingState';
+import Panel from './Panel';
+import TideChart, { getLabelledExtremes } from './TideChart';
+import TideStationNote from './TideStationNote';
+import useTideDay from './useTideDay';
+
+// Above this text size the chart's own labels, which do not scale, are repeated as text.
+const LARGE_FONT_SCALE = 1.2;
+const NO_STATION_MESSAGE = `This phone has no tide station within ${MAXIMUM_STATION_DISTANCE_KM} km of here. If there is one, it arrives when you open Conditions here with signal.`;
+
+function PresentTide({ station, heightM, timeZone, now }) {
+  const units = useUnits();
+  const next = useMemo(() => predictNextExtreme(station, now), [station, now]);
+  if (!next) return null;
+  return (
+    <AppText variant="secondary" color="textMuted">
+      <AppText variant="label">
+        {next.type === 'high' ? 'Rising' : 'Falling'}, {formatHeight(heightM, units)}
+      </AppText>
+      {` · next ${next.type} ${formatExtreme(next, timeZone, units)}`}
+    </AppText>
+  );
+}
+
+/** The tide at `coordinates` on the almanac `day`, or the reason why there is none. */
+export default function TidePanel({ coordinates, day, now, status }) {
+  const units = useUnits();
+  const { fontScale } = useWindowDimensions();
+  const { station, tide, isPending, isError } = useTideDay(coordinates, day);
+
+  if (isPending) {
+    return (
+      <Panel title="Tides">
+        <LoadingState />
+      </Panel>
+    );
+  }
+  if (!station) {
+    return (
+      <Panel title="Tides" status="Not available">
+        <AppText variant="secondary" color="textMuted">
+          {isError ? 'The tide stations on this phone could not be read.' : NO_STATION_MESSAGE}
+        </AppText>
+      </Panel>
+    );
+  }
+
+  const heightM = interpolateTideHeight(tide.curve, now);
+  const hasHiddenLabels = getLabelledExtremes(tide.extremes).length < tide.extremes.length;
+  return (
+    <Panel title="Tides" status={status}>
+      {heightM !== null && (
+        <PresentTide station={station} heightM={heightM} timeZone={day.timeZone} now={now} />
+      )}
+      <TideChart day={day} tide={tide} now={now} />
+      {(hasHiddenLabels || fontScale > LARGE_FONT_SCALE) && (
+        <AppText variant="secondary">
+          {describeExtremes(tide.extremes, day.timeZone, units)}
+        </AppText>
+      )}
+      <TideStationNote coordinates={coordinates} station={station} />
+    </Panel>
+  );
+}

@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+
+import { useAppStore } from '../../context/AppContext';
+
+function useRoundedField(field) {
+  return useAppStore('position', ({ position }) => position && Number(position[field].toFixed(3)));
+}
+
+/** Returns the latest fix, or null, rounded to about 100 m so that GPS jitter causes no rendering. */
+export default function useLatestCoordinates() {
+  const lat = useRoundedField('lat');
+  const lon = useRoundedField('lon');
+  return useMemo(() => (lat === null ? null : { lat, lon }), [lat, lon]);
+}
