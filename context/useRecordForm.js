@@ -25,9 +25,9 @@ const DISCARD_DIALOG = {
  * @param {import('yup').ObjectSchema} options.schema
  * @param {(values: object, initialValues: object) => Promise<unknown>} options.onSave Returns the
  *   saved record, or a falsy value to stay on the form.
- * @param {(record: any) => void} [options.onSaved] Navigates away; goes back by default.
+ * @param {(record: any, initialValues: object) => void} [options.onSaved] Navigates away; goes back by default.
  * @param {string} options.savedMessage
- * @returns The form, with `submit()`, `isSaving`, `saveDraft()`, and `editValue(name, value)` for a
+ * @returns The form, with `initialValues`, `submit()`, `isSaving`, `saveDraft()`, and `editValue(name, value)` for a
  *   user's edit made outside a Controller. `setValue` is for autofill and counts as no edit.
  */
 export function useRecordForm({ createValues, schema, onSave, onSaved, savedMessage }) {
@@ -93,7 +93,7 @@ export function useRecordForm({ createValues, schema, onSave, onSaved, savedMess
     if (!record) return;
     await closeDraft();
     showSuccess(savedMessage);
-    if (onSaved) onSaved(record);
+    if (onSaved) onSaved(record, initialValues);
     else navigation.goBack();
   }
 
@@ -118,5 +118,5 @@ export function useRecordForm({ createValues, schema, onSave, onSaved, savedMess
     setValue(name, value, { shouldValidate: form.formState.isSubmitted });
   }
 
-  return { ...form, submit, isSaving, saveDraft, editValue };
+  return { ...form, initialValues, submit, isSaving, saveDraft, editValue };
 }

@@ -1,4 +1,4 @@
-import { formatClockTime, getLocalDate, parseLocalTime } from './time';
+import { addCalendarDays, formatClockTime, getLocalDate, parseLocalTime } from './time';
 
 // A catch always has a `caughtAt`. One millisecond past midday stands for "date only", so that a
 // spreadsheet without times does not show up in Insights as a midday pattern.
@@ -43,4 +43,14 @@ export function getLocalHour(record) {
   const time = { caughtAt: record.caughtAt, timeZone: getKnownTimeZone(record) };
   if (!hasRecordedTime(time)) return null;
   return Number(formatClockTime(time.caughtAt, time.timeZone).slice(0, 2));
+}
+
+/** Returns the ISO time nearest to `caughtAt` at which local clocks show `clockTime` ('HH:mm'). */
+export function getNearestTimeOnClock(clockTime, caughtAt, timeZone) {
+  const date = getLocalDate(caughtAt, timeZone);
+  const getGap = (time) => Math.abs(time - Date.parse(caughtAt));
+  const [nearestTime] = [-1, 0, 1]
+    .map((dayOffset) => parseLocalTime(addCalendarDays(date, dayOffset), clockTime, timeZone))
+    .sort((first, second) => getGap(first) - getGap(second));
+  return nearestTime.toISOString();
 }

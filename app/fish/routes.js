@@ -1,4 +1,8 @@
+import CatchDetailScreen from './catches/CatchDetailScreen';
+import CatchFormScreen from './catches/CatchFormScreen';
+import MyCatchesScreen from './catches/MyCatchesScreen';
+
 export const fishRoutes = {
-  pages: {},
-  modals: {},
+  pages: { CatchDetail: CatchDetailScreen, MyCatches: MyCatchesScreen },
+  modals: { CatchForm: CatchFormScreen },
 };

@@ -1,12 +1,20 @@
 import { test } from '../support/preview';
 
 test('More', async ({ phone }) => {
-  await phone.launch();
-  await phone.capture('fish-home-empty');
-  await phone.loadSampleData();
-  await phone.capture('fish-home');
+  await phone.launch({ cameraPermission: 'blocked', locationPermission: 'undetermined' });
   await phone.openTab('More');
   await phone.capture('more-home');
   await phone.tap(/^Region/);
   await phone.capture('more-region');
+  await phone.tap('Close');
+  await phone.tap(/^Offline data/);
+  await phone.capture('more-offline-data');
+  await phone.simulate({ isOnline: false });
+  await phone.capture('more-offline-data-no-signal');
+  await phone.tap('Back');
+  await phone.tap(/^Permissions/);
+  await phone.capture('more-permissions');
+  await phone.tap('Back');
+  await phone.tap(/^Credits/);
+  await phone.capture('more-credits');
 });

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import Card from '../../../components/Card';
+import NavigateHereButton from '../../../components/course/NavigateHereButton';
+import IconButton from '../../../components/IconButton';
+import MiniMap from '../../../components/map/MiniMap';
+import { toCourseTarget } from '../../../components/marks/markRoutes';
+import QueryState from '../../../components/QueryState';
+import Screen from '../../../components/Screen';
+import { useServices } from '../../../context/AppContext';
+import { useFeedback } from '../../../context/FeedbackContext';
+import { useLogQuery } from '../../../context/queries';
+import { getRepeatPreset } from '../../../domain/catchForm';
+import CatchFacts from './CatchFacts';
+import CatchSummaryCard from './CatchSummaryCard';
+import ShareSheet from './ShareSheet';
+
+function CatchDetail({ record }) {
+  const navigation = useNavigation();
+  const { catches } = useServices();
+  const { confirm, showError, showSuccess } = useFeedback();
+  const [isShareOpen, setIsShareOpen] = useState(false);
+  const { id, lat, lon, speciesName } = record;
+  const marker = lat !== null && { id, kind: 'catch', name: speciesName, lat, lon };
+
+  async function deleteCatch() {
+    const isConfirmed = await confirm({
+      title: 'Delete this catch?',
+      message: 'You can get it back from Recently Deleted, in More, for 30 days.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await catches.remove(id);
+      showSuccess('Catch deleted');
+      navigation.goBack();
+    } catch (error) {
+      showError('The catch wasn’t deleted', error);
+    }
+  }
+
+  return (
+    <>
+      <CatchSummaryCard record={record} />
+      <ButtonRow>
+        <Button
+          label="Log another"
+          icon="add-circle-outline"
+          onPress={() => navigation.navigate('CatchForm', getRepeatPreset(record))}
+        />
+        <Button
+          label="Share"
+          icon="share-outline"
+          variant="secondary"
+          onPress={() => setIsShareOpen(true)}
+        />
+      </ButtonRow>
+      <CatchFacts record={record} />
+      {record.notes !== '' && (
+        <Card>
+          <AppText selectable>{record.notes}</AppText>
+        </Card>
+      )}
+      {marker && <MiniMap marker={marker} />}
+      {marker && <NavigateHereButton target={toCourseTarget(marker)} />}
+      <Button
+        label="Delete Catch"
+        icon="trash-outline"
+        variant="dangerText"
+        onPress={deleteCatch}
+      />
+      {isShareOpen && <ShareSheet record={record} onClose={() => setIsShareOpen(false)} />}
+    </>
+  );
+}
+
+/** Everything about the catch with the route's `catchId`. */
+export default function CatchDetailScreen({ navigation, route }) {
+  const { catchId } = route.params;
+  const query = useLogQuery(['catch', catchId], ({ catches }) => catches.get(catchId));
+  const editButton = query.data && (
+    <IconButton
+      icon="create-outline"
+      label="Edit"
+      onPress={() => navigation.navigate('CatchForm', { catchId })}
+    />
+  );
+  return (
+    <Screen key={catchId} title={query.data?.speciesName ?? 'Catch'} actions={editButton}>
+      <QueryState query={query} missingTitle="This catch was deleted">
+        {(record) => <CatchDetail record={record} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import DetailRow from '../../../components/DetailRow';
+import RowGroup from '../../../components/RowGroup';
+import {
+  formatMethodDetail,
+  formatMoon,
+  formatTide,
+  METHOD_LABELS,
+} from '../../../domain/catchText';
+import { formatCoordinates } from '../../../domain/coordinates';
+import { capitalizeText } from '../../../domain/text';
+
+/** The recorded facts of a catch, one to a row. */
+export default function CatchFacts({ record }) {
+  const methodLabel = METHOD_LABELS[record.methodType];
+  const methodDetail = formatMethodDetail(record);
+  const rows = [
+    {
+      icon: 'color-wand-outline',
+      label: (methodDetail && methodLabel) || 'Method',
+      value: methodDetail || methodLabel,
+    },
+    { icon: 'hand-left-outline', label: 'Technique', value: record.technique },
+    { icon: 'layers-outline', label: 'Bottom', value: capitalizeText(record.bottom ?? '') },
+    { icon: 'water-outline', label: 'Tide', value: formatTide(record) },
+    { icon: 'moon-outline', label: 'Moon', value: formatMoon(record) },
+    {
+      icon: 'location-outline',
+      label: 'Position',
+      value: record.lat !== null && formatCoordinates(record),
+    },
+  ];
+  return (
+    <RowGroup>
+      {rows
+        .filter((row) => row.value)
+        .map((row) => (
+          <DetailRow key={row.icon} {...row} />
+        ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,45 @@
+import Chip from '../../../components/Chip';
+import ChipRow from '../../../components/ChipRow';
+import ListRow from '../../../components/ListRow';
+import RowList from '../../../components/RowList';
+import SpeciesThumbnail from '../../../components/species/SpeciesThumbnail';
+import { useUnits } from '../../../context/AppContext';
+import { useLogQuery } from '../../../context/queries';
+import { formatSizes } from '../../../domain/catchText';
+import { formatCount } from '../../../domain/text';
+import CatchResults from './CatchResults';
+
+/** The Species tab: the species in the log, then the catches of the one that is tapped. */
+export default function SpeciesSearch({ text, speciesName, onSelectSpecies }) {
+  const units = useUnits();
+  const query = useLogQuery(['speciesSummaries'], ({ catches }) => catches.getSpeciesSummaries());
+
+  if (speciesName || text) {
+    const header = speciesName && (
+      <ChipRow>
+        <Chip label="All species" icon="chevron-back" onPress={() => onSelectSpecies(null)} />
+        <Chip label={speciesName} icon="close" isSelected onPress={() => onSelectSpecies(null)} />
+      </ChipRow>
+    );
+    return <CatchResults filter={{ text, speciesName }} header={header} />;
+  }
+  return (
+    <RowList
+      query={query}
+      items={[...(query.data ?? [])].sort((a, b) => b.catchCount - a.catchCount)}
+      getKey={(summary) => summary.speciesKey}
+      renderRow={(summary) => {
+        const [bestSize] = formatSizes(summary, units);
+        const count = formatCount(summary.catchCount, 'catch', 'catches');
+        return (
+          <ListRow
+            leading={<SpeciesThumbnail speciesId={summary.speciesId} />}
+            title={summary.speciesName}
+            subtitle={bestSize ? `${count} · best ${bestSize}` : count}
+            onPress={() => onSelectSpecies(summary.speciesName)}
+          />
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import ListRow from '../../components/ListRow';
+import QueryState from '../../components/QueryState';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import { useIsOnline, useRegionCode } from '../../context/AppContext';
+import { useReferenceQuery } from '../../context/queries';
+import { useNow } from '../../context/useNow';
+import { useReferenceRefresh } from '../../context/useReferenceRefresh';
+import { getRegionName } from '../../domain/regions';
+import { formatAge } from '../../domain/time';
+import { REFERENCE_TYPES } from '../../services/reference/referenceTypes';
+
+// Coastline tiles and park outlines are not things that an angler would count.
+const UNCOUNTED_TYPES = ['coastline', 'zone-coverage'];
+
+async function readCopy(reference, type, regionCode) {
+  const copy = await reference.getCopy(type);
+  const isBundled = Boolean(REFERENCE_TYPES[type].loadBundled) && copy?.regionCode !== regionCode;
+  if (!isBundled) return { type, ...copy };
+  return { type, isBundled, recordCount: (await reference.getAll(type, regionCode)).length };
+}
+
+function describeCopy(copy, regionCode, now) {
+  if (copy.isBundled) return 'Came with the app';
+  if (!copy.checkedAt) return 'Not downloaded yet';
+  const age = `checked ${formatAge(now - Date.parse(copy.checkedAt)).toLowerCase()}`;
+  if (copy.regionCode !== regionCode) return `For ${getRegionName(copy.regionCode)}, ${age}`;
+  return copy.recordCount === 0 ? `None for this region, ${age}` : `Downloaded, ${age}`;
+}
+
+function findProblem({ regionCode, isOnline, refresh }) {
+  if (!regionCode) return 'Choose your region in More to download its data.';
+  if (!isOnline) return 'You’re offline. This will update by itself when you have signal.';
+  const hasFailed = refresh.data === false && !refresh.isFetching;
+  return hasFailed ? 'The last update didn’t finish. What’s listed here still works.' : null;
+}
+
+/** The reference data that is on the phone, and how old it is. */
+export default function OfflineDataScreen() {
+  const regionCode = useRegionCode();
+  const isOnline = useIsOnline();
+  const refresh = useReferenceRefresh();
+  const now = Math.max(useNow(), refresh.dataUpdatedAt);
+  const query = useReferenceQuery(
+    ['copies', regionCode, refresh.dataUpdatedAt],
+    ({ reference }) =>
+      Promise.all(
+        Object.keys(REFERENCE_TYPES).map((type) => readCopy(reference, type, regionCode)),
+      ),
+    { placeholderData: (previousData) => previousData },
+  );
+  const problem = findProblem({ regionCode, isOnline, refresh });
+
+  return (
+    <Screen title="Offline Data">
+      <AppText color="textMuted">
+        Your catches, marks and boat records always live on this phone. So does everything below
+        {regionCode ? `, for ${getRegionName(regionCode)}.` : '.'}
+      </AppText>
+      {problem && <Banner tone="warning" message={problem} />}
+      <QueryState query={query}>
+        {(copies) => (
+          <RowGroup>
+            {copies.map((copy) => (
+              <ListRow
+                key={copy.type}
+                title={REFERENCE_TYPES[copy.type].label}
+                subtitle={describeCopy(copy, regionCode, now)}
+                value={
+                  copy.recordCount && !UNCOUNTED_TYPES.includes(copy.type)
+                    ? copy.recordCount.toLocaleString('en-AU')
+                    : null
+                }
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryState>
+      <Button
+        label="Update Now"
+        icon="refresh-outline"
+        variant="secondary"
+        isLoading={refresh.isFetching}
+        isDisabled={!isOnline || !regionCode}
+        onPress={refresh.refetch}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { createPhotoFile } from '../support/createPhotoFile';
+import { test } from '../support/preview';
+
+test('a first catch', async ({ phone }) => {
+  await phone.launch();
+  await phone.capture('fish-home-empty');
+  await phone.tap('My Catches');
+  await phone.capture('catches-empty');
+  await phone.tap('Log Catch');
+  await phone.capture('catch-form-empty');
+  await phone.typeText('Weight', '1,284');
+  await phone.tap('Save Catch');
+  await phone.capture('catch-form-errors');
+  await phone.tap(/^Species/);
+  await phone.capture('catch-species-picker');
+  await phone.typeText('Species name', 'squire');
+  await phone.capture('catch-species-search');
+  await phone.tap('Snapper');
+  await phone.typeText('Weight', '3.5');
+  await phone.typeText('Length', '62');
+  await phone.tap('Lure', 'radio');
+  await phone.chooseFile('Library', await createPhotoFile());
+  await phone.getControl('Remove photo 1').scrollIntoViewIfNeeded();
+  await phone.capture('catch-form-photo');
+  await phone.tap('Close');
+  await phone.capture('catch-form-discard');
+  await phone.tap('Keep editing');
+  await phone.tap('Save Catch');
+  await phone.capture('catch-detail-photo');
+  await phone.tap('View photo 1');
+  await phone.capture('catch-photo-viewer');
+  await phone.tap('Close photo');
+  await phone.tap('Share');
+  await phone.capture('catch-share');
+});
+
+test('the catch form', async ({ phone }) => {
+  await phone.launch();
+  await phone.loadSampleData();
+  await phone.capture('fish-home');
+  await phone.tap('Log Catch');
+  await phone.tap('Snapper');
+  await phone.typeText('Weight', '3.5');
+  await phone.typeText('Length', '62');
+  await phone.capture('catch-form');
+  await phone.tap(/^When/);
+  await phone.tap(/^Tide/);
+  await phone.tap(/^Moon/);
+  await phone.getControl('Waning crescent').scrollIntoViewIfNeeded();
+  await phone.capture('catch-form-time-tide-moon');
+  await phone.tap(/^Technique/);
+  await phone.typeText('Notes', 'On the edge of the drop-off, just after the tide turned.');
+  await phone.capture('catch-form-details');
+  await phone.tap('Save Catch');
+  await phone.capture('catch-detail');
+  await phone.tap('Delete Catch');
+  await phone.capture('catch-delete');
+  await phone.tap('Cancel');
+  await phone.capture('catch-detail-foot');
+});
+
+test('the catch form with no GPS or camera, in imperial units', async ({ phone, page }) => {
+  await phone.launch({ locationPermission: 'blocked', cameraPermission: 'blocked' });
+  await page.evaluate(() => window.preview.stores.settings.setState({ units: 'imperial' }));
+  await phone.tap('Log Catch');
+  await phone.capture('catch-form-denied');
+  await phone.simulate({ position: { lat: -27.358, lon: 153.285, accuracyM: 240 } });
+  await phone.tap('Allow');
+  await phone.tap(/^Species/);
+  await phone.typeText('Species name', 'Long-nosed mystery fish from the back of the bay');
+  await phone.tap(/^Use “/);
+  await phone.tap('Save Catch');
+  await phone.capture('catch-form-weak-gps');
+  await phone.tap('Wait');
+  await phone.typeText('Latitude', '95');
+  await phone.tap('Save Catch');
+  await phone.page.getByLabel('Longitude').scrollIntoViewIfNeeded();
+  await phone.capture('catch-form-bad-latitude');
+  await phone.tap('Clear');
+  await phone.typeText('Weight', '12');
+  await phone.typeText('Ounces', '14');
+  await phone.tap('Save Catch');
+  await phone.capture('catch-detail-own-species');
+});
+
+test('My Catches', async ({ phone }) => {
+  await phone.launch();
+  await phone.loadSampleData();
+  await phone.tap('My Catches');
+  for (const tab of ['Species', 'Location', 'Method', 'Recent', 'Largest']) {
+    await phone.tap(tab, 'tab');
+    await phone.capture(`catches-${tab.toLowerCase()}`);
+  }
+  await phone.typeText('Search catches', 'marlin');
+  await phone.capture('catches-no-match');
+  await phone.tap('Clear search');
+  await phone.simulate({ locationPermission: 'blocked' });
+  await phone.tap('Location', 'tab');
+  await phone.capture('catches-location-denied');
+});
