@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import AreaPrompt from '../../../components/area/AreaPrompt';
 import AreaSelector from '../../../components/area/AreaSelector';
 import useArea from '../../../components/area/useArea';
+import GpsBanner from '../../../components/course/GpsBanner';
 import Screen from '../../../components/Screen';
 import { spacing } from '../../../config/theme';
 import { useStyles } from '../../../context/ThemeContext';
@@ -18,7 +19,7 @@ export default function GreenZonesScreen() {
   const { center, mode } = areaState;
   const isNearMe = mode === 'nearMe';
   // The boat drifts, so the banner follows the GPS, while the map stays on the first fix.
-  const { position } = useLivePosition({ isEnabled: isNearMe, shouldPrompt: false });
+  const gps = useLivePosition({ isEnabled: isNearMe, shouldPrompt: false });
   const [selection, setSelection] = useState(null);
 
   if (!center) {
@@ -30,7 +31,7 @@ export default function GreenZonesScreen() {
     );
   }
 
-  const spot = isNearMe ? (position ?? center) : center;
+  const spot = isNearMe ? (gps.position ?? center) : center;
   return (
     <Screen title="Green Zones" isScrollable={false}>
       <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
@@ -40,6 +41,7 @@ export default function GreenZonesScreen() {
           isNearMe={isNearMe}
           onShowRules={(zone) => setSelection({ zone })}
         />
+        {isNearMe && <GpsBanner gps={gps} />}
       </ScrollView>
       <ZoneMap
         center={center}

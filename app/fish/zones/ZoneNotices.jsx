@@ -2,28 +2,6 @@ import Banner from '../../../components/Banner';
 import ReferenceGapNotice from '../../../components/ReferenceGapNotice';
 import useZoneStatus from '../../../components/zones/useZoneStatus';
 import ZoneWarnings from '../../../components/zones/ZoneWarnings';
-import { useNow } from '../../../context/useNow';
-import { formatAge } from '../../../domain/time';
-import { formatKilometres } from '../../../domain/units';
-
-const MAX_FIX_AGE_MS = 60_000;
-const MAX_ACCURACY_M = 100;
-const CLOCK_INTERVAL_MS = 10_000;
-
-function FixWarning({ position }) {
-  const ageMs = useNow(CLOCK_INTERVAL_MS) - position.timestamp;
-  if (ageMs > MAX_FIX_AGE_MS) {
-    const message = `Your last GPS fix was ${formatAge(ageMs)}. You may have moved since.`;
-    return <Banner tone="warning" icon="navigate" message={message} />;
-  }
-  if (position.accuracyM > MAX_ACCURACY_M) {
-    const accuracy = formatKilometres(position.accuracyM / 1000);
-    return (
-      <Banner tone="warning" icon="navigate" message={`GPS is only accurate to ${accuracy}.`} />
-    );
-  }
-  return null;
-}
 
 /**
  * Says whether `spot` is in or beside a zone, clear of the park's zones, or has no zone data.
@@ -64,7 +42,6 @@ export default function ZoneNotices({ spot, isNearMe, onShowRules }) {
           <ReferenceGapNotice type="zone-coverage" noun="zones" />
         </>
       )}
-      {isNearMe && <FixWarning position={spot} />}
     </>
   );
 }

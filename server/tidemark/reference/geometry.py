@@ -9,9 +9,9 @@ import shapely
 from shapely.affinity import translate
 from shapely.geometry.base import BaseGeometry
 
-# A degree is at most 111.7 km, so simplification moves a boundary by at most 3.4 m and rounding
-# by at most 0.8 m: together less than the 5 m that a zone boundary is allowed to move.
-SIMPLIFY_TOLERANCE_DEGREES = 0.00003
+# A zone boundary may move by 5 m. This tolerance is at most 2 m, and GEOS can apply it twice at a
+# ring's first vertex; rounding adds at most 0.8 m.
+SIMPLIFY_TOLERANCE_DEGREES = 0.000018
 COORDINATE_DECIMALS = 5
 TILE_DEGREES = 0.5
 
