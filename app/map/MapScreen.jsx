@@ -8,6 +8,8 @@ import MapView from '../../components/map/MapView';
 import useHomeCamera from '../../components/map/useHomeCamera';
 import useViewportMarkers from '../../components/map/useViewportMarkers';
 import Screen from '../../components/Screen';
+import useViewportZones from '../../components/zones/useViewportZones';
+import ZoneSummary from '../../components/zones/ZoneSummary';
 import { MARK_KINDS } from '../../config/markKinds';
 import { spacing } from '../../config/theme';
 import { useServices } from '../../context/AppContext';
@@ -42,7 +44,7 @@ function MapNotice({ markersQuery, hasNoMarks }) {
 /** The user's catches and marks on a map: the Map tab, or a page that opens on `marker`. */
 export default function MapScreen({ navigation, route }) {
   const initialMarker = route.params?.marker;
-  const { marks } = useServices();
+  const { marks, zones } = useServices();
   const { confirm, showError } = useFeedback();
   const gps = useLivePosition({ shouldPrompt: !initialMarker });
   const homeCamera = useHomeCamera(gps.position, initialMarker);
@@ -51,6 +53,9 @@ export default function MapScreen({ navigation, route }) {
   const kinds = filterKinds.length > 0 ? filterKinds : undefined;
   const markersQuery = useViewportMarkers(viewport, kinds);
   const { selectedMark, marksAround, selectMarker } = useSelectedMark(initialMarker);
+  const viewportZones = useViewportZones(viewport);
+  const [tappedZone, setTappedZone] = useState(null);
+  const selectedZone = selectedMark ? null : tappedZone;
   const [overlayHeight, setOverlayHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
   const padding = useMemo(
@@ -58,9 +63,20 @@ export default function MapScreen({ navigation, route }) {
     [overlayHeight, sheetHeight],
   );
 
+  function closeSheet() {
+    selectMarker(null);
+    setTappedZone(null);
+  }
+
+  async function selectZoneAt(coordinates) {
+    const [zone = null] = await zones.findAt(coordinates);
+    selectMarker(null);
+    setTappedZone(zone);
+  }
+
   function handleFilterChange(nextKinds) {
     setFilterKinds(nextKinds);
-    selectMarker(null);
+    closeSheet();
   }
 
   async function showAllMarks() {
@@ -90,11 +106,13 @@ export default function MapScreen({ navigation, route }) {
       <MapView
         markers={markersQuery.data}
         selectedMarker={selectedMark}
+        zones={viewportZones}
+        selectedZoneId={selectedZone?.id}
         position={gps.position}
         camera={camera}
         padding={padding}
         onMarkerPress={selectMarker}
-        onPress={() => selectMarker(null)}
+        onPress={(coordinates) => selectZoneAt(coordinates).catch(closeSheet)}
         onLongPress={(coordinates) => navigation.navigate('MarkForm', { coordinates })}
         onViewportChange={homeCamera.handleViewportChange}
       />
@@ -107,10 +125,11 @@ export default function MapScreen({ navigation, route }) {
       </View>
       <MapActions gps={gps} bottom={sheetHeight} onLocate={homeCamera.focusOn} />
       <MapSheet
-        isOpen={Boolean(selectedMark)}
-        onClose={() => selectMarker(null)}
+        isOpen={Boolean(selectedMark || selectedZone)}
+        onClose={closeSheet}
         onHeightChange={setSheetHeight}
       >
+        {selectedZone && <ZoneSummary zone={selectedZone} />}
         {selectedMark && (
           <MarkSummary
             mark={selectedMark}

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import MapButton from '../../../components/map/MapButton';
 import MapView from '../../../components/map/MapView';
 import { openMarkDetail } from '../../../components/marks/markRoutes';
+import useViewportZones from '../../../components/zones/useViewportZones';
 import { radius, spacing } from '../../../config/theme';
 import { getLineBounds } from '../../../domain/courseLine';
 import { getDistanceKm } from '../../../domain/geo';
@@ -39,6 +40,8 @@ export default function CourseMap({ course, gps }) {
   const { position } = gps;
   const warnings = useLineWarnings(position, target);
   const [isFollowing, setIsFollowing] = useState(true);
+  const [viewport, setViewport] = useState(null);
+  const zones = useViewportZones(viewport);
   const [noticesHeight, setNoticesHeight] = useState(0);
   const padding = useMemo(() => ({ top: noticesHeight, bottom: radius.sheet }), [noticesHeight]);
   const camera = useLineCamera(position, target, padding);
@@ -51,12 +54,18 @@ export default function CourseMap({ course, gps }) {
     [position, target],
   );
 
+  function handleViewportChange(nextViewport) {
+    setViewport(nextViewport);
+    if (nextViewport.isUserGesture) setIsFollowing(false);
+  }
+
   return (
     <View style={styles.container}>
       <MapView
         accessibilityLabel="Course map"
         markers={warnings.nearbyHazards}
         selectedMarker={targetMarker}
+        zones={zones}
         courseLine={courseLine}
         track={track}
         position={position}
@@ -65,7 +74,7 @@ export default function CourseMap({ course, gps }) {
         onMarkerPress={(marker) =>
           marker.id !== TARGET_MARKER_ID && openMarkDetail(navigation, marker)
         }
-        onViewportChange={({ isUserGesture }) => isUserGesture && setIsFollowing(false)}
+        onViewportChange={handleViewportChange}
       />
       <ScrollView
         onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}

@@ -1,5 +1,7 @@
 import Banner from '../../../components/Banner';
 import GpsBanner from '../../../components/course/GpsBanner';
+import useZoneStatus from '../../../components/zones/useZoneStatus';
+import ZoneWarnings from '../../../components/zones/ZoneWarnings';
 import { useAppStore, useStores } from '../../../context/AppContext';
 import { describeManOverboard } from '../../../domain/course';
 import { describeHazardsAhead, describeLandCrossing } from '../../../domain/courseLine';
@@ -25,6 +27,7 @@ function HazardNotice() {
 export default function CourseNotices({ course, gps, warnings }) {
   const { manOverboard, arrivedAt, target } = course;
   const { hazardsAhead, landCrossing, hasFailed } = warnings;
+  const zoneStatus = useZoneStatus(gps.position).data;
   return (
     <>
       {manOverboard && (
@@ -43,6 +46,7 @@ export default function CourseNotices({ course, gps, warnings }) {
         <Banner tone="warning" message={describeHazardsAhead(hazardsAhead)} />
       )}
       {hasFailed && <Banner tone="warning" message="Saved hazards and land couldn’t be checked" />}
+      {!manOverboard && <ZoneWarnings status={zoneStatus} />}
       {!manOverboard && <HazardNotice />}
     </>
   );
