@@ -6,16 +6,19 @@ import AppText from './AppText';
 import IconCircle from './IconCircle';
 import Touchable from './Touchable';
 
+const PERCENT_WITHOUT_GAPS = 94;
+
 /**
- * The shortcuts of a home screen, three to a row where their labels fit.
+ * The shortcuts of a home screen, `columnCount` to a row where their labels fit.
  * @param {{ label: string, icon: string, tone?: string, onPress: () => void }[]} tiles
  */
-export default function TileGrid({ tiles }) {
+export default function TileGrid({ tiles, columnCount = 3 }) {
   const styles = useStyles(createStyles);
+  const minWidth = `${Math.floor(PERCENT_WITHOUT_GAPS / columnCount)}%`;
   return (
     <View style={styles.grid}>
       {tiles.map(({ label, icon, tone, onPress }) => (
-        <Touchable key={label} onPress={() => onPress()} style={styles.tile}>
+        <Touchable key={label} onPress={() => onPress()} style={[styles.tile, { minWidth }]}>
           <IconCircle icon={icon} tone={tone} />
           <AppText variant="label" style={styles.label}>
             {label}
@@ -31,7 +34,6 @@ const createStyles = (colors) =>
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     tile: {
       flexGrow: 1,
-      minWidth: '31%',
       alignItems: 'center',
       gap: 6,
       paddingVertical: spacing.md - 2,

@@ -143,6 +143,11 @@ export function parseCoordinates(text) {
   return firstValid;
 }
 
+/** Tests whether `text` is a valid pair that cannot also be read as one angle, as "27 30.5" can. */
+export function isCoordinatePair(text) {
+  return matchAngle(normalizeNotation(text)) === null && !parseCoordinates(text).error;
+}
+
 /** Rounds before splitting, so that `minutes` is never 60. */
 function splitAngle(value, { hemispheres }, fractionDigits) {
   const stepsPerMinute = 10 ** fractionDigits;

@@ -9,7 +9,7 @@ import { mpsToKnots } from './units';
 /**
  * @typedef {{ lat: number, lon: number }} Coordinates
  * @typedef {Coordinates & { name: string, kind: string, locationId?: string, catchId?: string,
- *   rampId?: string }} Target
+ *   ramp?: object }} Target
  * @typedef {object} Course
  * @property {Target | null} target null while a man overboard course waits for its first fix
  * @property {Coordinates[]} track the points travelled so far
@@ -52,6 +52,11 @@ function getValidReading(value) {
   return Number.isFinite(value) && value >= 0 ? value : null;
 }
 
+/** Returns the shorter turn from a heading to a bearing, from -180 (left) to 180 (right). */
+export function getTurnDegrees(headingDegrees, bearingDegrees) {
+  return ((bearingDegrees - headingDegrees + 540) % 360) - 180;
+}
+
 function getTimeToGoMs(distanceKm, speedMps, steeringDegrees) {
   if (steeringDegrees === null) return null;
   const closingSpeedMps = speedMps * Math.cos(toRadians(steeringDegrees));
@@ -61,7 +66,7 @@ function getTimeToGoMs(distanceKm, speedMps, steeringDegrees) {
 
 /**
  * Returns what the Course screen shows for one fix. A figure that cannot be known is null.
- * `steeringDegrees` is the turn towards `target`, from -180 (left) to 180 (right).
+ * `steeringDegrees` is the turn towards `target`.
  */
 export function getCourseFigures(position, target) {
   const distanceKm = getDistanceKm(position, target);
@@ -70,8 +75,9 @@ export function getCourseFigures(position, target) {
   const headingDegrees =
     speedMps >= MIN_MOVING_SPEED_MPS ? getValidReading(position.headingDegrees) : null;
   const steeringDegrees =
-    headingDegrees === null ? null : ((bearingDegrees - headingDegrees + 540) % 360) - 180;
+    headingDegrees === null ? null : getTurnDegrees(headingDegrees, bearingDegrees);
   const declinationDegrees = magvar(position.lat, position.lon, 0, new Date(position.timestamp));
+  const timeToGoMs = getTimeToGoMs(distanceKm, speedMps, steeringDegrees);
   return {
     distanceKm,
     bearingDegrees,
@@ -79,7 +85,8 @@ export function getCourseFigures(position, target) {
     speedKnots: speedMps === null ? null : mpsToKnots(speedMps),
     headingDegrees,
     steeringDegrees,
-    timeToGoMs: getTimeToGoMs(distanceKm, speedMps, steeringDegrees),
+    timeToGoMs,
+    arrivalTime: timeToGoMs === null ? null : position.timestamp + timeToGoMs,
   };
 }
 

@@ -1,6 +1,7 @@
 import {
   formatLatitude,
   formatLongitude,
+  isCoordinatePair,
   parseCoordinates,
   parseLatitude,
   parseLongitude,
@@ -11,7 +12,7 @@ export const POOR_ACCURACY_M = 100;
 /**
  * The value of a position field.
  * @typedef {object} PositionInput
- * @property {'auto' | 'gps' | 'typed' | 'pin' | 'photo' | 'stored' | 'none'} source `auto` is a
+ * @property {'auto' | 'gps' | 'typed' | 'pasted' | 'pin' | 'photo' | 'stored' | 'none'} source `auto` is a
  *   fix that the form attaches by itself, and `gps` one that the user asked for.
  * @property {{ lat: number, lon: number } | null} coordinates Null when typed or not yet known.
  * @property {number | null} accuracyM
@@ -30,8 +31,12 @@ export function createPositionInput(source, position = null) {
   };
 }
 
-/** Returns `input` with `changes` typed into `latText` or `lonText`. */
+/** Returns `input` with `changes` typed into `latText` or `lonText`. A pasted pair fills both. */
 export function typePositionInput(input, changes) {
+  const [[name, text]] = Object.entries(changes);
+  const isKeystroke = Math.abs(text.length - input[name].length) === 1;
+  if (!isKeystroke && isCoordinatePair(text))
+    return createPositionInput('pasted', parseCoordinates(text));
   return { ...input, ...changes, source: 'typed', coordinates: null, accuracyM: null };
 }
 
@@ -40,8 +45,7 @@ export function resolvePositionInput({ source, coordinates, latText, lonText }) 
   if (source !== 'typed') return { coordinates };
   if (lonText.trim() === '') {
     if (latText.trim() === '') return { coordinates: null };
-    const pair = parseCoordinates(latText);
-    if (!pair.error) return { coordinates: { lat: pair.lat, lon: pair.lon } };
+    if (isCoordinatePair(latText)) return { coordinates: parseCoordinates(latText) };
   }
   const latitude = parseLatitude(latText);
   const longitude = parseLongitude(lonText);

@@ -1,5 +1,6 @@
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
+import NearestMarks from '../../components/marks/NearestMarks';
 import Screen from '../../components/Screen';
 import TileGrid from '../../components/TileGrid';
 import ConditionsSummaryCard from './conditions/ConditionsSummaryCard';
@@ -35,6 +36,12 @@ export default function BoatHomeScreen({ navigation }) {
         />
       </ButtonRow>
       <TileGrid tiles={tiles} />
+      <NearestMarks
+        kinds={['mooring']}
+        pluralNoun="moorings"
+        emptyMessage="Tap Save Mooring while you are tied up or at anchor."
+        onShowAll={openPage('Moorings')}
+      />
     </Screen>
   );
 }

@@ -1,13 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../../components/Icon';
 import { useAppStore } from '../../context/AppContext';
+import { useAppStore } from '../../context/AppContext';
 import { useTheme } from '../../context/ThemeContext';
+import { isCourseUnderway } from '../../domain/course';
 import { PAGES, TABS } from './routes';
 
 const TAB_BAR_HEIGHT = 56;
+const BADGE_SIZE = 10;
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
@@ -23,14 +27,17 @@ function TabStack({ route }) {
   );
 }
 
-/** The bottom tabs, each with its own stack of pages. */
+/** The bottom tabs, each with its own stack of pages. Nav opens first, with a dot, during a course. */
 export default function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // Changing account remounts the tabs, and the user was in More.
   const hasSwitchedLog = useAppStore('account', (account) => account.hasSwitchedLog);
+  const isUnderway = useAppStore('course', ({ course }) => isCourseUnderway(course));
+  const [initialTabName] = useState(isUnderway ? 'Nav' : 'Fish');
   return (
     <Tabs.Navigator
+      initialRouteName={initialTabName}
       initialRouteName={hasSwitchedLog ? 'More' : undefined}
       screenOptions={{
         headerShown: false,
@@ -39,6 +46,11 @@ export default function TabNavigator() {
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarBadgeStyle: {
+          minWidth: BADGE_SIZE,
+          height: BADGE_SIZE,
+          backgroundColor: colors.primary,
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
@@ -49,6 +61,7 @@ export default function TabNavigator() {
           component={TabStack}
           options={{
             tabBarAccessibilityLabel: `${name} tab`,
+            tabBarBadge: name === 'Nav' && isUnderway ? '' : undefined,
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} color={color} size={24} />
             ),

@@ -7,15 +7,14 @@ import {
   createPositionInput,
   hasPoorAccuracy,
   resolvePositionInput,
-  typePositionInput,
 } from '../../domain/positionInput';
 import Banner from '../Banner';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import PinOnMapChip from '../map/PinOnMapChip';
+import CoordinateInputs from './CoordinateInputs';
 import ExpandableRow from './ExpandableRow';
 import FieldError from './FieldError';
-import TextField from './TextField';
 
 const GPS_SUMMARIES = {
   locating: 'Finding you…',
@@ -71,7 +70,6 @@ export default function PositionField({ name = 'position', isRequired = false })
   const hasError = Boolean(fieldState.error);
   const hasGpsProblem = isFromGps && !coordinates && gps.status !== 'locating';
   const emptySummary = isFromGps ? GPS_SUMMARIES[gps.status] : 'Not set';
-  const inputProps = { autoCorrect: false, keyboardType: 'numbers-and-punctuation' };
 
   return (
     <ExpandableRow
@@ -104,21 +102,10 @@ export default function PositionField({ name = 'position', isRequired = false })
           <Chip label="Clear" icon="close" onPress={() => onChange(createPositionInput('none'))} />
         )}
       </ChipRow>
-      <TextField
-        label="Latitude"
-        placeholder="27 21.480 S or −27.358"
-        value={input.latText}
-        error={hasError ? latError : null}
-        onChangeText={(latText) => onChange(typePositionInput(input, { latText }))}
-        {...inputProps}
-      />
-      <TextField
-        label="Longitude"
-        placeholder="153 17.100 E or 153.285"
-        value={input.lonText}
-        error={hasError ? lonError : null}
-        onChangeText={(lonText) => onChange(typePositionInput(input, { lonText }))}
-        {...inputProps}
+      <CoordinateInputs
+        input={input}
+        errors={hasError ? { latError, lonError } : null}
+        onChange={onChange}
       />
       {!latError && !lonError && <FieldError message={fieldState.error?.message} />}
     </ExpandableRow>

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { AppContext } from '../../context/AppContext';
 import { loadSampleData } from '../samples/loadSampleData';
+import BoatControls from './BoatControls';
 import GpsControls from './GpsControls';
 
 const PERMISSION_LABELS = { granted: 'Allowed', undetermined: 'Not asked', blocked: 'Denied' };
@@ -57,6 +58,7 @@ export default function DevPanel({ simulator }) {
         <p>{sampleStatus}</p>
       </fieldset>
       <GpsControls simulator={simulator} />
+      <BoatControls simulator={simulator} />
       <fieldset>
         <legend>Permissions</legend>
         <PermissionSelect label="Location access" name="locationPermission" simulator={simulator} />

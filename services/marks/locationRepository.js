@@ -1,32 +1,42 @@
 import { LOCATION_KINDS } from '../../domain/marks';
 import { normalizeText } from '../../domain/text';
 import { createPlaceholders } from '../database/sql';
-import { createMarkQueries, LOCATION_COLUMNS, LOCATION_TABLES, toLocation } from './markQueries';
+import {
+  createMarkQueries,
+  LOCATION_COLUMNS,
+  LOCATION_TABLES,
+  PAGE_SIZE,
+  toLocation,
+  toPage,
+} from './markQueries';
 
-const PAGE_SIZE = 50;
-
-function toPage(items, offset) {
-  return { items, nextOffset: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
+/** Returns the SQL condition for locations whose name or notes contain every word of `text`. */
+function createSearchCondition({ text = '', kinds = LOCATION_KINDS }) {
+  const words = normalizeText(text).split(' ').filter(Boolean);
+  // One kind is read in order from the index on kind; several, from the index on name.
+  const kindColumn = kinds.length === 1 ? 'kind' : '+kind';
+  const conditions = [
+    'locations.deleted = 0',
+    `${kindColumn} IN (${createPlaceholders(kinds.length)})`,
+    ...words.map(() => 'instr(searchText, ?)'),
+  ];
+  return { sql: conditions.join(' AND '), parameters: [...kinds, ...words] };
 }
 
 /** Queries and writes for locations and their mooring details. */
 export function createLocationRepository({ database, records, photos }) {
-  const { findInBounds, findNear, findNearest } = createMarkQueries(database, LOCATION_KINDS);
+  const { findInBounds, findNear, findNearest, findNearestPage } = createMarkQueries(
+    database,
+    LOCATION_KINDS,
+  );
 
-  /** Returns locations in name order whose name or notes contain every word of `text`. */
-  async function search({ text = '', kinds = LOCATION_KINDS, limit = PAGE_SIZE, offset = 0 } = {}) {
-    const words = normalizeText(text).split(' ').filter(Boolean);
-    // One kind is read in order from the index on kind; several, from the index on name.
-    const kindColumn = kinds.length === 1 ? 'kind' : '+kind';
-    const conditions = [
-      'locations.deleted = 0',
-      `${kindColumn} IN (${createPlaceholders(kinds.length)})`,
-      ...words.map(() => 'instr(searchText, ?)'),
-    ];
+  /** Returns the locations that match `text` and `kinds`, in name order. */
+  async function search({ limit = PAGE_SIZE, offset = 0, ...filter } = {}) {
+    const { sql, parameters } = createSearchCondition(filter);
     const rows = await database.getAll(
-      `SELECT ${LOCATION_COLUMNS} FROM ${LOCATION_TABLES} WHERE ${conditions.join(' AND ')}
+      `SELECT ${LOCATION_COLUMNS} FROM ${LOCATION_TABLES} WHERE ${sql}
        ORDER BY name COLLATE NOCASE LIMIT ? OFFSET ?`,
-      [...kinds, ...words, limit, offset],
+      [...parameters, limit, offset],
     );
     return rows.map(toLocation);
   }
@@ -35,15 +45,17 @@ export function createLocationRepository({ database, records, photos }) {
     findInBounds,
     findNear,
     findNearest,
+    findNearestPage,
     search,
 
     /** Returns one page of `search` as `{ items, nextOffset }`. */
     searchPage: async (filter, offset) => toPage(await search({ ...filter, offset }), offset),
 
-    /** Returns one page of `findNearest` as `{ items, nextOffset }`. */
-    async findNearestPage(center, options, offset) {
-      const nearest = await findNearest(center, { ...options, limit: offset + PAGE_SIZE });
-      return toPage(nearest.slice(offset), offset);
+    /** Returns the id of every match of `search`. */
+    async searchIds(filter) {
+      const { sql, parameters } = createSearchCondition(filter);
+      const rows = await database.getAll(`SELECT id FROM locations WHERE ${sql}`, parameters);
+      return rows.map((row) => row.id);
     },
 
     /** Returns the live location with `id`, with `photos` and `mooring` (or null), or null. */
@@ -71,5 +83,17 @@ export function createLocationRepository({ database, records, photos }) {
 
     /** Soft-deletes a location. Its mooring details and photos stay, for a restore. */
     remove: (id) => records.remove('location', id),
+
+    /** Soft-deletes the locations `ids` in one transaction. */
+    removeMany: (ids) => records.write((writer) => writer.removeMany('location', ids)),
+
+    /** Sets the `kind` of the locations `ids` in one transaction. */
+    changeKind: (ids, kind) =>
+      records.write((writer) =>
+        writer.saveMany(
+          'location',
+          ids.map((id) => ({ id, kind })),
+        ),
+      ),
   };
 }

@@ -20,6 +20,13 @@ export const LOCATION_COLUMNS = 'locations.id, kind, name, lat, lon, notes, type
 export const LOCATION_TABLES = `locations LEFT JOIN moorings
   ON kind = 'mooring' AND moorings.id = locations.id AND moorings.deleted = 0`;
 
+export const PAGE_SIZE = 50;
+
+/** Returns the `items` read at `offset` as a page for `usePagedLogQuery`. */
+export function toPage(items, offset) {
+  return { items, nextOffset: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
+}
+
 /** Converts a row of LOCATION_COLUMNS to a location with `mooring`, which may be null. */
 export function toLocation({ type, depthM, ...location }) {
   return { ...location, mooring: type ? { type, depthM } : null };
@@ -103,6 +110,12 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
     }
   }
 
+  /** Returns one page of `findNearest` as `{ items, nextOffset }`. */
+  async function findNearestPage(center, options, offset) {
+    const nearest = await findNearest(center, { ...options, limit: offset + PAGE_SIZE });
+    return toPage(nearest.slice(offset), offset);
+  }
+
   /**
    * Returns the markers for a map of `bounds`. Where a table has too many, the marks in each cell
    * of a grid are merged into one marker with a `count`.
@@ -133,5 +146,5 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
     );
   }
 
-  return { findInBounds, findNear, findNearest, findMarkers, findLatest };
+  return { findInBounds, findNear, findNearest, findNearestPage, findMarkers, findLatest };
 }

@@ -1,26 +1,12 @@
 import { findHazardsAhead, findLandCrossing, getLineBounds } from '../../domain/courseLine';
 import { getDestination, getDistanceKm, isInBounds } from '../../domain/geo';
+import { createArea } from '../support/createReferenceRecords';
 
 const ORIGIN = { lat: -27.4, lon: 153.2 };
 const DESTINATION = getDestination(ORIGIN, 0, 10);
 
 function createHazard(id, aheadKm, rightKm) {
   return { id, ...getDestination(getDestination(ORIGIN, 0, aheadKm), 90, rightKm) };
-}
-
-function createRing({ minLat, maxLat, minLon, maxLon }) {
-  return [
-    [minLon, minLat],
-    [maxLon, minLat],
-    [maxLon, maxLat],
-    [minLon, maxLat],
-    [minLon, minLat],
-  ];
-}
-
-function createLandTile(bounds, holes = []) {
-  const rings = [bounds, ...holes].map(createRing);
-  return { bounds, polygon: { type: 'MultiPolygon', coordinates: [rings] } };
 }
 
 describe('findHazardsAhead', () => {
@@ -67,7 +53,7 @@ describe('getLineBounds', () => {
 });
 
 describe('findLandCrossing', () => {
-  const island = createLandTile({ minLat: -27.36, maxLat: -27.35, minLon: 153.19, maxLon: 153.21 });
+  const island = createArea({ minLat: -27.36, maxLat: -27.35, minLon: 153.19, maxLon: 153.21 });
 
   test('returns the near shore of an island on the line', () => {
     const crossing = findLandCrossing(ORIGIN, DESTINATION, [island]);
@@ -83,20 +69,18 @@ describe('findLandCrossing', () => {
   });
 
   test('returns the origin when the whole line is on land', () => {
-    const mainland = createLandTile({ minLat: -27.5, maxLat: -27, minLon: 153, maxLon: 153.5 });
+    const mainland = createArea({ minLat: -27.5, maxLat: -27, minLon: 153, maxLon: 153.5 });
     expect(findLandCrossing(ORIGIN, DESTINATION, [mainland])).toEqual(ORIGIN);
   });
 
   test('treats a lake as water', () => {
     const lake = { minLat: -27.45, maxLat: -27.2, minLon: 153.1, maxLon: 153.3 };
-    const mainland = createLandTile({ minLat: -27.5, maxLat: -27, minLon: 153, maxLon: 153.5 }, [
-      lake,
-    ]);
+    const mainland = createArea({ minLat: -27.5, maxLat: -27, minLon: 153, maxLon: 153.5 }, [lake]);
     expect(findLandCrossing(ORIGIN, DESTINATION, [mainland])).toBeNull();
   });
 
   test('finds land beyond the antimeridian', () => {
-    const tile = createLandTile({ minLat: -17, maxLat: -16.5, minLon: -179.99, maxLon: -179.95 });
+    const tile = createArea({ minLat: -17, maxLat: -16.5, minLon: -179.99, maxLon: -179.95 });
     const crossing = findLandCrossing({ lat: -16.8, lon: 179.92 }, { lat: -16.8, lon: -179.9 }, [
       tile,
     ]);

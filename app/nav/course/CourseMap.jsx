@@ -7,10 +7,10 @@ import MapView from '../../../components/map/MapView';
 import { openMarkDetail } from '../../../components/marks/markRoutes';
 import useViewportZones from '../../../components/zones/useViewportZones';
 import { radius, spacing } from '../../../config/theme';
+import { useAnchorPoint } from '../../../context/useAnchorPoint';
 import { getLineBounds } from '../../../domain/courseLine';
 import { getDistanceKm } from '../../../domain/geo';
 import CourseNotices from './CourseNotices';
-import useAnchorPoint from './useAnchorPoint';
 import useLineWarnings from './useLineWarnings';
 
 const TARGET_MARKER_ID = 'target';
@@ -23,7 +23,7 @@ function getMarginKm(origin, target) {
   return Math.max(MIN_MARGIN_KM, getDistanceKm(origin, target) * REFIT_FRACTION);
 }
 
-/** Returns a camera that keeps the line in view. Its `padding` dependency refits it as banners change. */
+/** Returns a camera that fits the line, and a new one when the boat moves on or `padding` changes. */
 function useLineCamera(position, target, padding) {
   const origin = useAnchorPoint(position, position && target ? getMarginKm(position, target) : 0);
   return useMemo(() => {

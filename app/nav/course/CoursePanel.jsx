@@ -6,27 +6,13 @@ import Button from '../../../components/Button';
 import StatisticRow from '../../../components/StatisticRow';
 import { radius, shadows, spacing } from '../../../config/theme';
 import { useStyles } from '../../../context/ThemeContext';
-import { useStaleFixAge } from '../../../context/useStaleFixAge';
-import { formatSteering, formatTimeToGo, getCourseFigures } from '../../../domain/course';
-import { formatClockTime, getDeviceTimeZone } from '../../../domain/time';
+import { formatSteering } from '../../../domain/course';
 import { formatBearing, formatKilometres, getNauticalMileParts } from '../../../domain/units';
+import { getBearingStatistic, getEtaStatistic, getSpeedStatistic } from './statistics';
 import SteeringDial from './SteeringDial';
+import useCourseFigures from './useCourseFigures';
 
 const COMPACT_WINDOW_HEIGHT = 700;
-const UNKNOWN_FIGURES = {
-  distanceKm: null,
-  bearingDegrees: null,
-  speedKnots: null,
-  headingDegrees: null,
-  steeringDegrees: null,
-  timeToGoMs: null,
-};
-
-/** The distance and bearing from a stale fix still help. Its speed and heading would mislead. */
-function getFigures(position, target, isStale) {
-  if (!position || !target) return UNKNOWN_FIGURES;
-  return getCourseFigures(isStale ? { ...position, speedMps: null } : position, target);
-}
 
 function describeDirection({ bearingDegrees, steeringDegrees }) {
   if (bearingDegrees === null) return 'Waiting for GPS';
@@ -34,38 +20,12 @@ function describeDirection({ bearingDegrees, steeringDegrees }) {
   return formatSteering(steeringDegrees);
 }
 
-function listStatistics(
-  { bearingDegrees, magneticBearingDegrees, speedKnots, timeToGoMs },
-  position,
-) {
-  const bearing =
-    bearingDegrees === null
-      ? { label: 'Bearing', parts: null }
-      : {
-          label: `Bearing, ${formatBearing(magneticBearingDegrees)} M`,
-          parts: [{ value: formatBearing(bearingDegrees), unit: 'T' }],
-        };
-  const speed = {
-    label: 'Speed',
-    parts: speedKnots === null ? null : [{ value: speedKnots.toFixed(1), unit: 'kn' }],
-  };
-  const eta =
-    timeToGoMs === null
-      ? { label: 'ETA', parts: null }
-      : {
-          label: `ETA, ${formatTimeToGo(timeToGoMs)}`,
-          parts: [{ value: formatClockTime(position.timestamp + timeToGoMs, getDeviceTimeZone()) }],
-        };
-  return [bearing, speed, eta];
-}
-
 /** The figures to steer by, and End Course. */
 export default function CoursePanel({ course, position, onEnd }) {
   const styles = useStyles(createStyles);
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const isStale = useStaleFixAge(position) !== null;
-  const figures = getFigures(position, course.target, isStale);
-  const { distanceKm, bearingDegrees, headingDegrees } = figures;
+  const figures = useCourseFigures(position, course.target);
+  const { distanceKm, bearingDegrees, headingDegrees, isStale } = figures;
   const isLive = distanceKm !== null && !isStale;
   const distanceText = distanceKm === null ? '–' : getNauticalMileParts(distanceKm)[0].value;
   const accentColor = isLive ? 'primary' : 'textMuted';
@@ -103,7 +63,13 @@ export default function CoursePanel({ course, position, onEnd }) {
           </View>
         </View>
         <View style={styles.statistics}>
-          <StatisticRow statistics={listStatistics(figures, position)} />
+          <StatisticRow
+            statistics={[
+              getBearingStatistic(figures),
+              getSpeedStatistic(figures),
+              getEtaStatistic(figures),
+            ]}
+          />
         </View>
         <AppText variant="caption" color="textMuted">
           Alerts stop while the phone is locked or in another app.

@@ -19,16 +19,21 @@ const END_MAN_OVERBOARD_DIALOG = {
   isDestructive: true,
 };
 
+function getDetailRoute({ locationId, catchId, ramp }) {
+  if (locationId) return { name: 'MarkDetail', params: { locationId } };
+  if (catchId) return { name: 'CatchDetail', params: { catchId } };
+  return ramp ? { name: 'RampDetail', params: { ramp } } : null;
+}
+
 /** Leads to the target's record, or offers to save a target that has none. */
 function TargetButton({ target, navigation }) {
-  const { lat, lon, locationId, catchId, rampId } = target;
-  const routeName =
-    (locationId && 'MarkDetail') || (catchId && 'CatchDetail') || (rampId && 'RampDetail');
-  return routeName ? (
+  const { lat, lon } = target;
+  const detailRoute = getDetailRoute(target);
+  return detailRoute ? (
     <IconButton
       icon="information-circle-outline"
       label="Waypoint details"
-      onPress={() => navigation.push(routeName, { locationId, catchId, rampId })}
+      onPress={() => navigation.push(detailRoute.name, detailRoute.params)}
     />
   ) : (
     <IconButton

@@ -2,13 +2,13 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useLogQuery, useReferenceQuery } from '../../../context/queries';
+import { useAnchorPoint } from '../../../context/useAnchorPoint';
 import {
   findHazardsAhead,
   findLandCrossing,
   getLineBounds,
   HAZARD_KINDS,
 } from '../../../domain/courseLine';
-import useAnchorPoint from './useAnchorPoint';
 
 const RELOAD_DISTANCE_KM = 0.5;
 // Wider than the reload distance plus the hazard corridor, so no hazard is missed between reloads.

@@ -1,0 +1,121 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import LoadingState from '../../../components/LoadingState';
+import OptionSheet from '../../../components/OptionSheet';
+import useShareMarks from '../../../components/transfer/useShareMarks';
+import { MARK_KINDS } from '../../../config/markKinds';
+import { spacing } from '../../../config/theme';
+import { useServices } from '../../../context/AppContext';
+import { useFeedback } from '../../../context/FeedbackContext';
+import { LOCATION_KINDS } from '../../../domain/marks';
+import { formatCount } from '../../../domain/text';
+
+const KIND_OPTIONS = LOCATION_KINDS.map((kind) => ({ value: kind, label: MARK_KINDS[kind].label }));
+
+/**
+ * The footer of selection mode: changes the kind of the selected locations, exports or deletes them.
+ * @param {Set<string>} selectedIds
+ * @param {object} filter The list's search. Select All takes all its matches, loaded or not.
+ * @param {(ids: Set<string> | null) => void} onChange Null ends selection mode.
+ */
+export default function SelectionActions({ selectedIds, filter, onChange }) {
+  const { locations } = useServices();
+  const { confirm, showError, showSuccess } = useFeedback();
+  const { shareAsGpx, isSharing } = useShareMarks();
+  const [isChoosingKind, setIsChoosingKind] = useState(false);
+  const { mutate: runAction, isPending } = useMutation({
+    mutationFn: (action) => action(),
+    onError: (error) => showError('Nothing was changed', error),
+  });
+  const ids = [...selectedIds];
+  const countText = formatCount(ids.length, 'waypoint');
+  const isDisabled = ids.length === 0;
+
+  async function selectAll() {
+    onChange(new Set(await locations.searchIds(filter)));
+  }
+
+  async function changeKind(kind) {
+    await locations.changeKind(ids, kind);
+    showSuccess(`${countText} changed to ${MARK_KINDS[kind].label}`);
+    onChange(null);
+  }
+
+  async function removeSelected() {
+    await locations.removeMany(ids);
+    showSuccess(`${countText} deleted`);
+    onChange(null);
+  }
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirm({
+      title: `Delete ${countText}?`,
+      message:
+        'Your catches keep their positions. Recently Deleted in More can undo this for 30 days.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) runAction(removeSelected);
+  }
+
+  if (isPending) return <LoadingState message="Working…" />;
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <AppText variant="strong" aria-live="polite" style={styles.count}>
+          {`${countText} selected`}
+        </AppText>
+        <Button label="Select All" variant="text" onPress={() => runAction(selectAll)} />
+        <Button label="Done" variant="text" onPress={() => onChange(null)} />
+      </View>
+      <ButtonRow>
+        <Button
+          label="Change Kind"
+          icon="pricetag-outline"
+          variant="secondary"
+          isDisabled={isDisabled}
+          onPress={() => setIsChoosingKind(true)}
+        />
+        <Button
+          label="Export GPX"
+          icon="share-outline"
+          variant="secondary"
+          isDisabled={isDisabled}
+          isLoading={isSharing}
+          onPress={() => shareAsGpx(ids)}
+        />
+      </ButtonRow>
+      <Button
+        label="Delete Selected"
+        icon="trash-outline"
+        variant="dangerText"
+        isDisabled={isDisabled}
+        onPress={confirmRemoval}
+      />
+      {isChoosingKind && (
+        <OptionSheet
+          title={`Change ${countText} to`}
+          options={KIND_OPTIONS}
+          onSelect={(kind) => runAction(() => changeKind(kind))}
+          onClose={() => setIsChoosingKind(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginVertical: -spacing.sm,
+  },
+  count: { flexGrow: 1 },
+});

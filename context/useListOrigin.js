@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { hasPoorAccuracy } from '../domain/positionInput';
+import { useAppStore, useStores } from './AppContext';
+import { useAnchorPoint } from './useAnchorPoint';
+
+const TOLERANCE_KM = 0.02;
+
+/** Keeps the GPS on until one accurate fix or a timeout. Returns the function that cancels it. */
+function requestOneFix(store) {
+  const release = store.getState().acquire({ shouldPrompt: false });
+  let isFinished = false;
+  const unsubscribe = store.subscribe(({ status, position }) => {
+    if (status === 'unavailable' || (status === 'ready' && !hasPoorAccuracy(position))) finish();
+  });
+  function finish() {
+    if (isFinished) return;
+    isFinished = true;
+    unsubscribe();
+    release();
+  }
+  return finish;
+}
+
+/**
+ * Returns the coordinates that a list measures distances from, or null. It takes one fix each time
+ * the screen is focused, never prompts, and follows the boat while something else has the GPS on.
+ */
+export function useListOrigin() {
+  const store = useStores().position;
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? requestOneFix(store) : undefined), [isFocused, store]);
+  const position = useAppStore('position', (state) => (isFocused ? state.position : null));
+  return useAnchorPoint(position, TOLERANCE_KM);
+}
