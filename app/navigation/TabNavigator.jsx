@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../../components/Icon';
 import { useAppStore } from '../../context/AppContext';
-import { useAppStore } from '../../context/AppContext';
 import { useTheme } from '../../context/ThemeContext';
 import { isCourseUnderway } from '../../domain/course';
 import { PAGES, TABS } from './routes';
