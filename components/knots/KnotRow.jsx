@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { radius } from '../../config/theme';
-import { formatCount } from '../../domain/text';
 import ListRow from '../ListRow';
 import KnotPicture from './KnotPicture';
 
@@ -13,7 +12,7 @@ export default function KnotRow({ knot }) {
     <ListRow
       leading={<KnotPicture imageUrl={knot.steps.at(-1).imageUrl} style={styles.thumbnail} />}
       title={knot.name}
-      subtitle={[...knot.tags, formatCount(knot.steps.length, 'step')].join(' · ')}
+      subtitle={knot.tags.join(' · ')}
       onPress={() => navigation.navigate('KnotDetail', { knotId: knot.id })}
     />
   );
