@@ -1,0 +1,55 @@
+import { test } from '../support/preview';
+
+async function openSpecies(phone, commonName) {
+  await phone.typeText('Search species', commonName);
+  await phone.page.getByTestId('species-row').first().click();
+}
+
+function scrollTo(phone, text) {
+  return phone.getText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+test('Species list', async ({ phone }) => {
+  await phone.launch();
+  await phone.tap('Species');
+  await phone.capture('species-list');
+  await phone.tap('Reef');
+  await phone.typeText('Search species', 'red');
+  await phone.capture('species-list-filtered');
+  await phone.typeText('Search species', 'marlin');
+  await phone.capture('species-list-no-match');
+});
+
+test('Species detail', async ({ phone }) => {
+  await phone.launch();
+  await phone.loadSampleData();
+  await phone.tap('Species');
+  await openSpecies(phone, 'Coral trout');
+  await phone.capture('species-detail');
+  await phone.tap('Enlarge the picture of Coral trout');
+  await phone.capture('species-picture');
+  await phone.tap('Close photo');
+  await scrollTo(phone, 'Queensland rules');
+  await phone.capture('species-detail-rules');
+  await phone.tap(/Size and bag limits/, 'link');
+  await phone.capture('species-web-page');
+});
+
+test('Species warnings with no signal', async ({ phone }) => {
+  await phone.launch({ isOnline: false });
+  await phone.tap('Species');
+  await openSpecies(phone, 'Red bass');
+  await phone.capture('species-detail-no-take');
+  await scrollTo(phone, 'Queensland rules');
+  await phone.capture('species-detail-offline');
+  await phone.tap(/Closed seasons/, 'link');
+  await phone.capture('species-web-page-offline');
+  await phone.tap('Go back');
+  await phone.tap('Back');
+  await openSpecies(phone, 'Estuary stonefish');
+  await phone.capture('species-detail-venomous');
+  await phone.tap('Change region');
+  await phone.tap('New Zealand', 'radio');
+  await scrollTo(phone, 'New Zealand rules');
+  await phone.capture('species-detail-no-links');
+});
