@@ -1,3 +1,4 @@
+import { hasRecordedTime } from './catchTime';
 import { MOON_PHASE_LABELS } from './moon';
 import { capitalizeText } from './text';
 import { formatClockTime, formatDate, formatEventTime, formatRelativeDate } from './time';
@@ -11,7 +12,10 @@ export const TIDE_EXTREMES = { rising: 'high', high: 'high', falling: 'low', low
 
 /** Formats when a fish was caught, on the clocks where it was caught: 'Today, 06:42'. */
 export function formatCatchTime({ caughtAt, timeZone }) {
-  return `${formatRelativeDate(caughtAt, timeZone)}, ${formatClockTime(caughtAt, timeZone)}`;
+  const date = formatRelativeDate(caughtAt, timeZone);
+  return hasRecordedTime({ caughtAt, timeZone })
+    ? `${date}, ${formatClockTime(caughtAt, timeZone)}`
+    : date;
 }
 
 /** Returns 'Rising, high 08:12' or 'High, 08:12', or null for an unknown tide. */

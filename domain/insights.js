@@ -1,4 +1,5 @@
 import { LUNAR_MONTH_DAYS, MOON_PHASE_LABELS, MOON_PHASES } from './moon';
+import { capitalizeText } from './text';
 
 /**
  * @typedef {object} ConditionCount The number of catches made in one combination of conditions.
@@ -107,7 +108,7 @@ function hasStrongParts({ parts = [] }, counts, dayCount) {
  * @param {ConditionCount[]} counts
  * @param {number} dayCount The number of days with a catch.
  * @param {string | null} speciesName null for all species.
- * @returns {{ headline: string, detail: string, conditions: Conditions } | null} null if no
+ * @returns {{ title: string, headline: string, detail: string, conditions: Conditions } | null} null if no
  *   pattern has enough catches behind it.
  */
 export function findStrongestPattern(counts, dayCount, speciesName) {
@@ -124,6 +125,7 @@ export function findStrongestPattern(counts, dayCount, speciesName) {
       ? ` with a known ${conditions.tideState ? 'tide' : 'time'}`
       : '';
   return {
+    title: capitalizeText(phrase),
     headline: `${share > 0.5 ? 'Most' : 'Many'} came ${phrase}`,
     detail: `${matchCount} of your ${recordedCount} ${subject}${qualifier}`,
     conditions,

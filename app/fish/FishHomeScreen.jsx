@@ -63,7 +63,9 @@ export default function FishHomeScreen({ navigation }) {
       </QueryState>
       <TileGrid tiles={tiles} />
       {query.isSuccess && recentCatches.length === 0 && summaryCard}
-      {recentCatches.length > 0 && <SectionHeader title="Recent" />}
+      {recentCatches.length > 0 && (
+        <SectionHeader title="Recent" actionLabel="Insights" onAction={openPage('Insights')} />
+      )}
       <RowGroup>
         {recentCatches.map((record) => (
           <CatchRow key={record.id} record={record} />

@@ -14,6 +14,7 @@ import PhotoGallery from '../../components/PhotoGallery';
 import QueryState from '../../components/QueryState';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import ShareMarkRows from '../../components/transfer/ShareMarkRows';
 import { MARK_KINDS } from '../../config/markKinds';
 import { spacing } from '../../config/theme';
 import { useServices, useUnits } from '../../context/AppContext';
@@ -92,6 +93,7 @@ function MarkDetail({ location }) {
           <AppText selectable>{location.notes}</AppText>
         </Card>
       )}
+      <ShareMarkRows location={location} />
       <MarkSurroundings location={location} />
       <Button
         label={`Delete ${label}`}

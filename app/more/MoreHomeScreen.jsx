@@ -8,6 +8,7 @@ import SectionHeader from '../../components/SectionHeader';
 import { usePlatform } from '../../context/AppContext';
 import AccountCard from './account/AccountCard';
 import PreferencesCard from './PreferencesCard';
+import YourDataSection from './transfer/YourDataSection';
 
 /** The More tab's home: preferences, and the way to the account, data and help screens. */
 export default function MoreHomeScreen({ navigation }) {
@@ -18,6 +19,7 @@ export default function MoreHomeScreen({ navigation }) {
       <AccountCard />
       <SectionHeader title="Preferences" />
       <PreferencesCard />
+      <YourDataSection />
       <SectionHeader title="This phone" />
       <RowGroup>
         <ListRow

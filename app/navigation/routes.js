@@ -3,6 +3,7 @@ import { conditionsRoutes } from '../boat/conditions/routes';
 import { rampRoutes } from '../boat/ramps/routes';
 import { browserRoutes } from '../browser/routes';
 import { emergencyRoutes } from '../emergency/routes';
+import { insightRoutes } from '../fish/insights/routes';
 import { fishRoutes } from '../fish/routes';
 import FishHomeScreen from '../fish/FishHomeScreen';
 import { knotRoutes } from '../fish/knots/routes';
@@ -14,11 +15,13 @@ import { markRoutes } from '../marks/routes';
 import { accountRoutes } from '../more/account/routes';
 import MoreHomeScreen from '../more/MoreHomeScreen';
 import { moreRoutes } from '../more/routes';
+import { transferRoutes } from '../more/transfer/routes';
 import NavHomeScreen from '../nav/NavHomeScreen';
 import { navRoutes } from '../nav/routes';
 
 const ROUTE_GROUPS = [
   fishRoutes,
+  insightRoutes,
   conditionsRoutes,
   knotRoutes,
   speciesRoutes,
@@ -31,6 +34,7 @@ const ROUTE_GROUPS = [
   emergencyRoutes,
   moreRoutes,
   accountRoutes,
+  transferRoutes,
 ];
 
 /** The bottom tabs, in order. A tab's home screen is the route `<name>Home`. */

@@ -13,10 +13,10 @@ import { getDecimalSeparatorEvidence, isBareNumber } from './measurements';
  *   leaves open, with a cell that depends on it.
  */
 
-function getColumnCells(table, mapping, field) {
+function getDistinctCells(table, mapping, field) {
   const columnIndex = mapping.indexOf(field);
   if (columnIndex < 0) return [];
-  return table.rows.map(({ cells }) => cells[columnIndex]).filter(Boolean);
+  return [...new Set(table.rows.map(({ cells }) => cells[columnIndex]))].filter(Boolean);
 }
 
 /** Returns the first cell that gives each kind of evidence. */
@@ -31,7 +31,7 @@ function collectEvidence(cells, getEvidence) {
 
 function detectDateOrder(table, mapping) {
   const header = table.headers[mapping.indexOf('date')] ?? '';
-  const examples = collectEvidence(getColumnCells(table, mapping, 'date'), getDateOrderEvidence);
+  const examples = collectEvidence(getDistinctCells(table, mapping, 'date'), getDateOrderEvidence);
   const orders = ['day-first', 'month-first'].filter((order) => examples.has(order));
   if (orders.length === 1) return { value: orders[0] };
   if (examples.size === 0 || /dd\W?mm/i.test(header)) return { value: 'day-first' };
@@ -43,12 +43,12 @@ function detectUnit(table, mapping, quantity) {
   if (quantity === 'weight' && mapping.includes('ounces')) return { value: 'lb' };
   const headerUnit = findHeaderUnit(quantity, table.headers[mapping.indexOf(quantity)] ?? '');
   if (headerUnit) return { value: headerUnit };
-  const example = getColumnCells(table, mapping, quantity).find(isBareNumber);
+  const example = getDistinctCells(table, mapping, quantity).find(isBareNumber);
   return example === undefined ? { value: null } : { example };
 }
 
 function detectDecimalSeparator(table, mapping) {
-  const cells = ['weight', 'length'].flatMap((field) => getColumnCells(table, mapping, field));
+  const cells = ['weight', 'length'].flatMap((field) => getDistinctCells(table, mapping, field));
   const examples = collectEvidence(cells, getDecimalSeparatorEvidence);
   const separators = ['.', ','].filter((separator) => examples.has(separator));
   if (separators.length === 1) return { value: separators[0] };

@@ -16,17 +16,23 @@ function getPositionKey({ lat, lon }) {
   return `${toSteps(lat)} ${toSteps(lon === 180 ? -180 : lon)}`;
 }
 
-/** Creates the set of marks that a GPX point can duplicate, by name and position. */
+/**
+ * Creates the set of marks that a GPX point can duplicate. A point duplicates a saved mark of its
+ * name within about a metre, but an earlier point of its own file only at the very same position.
+ */
 export function createMarkIndex() {
-  const keys = new Set();
-  const getKey = (mark) => `${getPositionKey(mark)} ${mark.name.trim().toLowerCase()}`;
+  const savedKeys = new Set();
+  const fileKeys = new Set();
+  const getSavedKey = (mark) => `${getPositionKey(mark)} ${mark.name.trim().toLowerCase()}`;
+  const getFileKey = ({ lat, lon, name }) => `${lat} ${lon} ${name}`;
   return {
-    add(mark) {
-      keys.add(getKey(mark));
+    addSavedMark(mark) {
+      savedKeys.add(getSavedKey(mark));
       // A point without a name duplicates any mark at its position.
-      keys.add(getKey({ ...mark, name: '' }));
+      savedKeys.add(getSavedKey({ ...mark, name: '' }));
     },
-    has: (mark) => keys.has(getKey(mark)),
+    addFilePoint: (point) => fileKeys.add(getFileKey(point)),
+    has: (point) => fileKeys.has(getFileKey(point)) || savedKeys.has(getSavedKey(point)),
   };
 }
 
@@ -45,7 +51,7 @@ export function convertGpxPoint(point, pointNumber, markIndex, now) {
     return { reason: `The notes are longer than ${NOTES_MAX_LENGTH} characters` };
   }
   if (markIndex.has(point)) return { isDuplicate: true };
-  markIndex.add(point);
+  markIndex.addFilePoint(point);
 
   const kind = guessLocationKind(point);
   const location = {

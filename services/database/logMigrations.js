@@ -33,7 +33,8 @@ CREATE TABLE catches (${RECORD_COLUMNS_V1},
   methodType TEXT, methodColour TEXT, methodDetail TEXT, technique TEXT, bottom TEXT,
   lat REAL, lon REAL, tideState TEXT, tideTime TEXT, tideIsManual INTEGER,
   moonPhase TEXT, moonIllum REAL, moonIsManual INTEGER, notes TEXT,
-  speciesKey TEXT, searchText TEXT, latBand INTEGER, localDate TEXT, localHour INTEGER);
+  speciesKey TEXT, searchText TEXT, latBand INTEGER,
+  localDate TEXT, localHour INTEGER, lureKey TEXT);
 CREATE INDEX catchesByTime ON catches (caughtAt) WHERE deleted = 0;
 CREATE INDEX catchesBySize ON catches (weightKg, lengthCm, caughtAt DESC) WHERE deleted = 0;
 CREATE INDEX catchesBySpeciesTime ON catches (speciesKey, caughtAt) WHERE deleted = 0;
@@ -42,6 +43,12 @@ CREATE INDEX catchesBySpeciesSize ON catches (speciesKey, weightKg, lengthCm, ca
 CREATE INDEX catchesByMethod ON catches (methodType, caughtAt) WHERE deleted = 0;
 CREATE INDEX catchesByDeletion ON catches (updatedAt) WHERE deleted = 1;
 CREATE INDEX catchesByPosition ON catches (latBand, lon, lat) WHERE deleted = 0;
+
+-- Insights groups along these three, so it neither sorts nor reads the table.
+CREATE INDEX catchesByDate ON catches (localDate, speciesKey, count, released) WHERE deleted = 0;
+CREATE INDEX catchesByConditions ON catches (localHour, tideState, moonPhase, speciesKey, localDate)
+  WHERE deleted = 0;
+CREATE INDEX catchesByLure ON catches (lureKey, speciesKey, localDate) WHERE deleted = 0;
 
 -- Counts of live catches, kept by triggers so that no list has to count the whole log.
 CREATE TABLE catchTotals (

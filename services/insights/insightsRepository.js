@@ -1,3 +1,4 @@
+import { formatMethodDetail } from '../../domain/catchText';
 import { getBoundsAround, getDistanceKm } from '../../domain/geo';
 import { AROUND_MARK_RADIUS_KM } from '../../domain/marks';
 import { normalizeText } from '../../domain/text';
@@ -22,7 +23,6 @@ const RANKING_LENGTH = 3;
 const SPOT_CANDIDATE_COUNT = 10;
 const SPOT_CELLS_PER_DEGREE = 150;
 const MONTH_SQL = 'CAST(substr(localDate, 6, 2) AS INTEGER)';
-const LURE_NAME_SQL = `trim(trim(methodColour) || ' ' || trim(methodDetail))`;
 
 function createCondition(filter) {
   const { speciesName, hours, spot } = filter;
@@ -34,7 +34,7 @@ function createCondition(filter) {
     [`${MONTH_SQL} = ?`, filter.month],
     ['tideState = ?', filter.tideState],
     ['moonPhase = ?', filter.moonPhase],
-    [`lower(${LURE_NAME_SQL}) = ?`, filter.lureKey],
+    ['lureKey = ?', filter.lureKey],
   ];
   const conditions = [
     { sql: 'deleted = 0', parameters: [] },
@@ -51,17 +51,44 @@ function createCondition(filter) {
 
 /** Aggregates the catch log in SQL. No result grows with the number of catches. */
 export function createInsightsRepository({ database, records, locations }) {
-  function aggregate(filter, columns, clauses = '') {
+  /** Returns rows of `columns` and `catchCount`, read along the index `indexName`. */
+  function aggregate(indexName, filter, columns, clauses) {
     const { sql, parameters } = createCondition(filter);
     return database.getAll(
-      `SELECT count(*) AS catchCount, ${columns} FROM catches WHERE ${sql} ${clauses}`,
+      `SELECT ${columns}, count(*) AS catchCount FROM catches INDEXED BY ${indexName}
+       WHERE ${sql} ${clauses}`,
       parameters,
     );
+  }
+
+  function countByMonth(filter) {
+    const { sql, parameters } = createCondition(filter);
+    return database.getAll(
+      `SELECT ${MONTH_SQL} AS month, count(*) AS dayCount, sum(catchCount) AS catchCount,
+         sum(keptCount) AS keptCount, sum(releasedCount) AS releasedCount
+       FROM (SELECT localDate, count(*) AS catchCount, sum(count * NOT released) AS keptCount,
+               sum(count * released) AS releasedCount
+             FROM catches INDEXED BY catchesByDate WHERE ${sql} GROUP BY localDate)
+       GROUP BY month`,
+      parameters,
+    );
+  }
+
+  async function findBestLures(filter) {
+    // The bare columns come from one catch of the group, which gives the lure its spelling.
+    const rows = await aggregate(
+      'catchesByLure',
+      filter,
+      'lureKey, methodColour, methodDetail',
+      `AND lureKey IS NOT NULL GROUP BY lureKey ORDER BY catchCount DESC LIMIT ${RANKING_LENGTH}`,
+    );
+    return rows.map((row) => ({ ...row, name: formatMethodDetail(row) }));
   }
 
   /** Finds the busiest grid cells, then counts around each, since a spot can span two cells. */
   async function findBestSpots(filter) {
     const cells = await aggregate(
+      'catchesByPosition',
       filter,
       'avg(lat) AS lat, avg(lon) AS lon',
       `AND lat IS NOT NULL
@@ -72,7 +99,12 @@ export function createInsightsRepository({ database, records, locations }) {
     for (const { lat, lon } of cells) {
       const spot = { lat, lon };
       if (spots.some((other) => getDistanceKm(other, spot) < 2 * AROUND_MARK_RADIUS_KM)) continue;
-      const [{ catchCount }] = await aggregate({ ...filter, spot }, 'NULL');
+      const [{ catchCount }] = await aggregate(
+        'catchesByPosition',
+        { ...filter, spot },
+        'NULL',
+        '',
+      );
       const [nearestMark] = await locations.findNear(spot, AROUND_MARK_RADIUS_KM);
       spots.push({ ...spot, catchCount, name: nearestMark?.name ?? null });
     }
@@ -97,25 +129,21 @@ export function createInsightsRepository({ database, records, locations }) {
   return {
     /** @param {InsightFilter} filter */
     async getSummary(filter) {
-      const [totals] = await aggregate(
-        filter,
-        `total(count * NOT released) AS keptCount, total(count * released) AS releasedCount,
-         count(DISTINCT localDate) AS dayCount`,
-      );
+      const monthCounts = await countByMonth(filter);
+      const sumMonths = (column) => monthCounts.reduce((total, row) => total + row[column], 0);
       return {
-        ...totals,
+        catchCount: sumMonths('catchCount'),
+        keptCount: sumMonths('keptCount'),
+        releasedCount: sumMonths('releasedCount'),
+        dayCount: sumMonths('dayCount'),
+        monthCounts,
         conditionCounts: await aggregate(
+          'catchesByConditions',
           filter,
           'localHour AS hour, tideState, moonPhase',
-          'GROUP BY 2, 3, 4',
+          'GROUP BY localHour, tideState, moonPhase',
         ),
-        monthCounts: await aggregate(filter, `${MONTH_SQL} AS month`, 'GROUP BY month'),
-        bestLures: await aggregate(
-          filter,
-          `lower(${LURE_NAME_SQL}) AS lureKey, min(${LURE_NAME_SQL}) AS name`,
-          `AND trim(methodDetail) <> '' GROUP BY lureKey
-           ORDER BY catchCount DESC, lureKey LIMIT ${RANKING_LENGTH}`,
-        ),
+        bestLures: await findBestLures(filter),
         bestSpots: await findBestSpots(filter),
         personalBests: await findPersonalBests(filter),
       };

@@ -25,6 +25,8 @@ export const TABLES = {
       latBand: getRecordLatBand,
       localDate: getLocalCatchDate,
       localHour: getLocalHour,
+      lureKey: ({ methodColour, methodDetail }) =>
+        methodDetail.trim() === '' ? null : joinSearchText(methodColour, methodDetail),
     },
   },
   location: {

@@ -78,8 +78,11 @@ export function createCatchImporter({ documents, database, importHistory }) {
       reportProgress = ignoreProgress,
     ) {
       const loggedCounts = await countLoggedCatches(reportProgress);
-      const speciesIds = new Map(
-        speciesList.map(({ id, commonName }) => [normalizeText(commonName), id]),
+      const speciesByName = new Map(
+        speciesList.map(({ id, commonName }) => [
+          normalizeText(commonName),
+          { speciesId: id, speciesName: commonName },
+        ]),
       );
       const options = { ...conventions, defaultTimeZone: getDeviceTimeZone(), now: Date.now() };
       const preview = { catches: [], duplicateCount: 0, dateOnlyCount: 0, skipped: [] };
@@ -98,8 +101,8 @@ export function createCatchImporter({ documents, database, importHistory }) {
             continue;
           }
           if (!hasRecordedTime(values)) preview.dateOnlyCount += 1;
-          const speciesId = speciesIds.get(normalizeText(values.speciesName)) ?? null;
-          preview.catches.push({ ...(await fillTide(values, tides)), speciesId });
+          const species = speciesByName.get(normalizeText(values.speciesName));
+          preview.catches.push({ ...(await fillTide(values, tides)), ...species });
         }
       });
       return preview;

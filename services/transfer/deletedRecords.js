@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../domain/time';
 import { readRecordsById, TABLES } from '../records/tables';
+import { RETENTION_DAYS } from '../sync/purge';
 
-export const RETENTION_DAYS = 30;
 const PAGE_SIZE = 50;
 const VESSEL_CHILD_TYPES = ['trip', 'fuelEntry', 'serviceEntry', 'reminder'];
 // Records that one transaction deleted have `updatedAt` values at most this far apart.

@@ -41,7 +41,7 @@ export function createMarkImporter({ documents, database, importHistory }) {
     const markIndex = createMarkIndex();
     const sql = 'SELECT rowid AS rowNumber, name, lat, lon FROM locations WHERE deleted = 0';
     await forEachPage(database.getAll, sql, ['rowNumber'], (marks) => {
-      marks.forEach(markIndex.add);
+      marks.forEach(markIndex.addSavedMark);
       return reportProgress(0);
     });
     return markIndex;

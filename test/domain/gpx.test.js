@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createGpxParser, parseGpx } from '../../domain/gpx';
 import { InvalidFileError } from '../../domain/transfer/errors';

@@ -1,0 +1,47 @@
+import Banner from '../../../components/Banner';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import SectionHeader from '../../../components/SectionHeader';
+import SpeciesThumbnail from '../../../components/species/SpeciesThumbnail';
+import { useUnits } from '../../../context/AppContext';
+import { formatCatchTime, formatSizes } from '../../../domain/catchText';
+import { formatCount } from '../../../domain/text';
+
+const SAMPLE_COUNT = 3;
+
+/** The first catches of a CSV file as they would be saved, so a wrong unit or date shows. */
+export default function CatchPreview({ preview: { catches, dateOnlyCount }, onChangeColumns }) {
+  const units = useUnits();
+  if (catches.length === 0) {
+    return (
+      <RowGroup>
+        <ListRow icon="options-outline" title="Change columns" onPress={onChangeColumns} />
+      </RowGroup>
+    );
+  }
+  return (
+    <>
+      <SectionHeader title="Look right?" actionLabel="Change columns" onAction={onChangeColumns} />
+      <RowGroup>
+        {catches.slice(0, SAMPLE_COUNT).map((record, index) => {
+          const [primarySize, secondarySize] = formatSizes(record, units);
+          return (
+            <ListRow
+              key={index}
+              leading={<SpeciesThumbnail speciesId={record.speciesId} />}
+              title={record.speciesName}
+              subtitle={formatCatchTime(record)}
+              value={primarySize}
+              valueCaption={secondarySize}
+            />
+          );
+        })}
+      </RowGroup>
+      {dateOnlyCount > 0 && (
+        <Banner
+          message={`${formatCount(dateOnlyCount, 'catch has', 'catches have')} a date but no time, so the tide can’t be filled in.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import StatisticRow from '../../../components/StatisticRow';
+
+/** A file's name over how many of its records are new, are saved already and are skipped. */
+export default function ImportCounts({ fileName, newLabel = 'New', counts }) {
+  const statistics = [
+    [newLabel, counts.newCount],
+    ['Already saved', counts.duplicateCount],
+    ['Can’t import', counts.skipped.length],
+  ].map(([label, count]) => ({ label, parts: [{ value: count.toLocaleString('en-AU') }] }));
+  return (
+    <Card>
+      <AppText variant="strong" numberOfLines={2}>
+        {fileName}
+      </AppText>
+      <StatisticRow statistics={statistics} />
+    </Card>
+  );
+}
