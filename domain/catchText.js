@@ -1,6 +1,6 @@
 import { hasRecordedTime } from './catchTime';
 import { MOON_PHASE_LABELS } from './moon';
-import { capitalizeText } from './text';
+import { capitalizeText, formatCount } from './text';
 import { formatClockTime, formatDate, formatEventTime, formatRelativeDate } from './time';
 import { formatLength, formatWeight } from './units';
 
@@ -44,6 +44,13 @@ export function formatSizes({ weightKg, lengthCm }, units) {
     weightKg !== null && formatWeight(weightKg, units),
     lengthCm !== null && formatLength(lengthCm, units),
   ].filter(Boolean);
+}
+
+/** Returns the count and the personal best of one species in the log: '7 catches · best 4.2 kg'. */
+export function formatSpeciesSummary(summary, units) {
+  const [bestSize] = formatSizes(summary, units);
+  const count = formatCount(summary.catchCount, 'catch', 'catches');
+  return bestSize ? `${count} · best ${bestSize}` : count;
 }
 
 /** Returns the caption of a shared catch. It leaves out the position and the notes. */

@@ -53,3 +53,13 @@ test('Species warnings with no signal', async ({ phone }) => {
   await scrollTo(phone, 'New Zealand rules');
   await phone.capture('species-detail-no-links');
 });
+
+test('Species warnings in the catch form', async ({ phone }) => {
+  await phone.launch();
+  await phone.tap('Log Catch');
+  await phone.tap('Species, not chosen');
+  await phone.typeText('Species name', 'cod');
+  await phone.capture('species-picker');
+  await phone.tap('Barramundi cod');
+  await phone.capture('species-catch-form-no-take');
+});

@@ -11,6 +11,7 @@ import MiniMap from '../../../components/map/MiniMap';
 import { toCourseTarget } from '../../../components/marks/markRoutes';
 import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
+import SpeciesGuideLink from '../../../components/species/SpeciesGuideLink';
 import { useServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useLogQuery } from '../../../context/queries';
@@ -66,6 +67,7 @@ function CatchDetail({ record }) {
           <AppText selectable>{record.notes}</AppText>
         </Card>
       )}
+      <SpeciesGuideLink speciesId={record.speciesId} speciesName={speciesName} />
       {marker && <MiniMap marker={marker} />}
       {marker && <NavigateHereButton target={toCourseTarget(marker)} />}
       <Button

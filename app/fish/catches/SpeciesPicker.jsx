@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import SearchField from '../../../components/fields/SearchField';
 import ListRow from '../../../components/ListRow';
 import RowList from '../../../components/RowList';
+import SpeciesBadge from '../../../components/species/SpeciesBadge';
 import SpeciesThumbnail from '../../../components/species/SpeciesThumbnail';
 import { spacing } from '../../../config/theme';
 import { useReferenceRecords } from '../../../context/queries';
@@ -27,6 +28,7 @@ function createOptions(guideSpecies, loggedSpecies, text) {
   const options = searchSpecies([...guideSpecies, ...ownSpecies], { text }).map((species) => ({
     speciesId: species.id,
     speciesName: species.commonName,
+    badge: species.id && <SpeciesBadge species={species} />,
     subtitle: capitalizeText(species.otherNames.slice(0, 3).join(', ')),
   }));
   const typedKey = normalizeText(text);
@@ -67,6 +69,7 @@ export default function SpeciesPicker({ loggedSpecies, onSelect }) {
             leading={<SpeciesThumbnail speciesId={option.speciesId} />}
             title={option.isTyped ? `Use “${option.speciesName}”` : option.speciesName}
             subtitle={option.isTyped ? 'Your own name for it' : option.subtitle}
+            badge={option.badge}
             trailing={null}
             onPress={() => selectOption(option)}
           />

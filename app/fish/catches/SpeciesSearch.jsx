@@ -5,8 +5,7 @@ import RowList from '../../../components/RowList';
 import SpeciesThumbnail from '../../../components/species/SpeciesThumbnail';
 import { useUnits } from '../../../context/AppContext';
 import { useLogQuery } from '../../../context/queries';
-import { formatSizes } from '../../../domain/catchText';
-import { formatCount } from '../../../domain/text';
+import { formatSpeciesSummary } from '../../../domain/catchText';
 import CatchResults from './CatchResults';
 
 /** The Species tab: the species in the log, then the catches of the one that is tapped. */
@@ -28,18 +27,14 @@ export default function SpeciesSearch({ text, speciesName, onSelectSpecies }) {
       query={query}
       items={[...(query.data ?? [])].sort((a, b) => b.catchCount - a.catchCount)}
       getKey={(summary) => summary.speciesKey}
-      renderRow={(summary) => {
-        const [bestSize] = formatSizes(summary, units);
-        const count = formatCount(summary.catchCount, 'catch', 'catches');
-        return (
-          <ListRow
-            leading={<SpeciesThumbnail speciesId={summary.speciesId} />}
-            title={summary.speciesName}
-            subtitle={bestSize ? `${count} · best ${bestSize}` : count}
-            onPress={() => onSelectSpecies(summary.speciesName)}
-          />
-        );
-      }}
+      renderRow={(summary) => (
+        <ListRow
+          leading={<SpeciesThumbnail speciesId={summary.speciesId} />}
+          title={summary.speciesName}
+          subtitle={formatSpeciesSummary(summary, units)}
+          onPress={() => onSelectSpecies(summary.speciesName)}
+        />
+      )}
     />
   );
 }
