@@ -84,9 +84,6 @@ def check_imports(data_directory: Path, database: Database) -> ImportPlan:
 
 def measure_boundary_shift(original: shapely.Geometry, imported: shapely.Geometry) -> float:
     """Return the greatest distance, in metres, from a vertex of either to the other's boundary."""
-    if isinstance(original, shapely.MultiPolygon):
-        # One zone has parts that lie within another part. Their rings bound nothing.
-        original = shapely.union_all(original.geoms)
     distances = []
     for first, second in [(original, imported), (imported, original)]:
         rings = shapely.get_rings(shapely.get_parts(second))

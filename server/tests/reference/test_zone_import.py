@@ -120,6 +120,14 @@ def test_a_hole_is_kept(plan_zones):
     assert not get_area(plan_zones((GREEN, WEST_SQUARE - island))).contains(island.centroid)
 
 
+def test_a_hole_that_was_exported_as_a_nested_part_is_a_hole(plan_zones):
+    island = box(153.14, -27.36, 153.16, -27.34)
+
+    plan = plan_zones((GREEN, shapely.MultiPolygon([WEST_SQUARE, island])))
+
+    assert get_area(plan).equals(WEST_SQUARE - island)
+
+
 def test_a_zone_across_the_antimeridian_is_split_there(plan_zones):
     ring = [(179.9, -17), (-179.9, -17), (-179.9, -16.8), (179.9, -16.8)]
 

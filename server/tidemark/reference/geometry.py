@@ -40,12 +40,15 @@ def repair_area(geometry: BaseGeometry) -> tuple[BaseGeometry, bool]:
     """Return the valid area of `geometry` within ±180°, and whether a ring needed repair."""
     polygons = [unwrap_longitudes(polygon) for polygon in extract_polygons(geometry)]
     needs_repair = not shapely.MultiPolygon(polygons).is_valid
-    area = shapely.union_all(
-        [
-            shapely.make_valid(polygon, method="structure", keep_collapsed=False)
-            for polygon in polygons
-        ]
-    )
+    parts = [
+        shapely.make_valid(polygon, method="structure", keep_collapsed=False)
+        for polygon in polygons
+    ]
+    area = shapely.union_all(parts)
+    if needs_repair and isinstance(geometry, shapely.MultiPolygon):
+        # Esri exports write a wrongly wound hole, such as an island, as a part within a part.
+        for index in shapely.STRtree(parts).query(parts, "contains_properly")[1]:
+            area -= parts[index]
     if not area.is_empty and area.bounds[2] > 180:
         world = shapely.box(-180, -90, 180, 90)
         area = shapely.union(area & world, translate(area, xoff=-360) & world)
