@@ -5,6 +5,7 @@ import { useFormState } from 'react-hook-form';
 import Card from '../../../components/Card';
 import PhotoField from '../../../components/fields/PhotoField';
 import FormScreen from '../../../components/FormScreen';
+import useConfirmZone from '../../../components/zones/useConfirmZone';
 import { useServices } from '../../../context/AppContext';
 import { useConfirmAccuracy } from '../../../context/useConfirmAccuracy';
 import { useOpenPage } from '../../../context/useOpenPage';
@@ -27,11 +28,13 @@ export default function CatchForm({ title, createValues }) {
   const { catches, tides } = useServices();
   const openPage = useOpenPage();
   const confirmAccuracy = useConfirmAccuracy();
+  const confirmZone = useConfirmZone();
   const [photoOrigin, setPhotoOrigin] = useState(null);
 
   async function saveCatch(values, initialValues) {
     if (!(await confirmAccuracy(values.position))) return null;
     const { coordinates } = resolvePositionInput(values.position);
+    if (coordinates && !(await confirmZone(coordinates))) return null;
     const tide = shouldPredictTide(values, initialValues)
       ? await predictTide(tides, coordinates, values.caughtAt)
       : {};
