@@ -33,11 +33,10 @@ export default function TabNavigator() {
   // Changing account remounts the tabs, and the user was in More.
   const hasSwitchedLog = useAppStore('account', (account) => account.hasSwitchedLog);
   const isUnderway = useAppStore('course', ({ course }) => isCourseUnderway(course));
-  const [initialTabName] = useState(isUnderway ? 'Nav' : 'Fish');
+  const [launchTabName] = useState(isUnderway ? 'Nav' : 'Fish');
   return (
     <Tabs.Navigator
-      initialRouteName={initialTabName}
-      initialRouteName={hasSwitchedLog ? 'More' : undefined}
+      initialRouteName={hasSwitchedLog ? 'More' : launchTabName}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
