@@ -29,7 +29,8 @@ import MarkSurroundings from './MarkSurroundings';
 
 function MarkFacts({ location }) {
   const units = useUnits();
-  const { lat, lon, mooring, createdAt } = location;
+  const navigation = useNavigation();
+  const { name, lat, lon, mooring, createdAt } = location;
   return (
     <RowGroup>
       <DetailRow
@@ -47,6 +48,11 @@ function MarkFacts({ location }) {
         icon="calendar-outline"
         label="Saved"
         value={formatRelativeDate(createdAt, getTimeZone(location))}
+      />
+      <DetailRow
+        icon="partly-sunny-outline"
+        label="Tide and weather here"
+        onPress={() => navigation.push('Conditions', { area: { name, lat, lon } })}
       />
     </RowGroup>
   );

@@ -7,10 +7,11 @@ import {
 } from '../fakes/createFakeConditionsServer';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { launchApp, openTab, relaunchApp, runAndSettle, tap } from '../support/launchApp';
+import { setSystemTime } from '../support/setSystemTime';
 
 const getPanel = (title) => within(screen.getByTestId(`${title} panel`));
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.useRealTimers());
 
 test('acceptance 9: in airplane mode Conditions shows cached panels with their age, moon and sun', async () => {
   const { createReply, sendRequest } = createFakeConditionsServer();
@@ -21,7 +22,7 @@ test('acceptance 9: in airplane mode Conditions shows cached panels with their a
   await tap('Conditions');
   await screen.findByText('Now');
   await runAndSettle(() => platform.simulator.setState({ isOnline: false }));
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5 * HOUR_MS);
+  setSystemTime(Date.now() + 5 * HOUR_MS);
 
   await relaunchApp(platform);
   await openTab('Boat');

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { launchApp, tap, typeText } from '../support/launchApp';
+import { setSystemTime } from '../support/setSystemTime';
 
 const BRISBANE = { lat: -27.47, lon: 153.03 };
 const getPanel = (title) => within(screen.getByTestId(`${title} panel`));
@@ -17,8 +18,8 @@ async function pickDate(date) {
   await tap('Show This Day');
 }
 
-beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2026-12-15T23:55:00+10:00')));
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => setSystemTime('2026-12-15T23:55:00+10:00'));
+afterEach(() => jest.useRealTimers());
 
 test("shows the day's own sun five minutes before midnight", async () => {
   await openAlmanac();
@@ -91,6 +92,18 @@ test('says why there is no tide far from the coast', async () => {
   await openAlmanac({ lat: -23.7, lon: 133.88 });
 
   expect(getPanel('Tides').getByText(/no tide station within 100 km/)).toBeOnTheScreen();
+});
+
+test('Log Catch fills in the tide offline and follows a change of station', async () => {
+  setSystemTime('2027-01-20T06:00:00+10:00');
+  await launchApp();
+  await tap('Log Catch');
+  await tap(/^Tide, Rising, high 07:4\d$/);
+
+  await tap('Change tide station, Brisbane Bar · 11 km away');
+  await tap(/Mooloolaba/, 'radio');
+
+  expect(screen.getByRole('button', { name: /^Tide, High, 06:[0-2]\d$/ })).toBeOnTheScreen();
 });
 
 test('the summary card on Fish home shows the rating and the tide', async () => {

@@ -8,6 +8,7 @@ import {
 } from '../fakes/createFakeConditionsServer';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { launchApp, openTab, relaunchApp, runAndSettle, tap } from '../support/launchApp';
+import { setSystemTime } from '../support/setSystemTime';
 
 const getPanel = (title) => within(screen.getByTestId(`${title} panel`));
 
@@ -27,11 +28,11 @@ async function launchWithOldSnapshot(ageMs) {
   const { platform } = await launchOnline();
   await openTab('Boat');
   await runAndSettle(() => platform.simulator.setState({ isOnline: false }));
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + ageMs);
+  setSystemTime(Date.now() + ageMs);
   await relaunchApp(platform);
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.useRealTimers());
 
 describe('Conditions', () => {
   test('shows the weather, the sea and the credit', async () => {

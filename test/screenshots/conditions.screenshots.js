@@ -15,6 +15,7 @@ async function openConditions(phone) {
 test('Almanac', async ({ phone }) => {
   await phone.launch();
   await phone.loadSampleData();
+  await expect(phone.getText(/^Brisbane Bar/)).toBeVisible();
   await phone.capture('almanac-summary');
   await phone.tap('Almanac');
   await phone.capture('almanac');
@@ -25,6 +26,14 @@ test('Almanac', async ({ phone }) => {
   await phone.tap('Close');
   await phone.tap('Pick a date');
   await phone.capture('almanac-date');
+});
+
+test('The tide of a catch', async ({ phone }) => {
+  await phone.launch();
+  await phone.tap('Log Catch');
+  await phone.tap(/^Tide, (Rising|Falling|High|Low)/);
+  await scrollToText(phone, 'Automatic');
+  await phone.capture('catch-form-tide');
 });
 
 test('Almanac away from Queensland', async ({ phone }) => {

@@ -6,10 +6,11 @@ import { usePlatform } from '../../../context/AppContext';
 import { useReferenceQuery } from '../../../context/queries';
 import { formatTide, TIDE_EXTREMES, TIDE_STATE_LABELS } from '../../../domain/catchText';
 import { getNearestTimeOnClock } from '../../../domain/catchTime';
+import { UNKNOWN_TIDE } from '../../../domain/tides';
 import { formatClockTime } from '../../../domain/time';
+import TideSource from './TideSource';
 
 const STATE_LABELS = { ...TIDE_STATE_LABELS, unknown: 'Not sure' };
-const UNKNOWN_TIDE = { tideState: 'unknown', tideTime: null };
 
 /** Resolves to the predicted tide of a catch, which is unknown without `coordinates`. */
 export async function predictTide(tides, coordinates, caughtAt) {
@@ -21,7 +22,7 @@ export default function TideRow({ values, coordinates, timeZone, isPredicted, ed
   const { DateTimePicker } = usePlatform();
   const { caughtAt, tideIsManual } = values;
   const { data: prediction = UNKNOWN_TIDE } = useReferenceQuery(
-    ['catchTide', coordinates, caughtAt],
+    ['tides', 'catchTide', coordinates, caughtAt],
     ({ tides }) => predictTide(tides, coordinates, caughtAt),
     { enabled: isPredicted },
   );
@@ -78,6 +79,7 @@ export default function TideRow({ values, coordinates, timeZone, isPredicted, ed
           )}
         </Field>
       )}
+      {isPredicted && coordinates && <TideSource coordinates={coordinates} />}
     </ExpandableRow>
   );
 }
