@@ -17,6 +17,10 @@ export async function openApplication(platform) {
     openDeviceServices(platform),
   ]);
   const account = await createAccountStore(platform, deviceServices.api);
+  account.subscribe(({ log }, previous) => {
+    // A course names one of the previous account's marks.
+    if (log !== previous.log && previous.email !== null) stores.course.getState().endCourse();
+  });
   return { platform, stores: { ...stores, account }, deviceServices };
 }
 

@@ -3,5 +3,5 @@ module.exports = {
   slug: 'tidemark-preview',
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
-  extra: { serverUrl: process.env.TIDEMARK_SERVER_URL },
+  extra: { serverUrl: process.env.TIDEMARK_SERVER_URL, inboxUrl: process.env.TIDEMARK_INBOX_URL },
 };

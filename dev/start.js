@@ -1,4 +1,5 @@
 // `npm run dev`: migrates the server's database, then runs the server, its stand-ins and Expo.
+// With `-- --memory`, the in-memory server takes the real one's place and Python is not needed.
 const { spawnSync } = require('node:child_process');
 const path = require('node:path');
 
@@ -13,6 +14,7 @@ const ports = require('./ports');
 const { importSampleReference } = require('./samples/importSampleReference');
 
 const MAINTAINER_EMAIL = 'maintainer@example.com';
+const isInMemory = process.argv.includes('--memory');
 const appUrl = `http://localhost:${ports.app}`;
 const serverUrl = `http://127.0.0.1:${ports.api}`;
 const weatherUrl = `http://127.0.0.1:${ports.weather}`;
@@ -25,6 +27,11 @@ const env = {
   TIDEMARK_MAINTAINER_EMAILS: JSON.stringify([MAINTAINER_EMAIL]),
   TIDEMARK_ADMIN_REQUIRES_HTTPS: 'false',
   TIDEMARK_SERVER_URL: serverUrl,
+  TIDEMARK_SMTP_HOST: '127.0.0.1',
+  TIDEMARK_SMTP_PORT: String(ports.mail),
+  TIDEMARK_SMTP_SECURITY: 'none',
+  TIDEMARK_CODE_REQUESTS_PER_CLIENT_PER_HOUR: '1000',
+  TIDEMARK_INBOX_URL: `http://127.0.0.1:${ports.inbox}`,
   TIDEMARK_FORECAST_URL: weatherUrl,
   TIDEMARK_MARINE_URL: weatherUrl,
 };
@@ -43,15 +50,13 @@ function runServerCommand(...commandArguments) {
   process.exit(1);
 }
 
-requireServerPackages();
-runServerCommand('migrate');
-importSampleReference(runServerCommand, env.TIDEMARK_DATA_DIRECTORY);
-
-console.log(`\nApp preview  ${appUrl}\nAPI          ${serverUrl}/docs`);
-console.log(`Back office  ${serverUrl}/admin (${MAINTAINER_EMAIL})\n`);
-
-const { result } = concurrently(
-  [
+/** Prepares the real server's data, and returns the processes that run it. */
+function prepareRealServer() {
+  requireServerPackages();
+  runServerCommand('migrate');
+  importSampleReference(runServerCommand, env.TIDEMARK_DATA_DIRECTORY);
+  console.log(`\nBack office  ${serverUrl}/admin (${MAINTAINER_EMAIL})`);
+  return [
     {
       name: 'server',
       command: `"${PYTHON_PATH}" -m tidemark serve --port ${ports.api}`,
@@ -59,6 +64,21 @@ const { result } = concurrently(
       env,
     },
     { name: 'weather', command: 'tsx weather/start.js', cwd: __dirname, env },
+  ];
+}
+
+const serverProcesses = isInMemory ? [] : prepareRealServer();
+console.log(`API          ${serverUrl}\nApp preview  ${appUrl}\n`);
+
+const { result } = concurrently(
+  [
+    ...serverProcesses,
+    {
+      name: 'mail',
+      command: `tsx --conditions=import dev/accounts/start.js ${isInMemory ? '--memory' : ''}`,
+      cwd: path.dirname(__dirname),
+      env,
+    },
     {
       name: 'app',
       command: `expo start --port ${ports.app} --offline`,

@@ -6,6 +6,7 @@ import { AppContext } from '../../context/AppContext';
 import { loadSampleData } from '../samples/loadSampleData';
 import BoatControls from './BoatControls';
 import GpsControls from './GpsControls';
+import Inbox from './Inbox';
 
 const PERMISSION_LABELS = { granted: 'Allowed', undetermined: 'Not asked', blocked: 'Denied' };
 
@@ -79,6 +80,7 @@ export default function DevPanel({ simulator }) {
         <legend>Weather</legend>
         <p>This is sample weather, not a forecast. Tides, sun and moon are real predictions.</p>
       </fieldset>
+      <Inbox />
     </aside>,
     document.body,
   );
