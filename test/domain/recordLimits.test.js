@@ -38,11 +38,16 @@ test('the app and the server declare the same record types', () => {
   expect(Object.keys(schemas.RecordSet.properties)).toEqual(RECORD_TYPES);
 });
 
-test.each(RECORD_TYPES)('the app and the server declare the same fields and limits for %s', (type) => {
-  const appFields = getFieldEntries(type).map(([name, { defaultValue, ...field }]) => [name, field]);
-  const serverFields = Object.entries(getServerSchema(type).properties).map(([name, property]) => [
-    name,
-    convertServerField(property),
-  ]);
-  expect(Object.fromEntries(appFields)).toEqual(Object.fromEntries(serverFields));
-});
+test.each(RECORD_TYPES)(
+  'the app and the server declare the same fields and limits for %s',
+  (type) => {
+    const appFields = getFieldEntries(type).map(([name, { defaultValue, ...field }]) => [
+      name,
+      field,
+    ]);
+    const serverFields = Object.entries(getServerSchema(type).properties).map(
+      ([name, property]) => [name, convertServerField(property)],
+    );
+    expect(Object.fromEntries(appFields)).toEqual(Object.fromEntries(serverFields));
+  },
+);

@@ -1,16 +1,24 @@
 import sqlite3 from 'node-sqlite3-wasm';
 
+function createDatabase(directory, name) {
+  if (!directory) return new sqlite3.Database();
+  const database = new sqlite3.Database(`${directory}/${name}`);
+  // This build has no shared memory, so it can use a write-ahead log only with an exclusive lock.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  return database;
+}
+
 /**
  * Real SQLite behind expo-sqlite's async API. Databases are in memory and outlive a close, so a
- * second launch with the same object finds them again.
+ * second launch with the same object finds them again. With `directory`, they are files in it.
  */
-export function createFakeSqlite() {
+export function createFakeSqlite(directory) {
   const databases = new Map();
   return {
     databases,
 
     async openDatabase(name) {
-      if (!databases.has(name)) databases.set(name, new sqlite3.Database());
+      if (!databases.has(name)) databases.set(name, createDatabase(directory, name));
       const database = databases.get(name);
       return {
         execAsync: async (sql) => database.exec(sql),

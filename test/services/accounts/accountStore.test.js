@@ -21,7 +21,8 @@ let disableSync;
 
 const getAccount = () => store.getState();
 const getPhone = () => ({ platform, log: getAccount().log });
-const saveCatch = (speciesName) => getAccount().log.records.save('catch', createCatch({ speciesName }));
+const saveCatch = (speciesName) =>
+  getAccount().log.records.save('catch', createCatch({ speciesName }));
 const setOnline = (isOnline) => platform.simulator.setState({ isOnline });
 
 async function launchApp() {

@@ -46,7 +46,11 @@ function interceptReplies(phone, transformResponse) {
 }
 
 function replyWithHtml(phone, urlPattern) {
-  const page = { status: 200, headers: { 'content-type': 'text/html' }, data: '<html>Log in</html>' };
+  const page = {
+    status: 200,
+    headers: { 'content-type': 'text/html' },
+    data: '<html>Log in</html>',
+  };
   phone.sendRequest = async (config) =>
     urlPattern.test(config.url) ? { ...page, config } : server.sendRequest(config);
 }
@@ -135,9 +139,9 @@ describe('records', () => {
     await phoneA.log.records.write((writer) => writer.saveMany('catch', catches));
     const bodyLengths = [];
     interceptReplies(phoneA, (response, { data = '' }) => {
- bodyLengths.push(data.length);
- return response;
- });
+      bodyLengths.push(data.length);
+      return response;
+    });
     await syncInTurn(phoneA, phoneB);
     expect(Math.max(...bodyLengths)).toBeLessThan(8_000_000);
     expect(await phoneB.log.catches.count()).toBe(200);
