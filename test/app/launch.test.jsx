@@ -1,0 +1,79 @@
+import { render, screen } from '@testing-library/react-native';
+
+import App from '../../App';
+import { createFakePlatform } from '../fakes/createFakePlatform';
+import { launchApp, openTab, relaunchApp, runAndSettle, tap } from '../support/launchApp';
+
+describe('failures', () => {
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+  afterEach(() => console.error.mockRestore());
+
+  test('a render error offers a restart', async () => {
+    const platform = createFakePlatform();
+    function BrokenComponent() {
+      throw new Error('Render failure');
+    }
+    render(
+      <App platform={platform}>
+        <BrokenComponent />
+      </App>,
+    );
+    await runAndSettle();
+
+    await tap('Restart Tidemark');
+
+    expect(platform.system.restart).toHaveBeenCalled();
+  });
+
+  test('a log from a newer version asks for an update', async () => {
+    const { platform, services } = await launchApp();
+    await services.database.execute('PRAGMA user_version = 999');
+
+    await relaunchApp(platform);
+
+    expect(screen.getByText(/saved by a newer Tidemark/)).toBeOnTheScreen();
+  });
+});
+
+describe('More', () => {
+  test('the theme is kept across a restart', async () => {
+    const { platform } = await launchApp();
+    await openTab('More');
+    await tap('Dark', 'radio');
+    platform.system.setTheme.mockClear();
+
+    await relaunchApp(platform);
+
+    expect(platform.system.setTheme).toHaveBeenCalledWith('dark');
+  });
+
+  test('the region can be changed', async () => {
+    const { stores } = await launchApp();
+    await openTab('More');
+
+    await tap('Region, Queensland');
+    await tap('New Zealand', 'radio');
+
+    expect(stores.settings.getState().regionCode).toBe('NZ');
+  });
+
+  test('Offline Data tells bundled data from data that is missing', async () => {
+    await launchApp();
+    await openTab('More');
+
+    await tap(/^Offline data/);
+
+    expect(screen.getAllByText('Came with the app')).toHaveLength(4);
+    expect(screen.getAllByText('Not downloaded yet')).toHaveLength(4);
+  });
+
+  test('Permissions asks for a permission that is not granted yet', async () => {
+    await launchApp(createFakePlatform({ locationPermission: 'undetermined' }));
+    await openTab('More');
+    await tap(/^Permissions/);
+
+    await tap('Allow Location');
+
+    expect(screen.getAllByText('Allowed')).toHaveLength(2);
+  });
+});
