@@ -19,7 +19,7 @@ export default function Header({ title, leaveButton, onLeave, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    <View testID="header" style={[styles.header, { paddingTop: insets.top }]}>
       <View style={[styles.bar, leaveButton && styles.barWithLeaveButton]}>
         {leaveButton && <IconButton {...LEAVE_BUTTONS[leaveButton]} onPress={onLeave} />}
         <AppText

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../config/theme';
+import { useFontScale } from '../context/useFontScale';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
@@ -27,6 +28,7 @@ export default function ListRow({
   ...props
 }) {
   const Container = onPress ? Touchable : View;
+  const isTextLarge = useFontScale() > 1.4;
   const hasValue = Boolean(value || valueCaption);
   const hasChevron = Boolean(onPress) && !hasValue && trailing === undefined;
   return (
@@ -47,7 +49,7 @@ export default function ListRow({
           ) : null}
         </View>
         {hasValue && (
-          <View style={styles.values}>
+          <View style={isTextLarge ? styles.valuesBelow : styles.values}>
             {value ? <AppText variant="strong">{value}</AppText> : null}
             {valueCaption ? (
               <AppText variant="secondary" color="textMuted">
@@ -82,5 +84,12 @@ const styles = StyleSheet.create({
   texts: { flex: 1, minWidth: '55%' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
+  valuesBelow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   values: { alignItems: 'flex-end', maxWidth: '100%' },
 });

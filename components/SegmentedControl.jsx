@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, shadows, sizes, spacing } from '../config/theme';
 import { useStyles } from '../context/ThemeContext';
 import AppText from './AppText';
 import Touchable from './Touchable';
+
+const CROWDED_WIDTH = 72;
 
 /**
  * One choice among a few.
@@ -12,6 +14,7 @@ import Touchable from './Touchable';
  */
 export default function SegmentedControl({ options, value, onChange, role = 'tab', label }) {
   const styles = useStyles(createStyles);
+  const isCrowded = useWindowDimensions().width / Object.keys(options).length < CROWDED_WIDTH;
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {Object.entries(options).map(([optionValue, optionLabel]) => {
@@ -26,7 +29,7 @@ export default function SegmentedControl({ options, value, onChange, role = 'tab
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
-                variant="label"
+                variant={isCrowded ? 'caption' : 'label'}
                 color={isSelected ? 'primary' : 'textMuted'}
                 style={styles.label}
               >

@@ -1,6 +1,7 @@
-import { useWindowDimensions } from 'react-native';
+import { usePlatform } from './AppContext';
 
 /** Returns the factor by which the app's text is enlarged, from 1 to 2, for sizing its boxes. */
 export function useFontScale() {
-  return Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
+  const { useSystemFontScale } = usePlatform().system;
+  return Math.min(Math.max(useSystemFontScale(), 1), 2);
 }

@@ -3,6 +3,7 @@ import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { captureRef } from 'react-native-view-shot';
+import { useStore } from 'zustand';
 
 import GridMap from '../components/map/grid/GridMap';
 import { version } from '../package.json';
@@ -58,6 +59,7 @@ export async function createPreviewPlatform(simulator) {
     system: {
       appVersion: version,
       getLocale: () => ({ countryCode: 'AU', timeZone: 'Australia/Brisbane' }),
+      useSystemFontScale: () => useStore(simulator, (state) => (state.isTextLarge ? 2 : 1)),
       // As if the user allowed everything in the system settings and came back.
       openSettings: () =>
         simulator.setState({ locationPermission: 'granted', cameraPermission: 'granted' }),

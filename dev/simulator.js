@@ -20,6 +20,7 @@ export function createSimulator(overrides) {
     cameraPermission: 'granted',
     answerToPrompts: 'granted',
     isOnline: true,
+    isTextLarge: false,
     ...overrides,
   }));
 }

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { openSettings, openURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
-import { Appearance } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 export const system = {
   appVersion: Constants.expoConfig.version,
@@ -11,6 +11,7 @@ export const system = {
     countryCode: getLocales()[0].regionCode,
     timeZone: getCalendars()[0].timeZone,
   }),
+  useSystemFontScale: () => useWindowDimensions().fontScale,
   openSettings: () => openSettings(),
   openUrl: (url) => openURL(url),
   restart: () => reloadAppAsync(),

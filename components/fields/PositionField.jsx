@@ -68,7 +68,7 @@ export default function PositionField({ name = 'position', isRequired = false })
 
   const { coordinates, latError, lonError } = resolvePositionInput(input);
   const hasError = Boolean(fieldState.error);
-  const hasGpsProblem = isFromGps && !coordinates && gps.status !== 'locating';
+  const hasGpsProblem = isFromGps && !coordinates && !['locating', 'ready'].includes(gps.status);
   const emptySummary = isFromGps ? GPS_SUMMARIES[gps.status] : 'Not set';
 
   return (

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useContext, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useStore } from 'zustand';
@@ -30,19 +31,22 @@ function PermissionSelect({ label, name, simulator }) {
 export default function DevPanel({ simulator }) {
   const application = useContext(AppContext);
   const isOnline = useStore(simulator, (state) => state.isOnline);
+  const isTextLarge = useStore(simulator, (state) => state.isTextLarge);
+  const queryClient = useQueryClient();
   const [sampleStatus, setSampleStatus] = useState('');
 
   useEffect(() => {
     window.preview = {
       ...application,
       simulator,
+      queryClient,
       loadSampleData: () => loadSampleData(application.services),
     };
     return simulator.subscribe((state, previousState) => {
       if (state.locationPermission === previousState.locationPermission) return;
       application.stores.position.getState().restart();
     });
-  }, [application, simulator]);
+  }, [application, simulator, queryClient]);
 
   async function loadSamples() {
     setSampleStatus('Loading…');
@@ -64,6 +68,17 @@ export default function DevPanel({ simulator }) {
         <legend>Permissions</legend>
         <PermissionSelect label="Location access" name="locationPermission" simulator={simulator} />
         <PermissionSelect label="Camera access" name="cameraPermission" simulator={simulator} />
+      </fieldset>
+      <fieldset>
+        <legend>Display</legend>
+        <label>
+          Large text
+          <input
+            type="checkbox"
+            checked={isTextLarge}
+            onChange={({ target }) => simulator.setState({ isTextLarge: target.checked })}
+          />
+        </label>
       </fieldset>
       <fieldset>
         <legend>Network</legend>

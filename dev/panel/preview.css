@@ -6,6 +6,19 @@
   overflow: hidden;
 }
 
+/* react-native-web ignores the system text size, so this enlarges text as a phone would. */
+.large-text :is(div[dir], h1):not([aria-hidden], [role='tablist'] a *) {
+  zoom: 2;
+}
+
+.large-text [data-testid='header'] :is(div[dir], h1):not([aria-hidden]) {
+  zoom: 1.3 !important;
+}
+
+.large-text :is(input, textarea, select) {
+  font-size: 32px !important;
+}
+
 .panel {
   display: none;
 }

@@ -33,6 +33,7 @@ export function createFakePlatform(options) {
     system: {
       ...platform.system,
       getLocale: () => ({ countryCode: 'AU', timeZone: 'Australia/Brisbane' }),
+      useSystemFontScale: () => 1,
       openSettings: jest.fn(),
       openUrl: jest.fn(async () => true),
       restart: jest.fn(),

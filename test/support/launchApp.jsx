@@ -43,7 +43,8 @@ export function relaunchApp(platform) {
 /** Taps the one visible control with this accessible name. */
 export async function tap(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await runAndSettle(() => fireEvent.press(control));
+  // The handler's promise is not returned: it may be waiting for the answer to a dialog.
+  await runAndSettle(() => void fireEvent.press(control));
 }
 
 /** Taps a bottom tab: 'Fish', 'More'. */

@@ -11,15 +11,11 @@ const SCREENSHOT_VARIANTS = [
   { directory: 'narrow', colorScheme: 'light', width: 320, height: 640 },
 ];
 
-// react-native-web ignores the system text size, so this doubles each text as a phone would.
-function setLargeText(isLarge) {
-  document.getElementById('large-text')?.remove();
-  if (!isLarge) return;
-  document.head.insertAdjacentHTML(
-    'beforeend',
-    `<style id="large-text">
-      .phone :is(div[dir]:not([aria-hidden], h1, [role="tablist"] a *), input, textarea, select) { zoom: 2 }
-    </style>`,
+// Runs in the page. Lists and details load from the databases after their first render.
+function isSettled() {
+  const { queryClient } = window.preview;
+  return ['log', 'reference', 'referenceRefresh'].every(
+    (scope) => queryClient.isFetching({ queryKey: [scope] }) === 0,
   );
 }
 
@@ -28,6 +24,9 @@ export function createPhone(page) {
   const waitForLaunch = () =>
     page.waitForFunction(() => window.preview, null, { timeout: LAUNCH_TIMEOUT_MS });
   const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true });
+
+  const simulate = (state) =>
+    page.evaluate((next) => window.preview.simulator.setState(next), state);
 
   async function saveScreenshot(directory, name) {
     await page.waitForTimeout(350);
@@ -42,7 +41,7 @@ export function createPhone(page) {
     openTab: (name) => page.getByLabel(`${name} tab`).click(),
     typeText: (label, text) =>
       page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text),
-    simulate: (state) => page.evaluate((next) => window.preview.simulator.setState(next), state),
+    simulate,
     loadSampleData: () => page.evaluate(() => window.preview.loadSampleData()),
 
     /** Opens the preview as a fresh install, with the simulator in `simulatorState`. */
@@ -68,16 +67,19 @@ export function createPhone(page) {
 
     /** Saves the screen as screenshots/{light,dark,narrow,large-text}/<name>.png. */
     async capture(name) {
+      await page.waitForFunction(isSettled);
+      await page.waitForTimeout(300);
       await expect(page.getByTestId('toast')).toBeHidden();
+      await page.waitForFunction(isSettled);
       for (const { directory, colorScheme, width, height } of SCREENSHOT_VARIANTS) {
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize({ width, height });
         await saveScreenshot(directory, name);
       }
       await page.setViewportSize({ width: 390, height: 844 });
-      await page.evaluate(setLargeText, true);
+      await simulate({ isTextLarge: true });
       await saveScreenshot('large-text', name);
-      await page.evaluate(setLargeText, false);
+      await simulate({ isTextLarge: false });
     },
   };
 }
