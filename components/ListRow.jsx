@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   texts: { flex: 1, minWidth: '55%' },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flexShrink: 1 },
   valuesBelow: {
     width: '100%',

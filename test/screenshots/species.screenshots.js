@@ -24,9 +24,9 @@ test('Species detail', async ({ phone }) => {
   await phone.launch();
   await phone.loadSampleData();
   await phone.tap('Species');
-  await openSpecies(phone, 'Coral trout');
+  await openSpecies(phone, 'Snapper');
   await phone.capture('species-detail');
-  await phone.tap('Enlarge the picture of Coral trout');
+  await phone.tap('Enlarge the picture of Snapper');
   await phone.capture('species-picture');
   await phone.tap('Close photo');
   await scrollTo(phone, 'Queensland rules');
@@ -48,7 +48,7 @@ test('Species warnings with no signal', async ({ phone }) => {
   await phone.tap('Back');
   await openSpecies(phone, 'Estuary stonefish');
   await phone.capture('species-detail-venomous');
-  await phone.tap('Change region');
+  await phone.tap('Change');
   await phone.tap('New Zealand', 'radio');
   await scrollTo(phone, 'New Zealand rules');
   await phone.capture('species-detail-no-links');

@@ -9,7 +9,7 @@ import Field from '../../../components/fields/Field';
 import FieldBox from '../../../components/fields/FieldBox';
 import Icon from '../../../components/Icon';
 import Sheet from '../../../components/Sheet';
-import CatchWarnings from '../../../components/species/CatchWarnings';
+import UrgentNotices from '../../../components/species/UrgentNotices';
 import SpeciesPicture from '../../../components/species/SpeciesPicture';
 import { useLogQuery } from '../../../context/queries';
 import { normalizeText } from '../../../domain/text';
@@ -63,7 +63,7 @@ export default function SpeciesField() {
           ))}
         </ChipRow>
       )}
-      <CatchWarnings speciesId={idField.value} speciesName={nameField.value} />
+      <UrgentNotices speciesId={idField.value} speciesName={nameField.value} />
       {isPickerOpen && (
         <Sheet title="Choose Species" isFullScreen onClose={() => setIsPickerOpen(false)}>
           <SpeciesPicker loggedSpecies={loggedSpecies} onSelect={selectSpecies} />

@@ -13,7 +13,7 @@ import { useReferenceImageSource } from '../../../components/useReferenceImageSo
 import { spacing } from '../../../config/theme';
 import { usePlatform } from '../../../context/AppContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { HABITAT_LABELS, isVenomous } from '../../../domain/species';
+import { HABITAT_LABELS } from '../../../domain/species';
 
 /** A species' drawing, which opens full screen, over its names, habitats and ID notes. */
 export default function IdentificationCard({ species }) {
@@ -46,7 +46,6 @@ export default function IdentificationCard({ species }) {
           </AppText>
         </View>
         <View style={styles.badges}>
-          {isVenomous(species) && <Badge label="Venomous" tone="warning" />}
           {species.habitats.map((habitat) => (
             <Badge key={habitat} label={HABITAT_LABELS[habitat]} />
           ))}

@@ -71,7 +71,7 @@ export default function RuleLinks({ species }) {
     <>
       <SectionHeader
         title={regionCode ? `${getRegionName(regionCode)} rules` : 'Rules'}
-        actionLabel={regionCode ? 'Change region' : 'Choose region'}
+        actionLabel={regionCode ? 'Change' : 'Choose region'}
         onAction={() => setIsChoosingRegion(true)}
       />
       {regionCode ? (

@@ -2,12 +2,10 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
-import NoTakeNotice from '../../../components/species/NoTakeNotice';
+import UrgentNotices from '../../../components/species/UrgentNotices';
 import { useSpecies } from '../../../components/species/useSpecies';
 import WarningNotice from '../../../components/species/WarningNotice';
-import { useRegionCode } from '../../../context/AppContext';
 import { useReferenceRecords } from '../../../context/queries';
-import { getNoTakeRules } from '../../../domain/species';
 import IdentificationCard from './IdentificationCard';
 import LookAlikes from './LookAlikes';
 import MyCatchesRow from './MyCatchesRow';
@@ -17,7 +15,6 @@ import RuleLinks from './RuleLinks';
 export default function SpeciesDetailScreen({ navigation, route }) {
   const query = useReferenceRecords('species');
   const species = useSpecies(route.params.speciesId);
-  const regionCode = useRegionCode();
 
   if (!species) {
     return (
@@ -33,6 +30,7 @@ export default function SpeciesDetailScreen({ navigation, route }) {
     );
   }
 
+  const otherWarnings = species.warnings.filter((warning) => warning.kind !== 'venomous');
   const logCatch = () =>
     navigation.navigate('CatchForm', { speciesId: species.id, speciesName: species.commonName });
 
@@ -41,11 +39,9 @@ export default function SpeciesDetailScreen({ navigation, route }) {
       title={species.commonName}
       footer={<Button label="Log Catch" icon="add-circle-outline" onPress={logCatch} />}
     >
-      {getNoTakeRules(species, regionCode).map((rule, index) => (
-        <NoTakeNotice key={index} rule={rule} />
-      ))}
+      <UrgentNotices speciesId={species.id} />
       <IdentificationCard species={species} />
-      {species.warnings.map((warning, index) => (
+      {otherWarnings.map((warning, index) => (
         <WarningNotice key={index} warning={warning} />
       ))}
       <RuleLinks species={species} />

@@ -31,7 +31,7 @@ export default function SpeciesListScreen() {
         value={text}
         onChangeText={setText}
       />
-      <ChipRow>
+      <ChipRow isWrapped>
         <Chip label="All" isSelected={habitat === null} onPress={() => setHabitat(null)} />
         {Object.entries(HABITAT_LABELS).map(([value, label]) => (
           <Chip

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
 import SpeciesBadge from '../../../components/species/SpeciesBadge';
 import SpeciesPicture from '../../../components/species/SpeciesPicture';
 import Touchable from '../../../components/Touchable';
@@ -31,7 +30,6 @@ export default function SpeciesRow({ species, searchText }) {
         </AppText>
         <SpeciesBadge species={species} />
       </View>
-      <Icon name="chevron-forward" color="textMuted" size={18} />
     </Touchable>
   );
 }

@@ -28,7 +28,8 @@ export function drawFish(fish) {
   const body = createBody(fish);
   const headGeometry = createHead(body, head);
   const scales = scaleSize ? layOutScales(body, head.eye.at[0], scaleSize) : [];
-  const cheekScales = scaleSize ? layOutScales(body, head.eye.at[0], scaleSize * 0.7) : [];
+  const cheekScales =
+    scaleSize && head.isScaled !== false ? layOutScales(body, head.eye.at[0], scaleSize * 0.7) : [];
   const addColour = (fin) => ({ colour: finColour, ...fin });
 
   const tail = createTail(body, addColour(fish.tail));

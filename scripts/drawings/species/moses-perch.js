@@ -32,7 +32,7 @@ export default drawFish({
     {
       type: 'blotches',
       layer: 'fins',
-      at: '230,84',
+      at: '230,79',
       size: [14, 10.5],
       colour: '#211a1b',
       opacity: 0.92,

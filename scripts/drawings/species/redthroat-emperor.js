@@ -8,6 +8,7 @@ export default drawFish({
   scaleSize: 7.6,
   scaleContrast: 1.2,
   head: {
+    isScaled: false,
     endX: 124,
     eye: { at: [82, 80], radius: 7.2, iris: '#e0a464' },
     mouth: { corner: [52, 125], lip: 4.6, jawWidth: 5.5, colour: '#e2604e' },

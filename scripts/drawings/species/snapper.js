@@ -48,7 +48,7 @@ export default drawFish({
       x: [108, 295],
       levels: [0.08, 0.52],
       count: 58,
-      radius: [0.9, 1.6],
+      radius: [1.2, 1.9],
       gap: 7,
       colour: '#6fdcff',
       ringColour: '#3f9fd6',

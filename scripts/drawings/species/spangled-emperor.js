@@ -9,6 +9,7 @@ export default drawFish({
   scaleContrast: 1.2,
   gloss: 0.22,
   head: {
+    isScaled: false,
     endX: 120,
     eye: { at: [80, 78], radius: 6.8, iris: '#e2c46a' },
     mouth: { corner: [48, 124], lip: 4.4, jawWidth: 5.2, colour: '#dcbb80' },

@@ -5,7 +5,7 @@ import { useSpecies } from './useSpecies';
 import WarningNotice from './WarningNotice';
 
 /** What cannot wait while the fish is in hand: whether it must go back, and whether it stings. */
-export default function CatchWarnings({ speciesId, speciesName }) {
+export default function UrgentNotices({ speciesId, speciesName }) {
   const species = useSpecies(speciesId, speciesName);
   const regionCode = useRegionCode();
   if (!species) return null;
