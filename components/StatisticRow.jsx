@@ -47,6 +47,6 @@ export default function StatisticRow({ statistics, isOnSummary = false }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '22%' },
+  cell: { flexGrow: 1, minWidth: '22%', justifyContent: 'space-between' },
   unit: { fontWeight: '400', lineHeight: 30 },
 });

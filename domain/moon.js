@@ -58,5 +58,5 @@ export function getLitSide(cycleFraction, lat) {
 
 /** Returns 'Waxing gibbous · 78% lit'. */
 export function describeMoon({ moonPhase, moonIllum }) {
-  return `${MOON_PHASE_LABELS[moonPhase]} · ${Math.round(moonIllum * 100)}% lit`;
+  return `${MOON_PHASE_LABELS[moonPhase]} · ${Math.round(moonIllum * 100)}%\u00a0lit`;
 }

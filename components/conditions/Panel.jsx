@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../config/theme';
 import AppText from '../AppText';
 import Card from '../Card';
+import SplitLine from './SplitLine';
 
 /** A titled card. `status` says when its data is from, or why it has none. */
 export default function Panel({ title, status, isStatusWarning = false, style, children }) {
   return (
     <Card testID={`${title} panel`} style={style}>
-      <View style={styles.header}>
+      <SplitLine>
         <AppText variant="strong" role="heading" style={styles.text}>
           {title}
         </AppText>
@@ -21,19 +21,12 @@ export default function Panel({ title, status, isStatusWarning = false, style, c
             {status}
           </AppText>
         ) : null}
-      </View>
+      </SplitLine>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   text: { flexShrink: 1 },
 });

@@ -1,12 +1,6 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-
-import { spacing } from '../../config/theme';
-import { useTheme } from '../../context/ThemeContext';
 import { useForegroundEffect } from '../../context/useForegroundEffect';
 import { useCurrentPosition } from '../../context/usePosition';
-import AppText from '../AppText';
-import Icon from '../Icon';
-import SummaryCard from '../SummaryCard';
+import MessageCard from './MessageCard';
 import useLatestCoordinates from './useLatestCoordinates';
 
 /**
@@ -16,7 +10,6 @@ import useLatestCoordinates from './useLatestCoordinates';
  * @param {() => void} onPress Opens the screen that can get a position or choose a place.
  */
 export default function PositionGate({ title, icon, subject, onPress, children }) {
-  const { colors } = useTheme();
   const { status, refresh } = useCurrentPosition({ shouldPrompt: false });
   useForegroundEffect(refresh);
   const coordinates = useLatestCoordinates();
@@ -28,26 +21,12 @@ export default function PositionGate({ title, icon, subject, onPress, children }
   };
   const message = messages[status] ?? `Allow location or choose a place to see ${subject}.`;
   return (
-    <SummaryCard onPress={onPress} accessibilityLabel={`${title}. ${message}`} style={styles.card}>
-      {status === 'locating' ? (
-        <ActivityIndicator size="large" color={colors.aqua} />
-      ) : (
-        <Icon name={icon} color="aqua" size={36} />
-      )}
-      <View style={styles.texts}>
-        <AppText variant="section" color="onSummary">
-          {title}
-        </AppText>
-        <AppText variant="secondary" color="onSummaryMuted">
-          {message}
-        </AppText>
-      </View>
-      <Icon name="chevron-forward" color="onSummaryMuted" size={18} />
-    </SummaryCard>
+    <MessageCard
+      icon={icon}
+      title={title}
+      message={message}
+      isLoading={status === 'locating'}
+      onPress={onPress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', minHeight: 108, gap: spacing.lg },
-  texts: { flex: 1, gap: 2 },
-});

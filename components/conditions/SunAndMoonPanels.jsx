@@ -1,22 +1,24 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useFontScale } from '../../context/useFontScale';
+import { getNightIntervals } from '../../domain/astronomy';
 import { MOON_PHASE_LABELS } from '../../domain/moon';
 import { formatEventTime, MINUTE_MS } from '../../domain/time';
-import { getNightIntervals } from '../../domain/astronomy';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import MoonDisc from './MoonDisc';
 import Panel from './Panel';
+import SplitLine from './SplitLine';
 
 const PICTURE_SIZE = 34;
-const MINIMUM_PANEL_WIDTH = 140;
+const MINIMUM_PANEL_WIDTH = 132;
 const HORIZON_STATE_LABELS = { alwaysUp: 'Up all day', alwaysDown: 'Down all day' };
 
 function formatDaylight(day) {
   const nightMs = getNightIntervals(day).reduce((sum, { start, end }) => sum + (end - start), 0);
   const minutes = Math.round((day.end - day.start - nightMs) / MINUTE_MS);
-  return `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  return `${Math.floor(minutes / 60)}h ${minutes % 60}m`;
 }
 
 function Summary({ picture, value, caption }) {
@@ -41,14 +43,14 @@ function RiseAndSet({ bodyName, state, rises, sets, timeZone }) {
         const text = times.map((time) => formatEventTime(time, timeZone)).join(', ') || 'None';
         const eventName = bodyName + label.toLowerCase();
         return (
-          <View key={label} accessible aria-label={`${eventName}, ${text}`} style={styles.event}>
+          <SplitLine key={label} accessible aria-label={`${eventName}, ${text}`}>
             <AppText variant="secondary" color="textMuted">
               {label}
             </AppText>
             <AppText variant="strong" style={styles.time}>
               {text}
             </AppText>
-          </View>
+          </SplitLine>
         );
       })}
     </View>
@@ -57,8 +59,8 @@ function RiseAndSet({ bodyName, state, rises, sets, timeZone }) {
 
 /** The sun and the `moon` of the almanac `day` at latitude `lat`, side by side where they fit. */
 export default function SunAndMoonPanels({ day, moon = day.moon, lat, status }) {
-  const { fontScale } = useWindowDimensions();
-  const panelStyle = [styles.panel, { flexBasis: MINIMUM_PANEL_WIDTH * fontScale - spacing.sm }];
+  const fontScale = useFontScale();
+  const panelStyle = [styles.panel, { flexBasis: MINIMUM_PANEL_WIDTH * fontScale }];
   const { events, timeZone } = day;
 
   return (
@@ -101,11 +103,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summaryTexts: { flex: 1 },
   events: { gap: spacing.xs, marginTop: 'auto' },
-  event: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   time: { flexShrink: 1 },
 });

@@ -4,13 +4,14 @@ import { MAXIMUM_STATION_DISTANCE_KM } from '../../domain/tides';
 import AppText from '../AppText';
 
 /** The line at the foot of a summary card that names its tide `station`, or says there is none. */
-export default function TideCaption({ station, style }) {
+export default function TideCaption({ station, isPending }) {
   const units = useUnits();
+  const missingText = isPending
+    ? 'Working out the tide…'
+    : `No tide station within ${MAXIMUM_STATION_DISTANCE_KM} km`;
   return (
-    <AppText variant="caption" color="onSummaryMuted" style={style}>
-      {station
-        ? `${describeStation(station, units)} · predicted, not for navigation`
-        : `No tide station within ${MAXIMUM_STATION_DISTANCE_KM} km`}
+    <AppText variant="caption" color="onSummaryMuted">
+      {station ? `${describeStation(station, units)} · predicted, not for navigation` : missingText}
     </AppText>
   );
 }

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useUnits } from '../../context/AppContext';
-import { describeExtremes, formatExtreme } from '../../domain/describeTide';
+import { useFontScale } from '../../context/useFontScale';
+import { describeExtremes } from '../../domain/describeTide';
 import {
   interpolateTideHeight,
   MAXIMUM_STATION_DISTANCE_KM,
   predictNextExtreme,
 } from '../../domain/tides';
+import { formatEventTime } from '../../domain/time';
 import { formatHeight } from '../../domain/weather';
 import AppText from '../AppText';
 import LoadingState from '../LoadingState';
@@ -29,7 +30,7 @@ function PresentTide({ station, heightM, timeZone, now }) {
       <AppText variant="label">
         {next.type === 'high' ? 'Rising' : 'Falling'}, {formatHeight(heightM, units)}
       </AppText>
-      {` · next ${next.type} ${formatExtreme(next, timeZone, units)}`}
+      {` · next ${next.type} ${formatHeight(next.heightM, units)} at ${formatEventTime(next.time, timeZone)}`}
     </AppText>
   );
 }
@@ -37,7 +38,7 @@ function PresentTide({ station, heightM, timeZone, now }) {
 /** The tide at `coordinates` on the almanac `day`, or the reason why there is none. */
 export default function TidePanel({ coordinates, day, now, status }) {
   const units = useUnits();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { station, tide, isPending, isError } = useTideDay(coordinates, day);
 
   if (isPending) {

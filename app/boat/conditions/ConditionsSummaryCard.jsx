@@ -63,7 +63,7 @@ function PresentCard({ coordinates, onPress }) {
         <Icon name="chevron-forward" color="onSummaryMuted" size={18} />
       </View>
       <StatisticRow statistics={statistics} isOnSummary />
-      {!isPending && <TideCaption station={station} />}
+      <TideCaption station={station} isPending={isPending} />
     </SummaryCard>
   );
 }

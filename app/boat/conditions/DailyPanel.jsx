@@ -1,6 +1,7 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from '../../../components/AppText';
 import Divider from '../../../components/Divider';
 import { spacing } from '../../../config/theme';
 import { getLocalDate } from '../../../domain/time';
@@ -34,10 +35,13 @@ export default function DailyPanel({ view }) {
           </Fragment>
         ))}
       </View>
+      <AppText variant="caption" color="textMuted">
+        Each day’s strongest wind. Tap a day to see when it blows.
+      </AppText>
     </ForecastPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { marginHorizontal: -spacing.md, marginBottom: -spacing.md },
+  rows: { marginHorizontal: -spacing.md, marginBottom: -spacing.sm },
 });

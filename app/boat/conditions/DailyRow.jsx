@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
+import SplitLine from '../../../components/conditions/SplitLine';
 import Touchable from '../../../components/Touchable';
 import { radius, sizes, spacing } from '../../../config/theme';
 import { useUnits } from '../../../context/AppContext';
@@ -36,30 +36,29 @@ export default function DailyRow({ day, view, isToday, isExpanded, onPress }) {
       <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
         <WeatherIcon code={day.weatherCode} size={26} />
         <View style={styles.texts}>
-          <View style={styles.summary}>
+          <SplitLine>
             <AppText variant="strong">
               {isToday ? 'Today' : formatCalendarDate(day.date, 'EEE d')}
               <AppText variant="secondary">{`  ${temperatures.join('–')}`}</AppText>
             </AppText>
-            <AppText variant="caption" color="textMuted">
-              {sky.filter(Boolean).join(', ')}
-            </AppText>
-          </View>
-          <View style={styles.figures}>
             <View style={styles.wind}>
               <AppText variant="label">{`${wind.value} ${wind.unit}`}</AppText>
               {day.windKn !== null && (
                 <View style={[styles.dot, { backgroundColor: getWindColor(day.windKn, colors) }]} />
               )}
             </View>
+          </SplitLine>
+          <SplitLine>
+            <AppText variant="caption" color="textMuted">
+              {sky.filter(Boolean).join(', ')}
+            </AppText>
             {waveHeightM !== null && (
               <AppText variant="caption" color="textMuted">
                 Waves to {formatHeight(waveHeightM, units)}
               </AppText>
             )}
-          </View>
+          </SplitLine>
         </View>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" size={16} />
       </Touchable>
       {isExpanded && (
         <View style={styles.bars}>
@@ -82,9 +81,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  summary: { flexGrow: 1, flexShrink: 1 },
-  figures: { alignItems: 'flex-end' },
+  texts: { flex: 1 },
   wind: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 10, height: 10, borderRadius: radius.full },
   bars: { paddingBottom: spacing.md },

@@ -1,12 +1,12 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
+import MessageCard from '../../../components/conditions/MessageCard';
+import SplitLine from '../../../components/conditions/SplitLine';
 import StatisticRow from '../../../components/StatisticRow';
 import SummaryCard from '../../../components/SummaryCard';
 import { spacing } from '../../../config/theme';
 import { useUnits } from '../../../context/AppContext';
-import { useTheme } from '../../../context/ThemeContext';
 import { isSunUp } from '../../../domain/astronomy';
 import {
   formatUpdateTime,
@@ -34,27 +34,6 @@ const NO_DATA_HINTS = {
   ready: 'The server has no weather for this place right now.',
 };
 
-function NoWeatherCard({ status }) {
-  const { colors } = useTheme();
-  return (
-    <SummaryCard style={styles.emptyCard}>
-      {status === 'loading' ? (
-        <ActivityIndicator size="large" color={colors.aqua} />
-      ) : (
-        <Icon name="cloud-offline-outline" color="aqua" size={40} />
-      )}
-      <View style={styles.texts}>
-        <AppText variant="section" color="onSummary">
-          {NO_DATA_LABELS[status]}
-        </AppText>
-        <AppText variant="secondary" color="onSummaryMuted">
-          {NO_DATA_HINTS[status]}
-        </AppText>
-      </View>
-    </SummaryCard>
-  );
-}
-
 /**
  * The weather now or, from an old snapshot, what was forecast for this hour.
  * @param {import('./ConditionsPanels').ForecastView} view
@@ -64,7 +43,16 @@ export default function WeatherCard({
 }) {
   const units = useUnits();
   const reading = getReadingAt(weather, now);
-  if (!reading) return <NoWeatherCard status={status} />;
+  if (!reading) {
+    return (
+      <MessageCard
+        icon="cloud-offline-outline"
+        title={NO_DATA_LABELS[status]}
+        message={NO_DATA_HINTS[status]}
+        isLoading={status === 'loading'}
+      />
+    );
+  }
 
   const sea = getAccompanyingSeaReading({ weather, marine }, now);
   const statistics = [
@@ -80,7 +68,7 @@ export default function WeatherCard({
   ];
   return (
     <SummaryCard>
-      <View style={styles.header}>
+      <SplitLine style={styles.header}>
         <AppText variant="label" color="onSummary" role="heading">
           {isCurrent(weather, now)
             ? 'Now'
@@ -89,7 +77,7 @@ export default function WeatherCard({
         <AppText variant="caption" color="onSummaryMuted">
           {formatUpdateTime(weather, timeZone, now)}
         </AppText>
-      </View>
+      </SplitLine>
       <View style={styles.sky}>
         <WeatherIcon
           code={reading.weatherCode}
@@ -112,15 +100,7 @@ export default function WeatherCard({
 }
 
 const styles = StyleSheet.create({
-  emptyCard: { flexDirection: 'row', alignItems: 'center', minHeight: 108, gap: spacing.lg },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    marginBottom: -spacing.sm,
-  },
+  header: { marginBottom: -spacing.sm },
   sky: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   temperature: { fontSize: 34, lineHeight: 40 },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import PositionGate from '../../../components/conditions/PositionGate';
 import RatingFish from '../../../components/conditions/RatingFish';
+import SplitLine from '../../../components/conditions/SplitLine';
 import TideCaption from '../../../components/conditions/TideCaption';
 import TideChart from '../../../components/conditions/TideChart';
 import useAlmanacToday from '../../../components/conditions/useAlmanacToday';
@@ -24,27 +25,27 @@ function TodayCard({ coordinates, onPress }) {
   return (
     <SummaryCard onPress={onPress} style={styles.card}>
       <View>
-        <View style={styles.line}>
+        <SplitLine>
           <AppText variant="secondary" color="onSummaryMuted">
             Today · {MOON_PHASE_LABELS[day.moon.moonPhase]}
           </AppText>
           <RatingFish value={day.rating.value} />
-        </View>
-        <View style={styles.line}>
+        </SplitLine>
+        <SplitLine>
           <AppText variant="title" color="onSummary">
             {RATING_LABELS[day.rating.value]}
           </AppText>
           <AppText variant="secondary" color="onSummaryMuted">
             {bestPeriod ? `Best ${formatPeriod(bestPeriod, day.timeZone)}` : 'Bite times over'}
           </AppText>
-        </View>
+        </SplitLine>
       </View>
       {(tide || isPending) && (
         <View style={styles.chart}>
           {tide && <TideChart day={day} tide={tide} now={now} height={CHART_HEIGHT} isOnSummary />}
         </View>
       )}
-      {!isPending && <TideCaption station={station} />}
+      <TideCaption station={station} isPending={isPending} />
     </SummaryCard>
   );
 }
@@ -65,12 +66,5 @@ export default function AlmanacSummaryCard({ onPress }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.md },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   chart: { height: CHART_HEIGHT, marginHorizontal: -spacing.lg },
 });
