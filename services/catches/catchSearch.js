@@ -8,7 +8,7 @@ const PAGE_SIZE = 30;
 export const SIZE_ORDER = 'weightKg DESC, lengthCm DESC, caughtAt';
 const ORDERS = { recent: 'caughtAt DESC', largest: SIZE_ORDER };
 const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
-const RADIUS_FRACTIONS = [1 / 64, 1 / 16, 1 / 4, 1];
+const RADIUS_FRACTIONS = [1 / 64, 1 / 32, 1 / 16, 1 / 8, 1 / 4, 1 / 2, 1];
 
 /** The columns of a catch with `photoUri` and `isPersonalBest`. */
 export const CATCH_COLUMNS = `catches.*, ${createPhotoUriColumn('catches.id')},
