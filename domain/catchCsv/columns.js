@@ -52,7 +52,7 @@ export const CSV_FIELDS = {
 };
 
 /** Each unit's spellings in a header or a cell, in lower case. */
-export const UNIT_SPELLINGS = {
+const UNIT_SPELLINGS = {
   weight: {
     kg: ['kg', 'kgs', 'kilo', 'kilos', 'kilogram', 'kilograms'],
     g: ['g', 'gram', 'grams'],
@@ -77,6 +77,11 @@ export function findUnit(quantity, word) {
   return Object.keys(units).find((unit) => units[unit].includes(word)) ?? null;
 }
 
+/** Returns whether `word` spells a unit of weight or length. */
+export function isUnit(word) {
+  return findUnit('weight', word) !== null || findUnit('length', word) !== null;
+}
+
 function splitWords(header) {
   return header
     .replace(/([a-z])([A-Z])/g, '$1 $2')
@@ -93,7 +98,6 @@ export function findHeaderUnit(quantity, header) {
 }
 
 function normalizeHeader(header) {
-  const isUnit = (word) => findUnit('weight', word) || findUnit('length', word);
   const words = splitWords(header.replace(/[([].*[)\]]/, ''));
   return words.filter((word) => !FILLER_WORDS.has(word) && !isUnit(word)).join(' ');
 }

@@ -16,11 +16,12 @@ const CONVERTERS = {
 
 // A number, an optional fraction ("14 1/2") and an optional unit.
 const TERM = /([\d.,]+(?:\s\d{3}\b[\d.,]*)?)(?:\s(\d+)\/([1-9]\d*))?\s*([a-z]+|["”″'’′])?\.?\s*/g;
+const SCIENTIFIC_NUMBER = /^\d(\.\d+)?e[+-]\d+$/;
 const THREE_DIGIT_GROUP = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 /** Splits "5 lb 4 oz" into terms. Returns null if `cell` holds anything else. */
 function splitTerms(cell) {
-  const text = cell.toLowerCase();
+  const text = cell.toLowerCase().replace(SCIENTIFIC_NUMBER, (number) => Number(number).toFixed(6));
   const matches = [...text.matchAll(TERM)];
   if (matches.map(([matchText]) => matchText).join('') !== text) return null;
   return matches.map(([, numberText, numerator = 0, denominator = 1, unitText]) => ({

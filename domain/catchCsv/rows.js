@@ -44,6 +44,11 @@ function collectCells(cells, mapping) {
   return cellsByField;
 }
 
+/** Rewrites a spreadsheet's "(27.35)" and "27.35-" as "-27.35". */
+function normalizeNegative(cell) {
+  return cell.replace(/^\(([\d.,]+)\)$|^([\d.,]+)-$/, '-$1$2');
+}
+
 function readCoordinates({ lat, lon, coordinates }) {
   const hasPair = !BLANK_VALUE.test(coordinates);
   if (!hasPair && BLANK_VALUE.test(lat) && BLANK_VALUE.test(lon)) return { lat: null, lon: null };
@@ -53,7 +58,8 @@ function readCoordinates({ lat, lon, coordinates }) {
   } else if (BLANK_VALUE.test(lat) || BLANK_VALUE.test(lon)) {
     result = { error: 'It has only one of latitude and longitude' };
   } else {
-    const [latitude, longitude] = [parseLatitude(lat), parseLongitude(lon)];
+    const latitude = parseLatitude(normalizeNegative(lat));
+    const longitude = parseLongitude(normalizeNegative(lon));
     result = {
       lat: latitude.value,
       lon: longitude.value,
@@ -130,7 +136,7 @@ function parseReleased(cell, isKeptColumn) {
 function parseChoice(cell, values) {
   const word = cell
     .toLowerCase()
-    .replace(/ (moon|tide)$/, '')
+    .replace(/( moon| tide)?\.?$/, '')
     .replace(/[\s_]+/g, '-');
   return values.find((value) => value === word || value === CHOICE_SYNONYMS[word]) ?? null;
 }

@@ -1,6 +1,6 @@
 import { parseCsvRows, previewCsvRows } from '../transfer/csv';
 import { InvalidFileError } from '../transfer/errors';
-import { matchColumns } from './columns';
+import { isUnit, matchColumns } from './columns';
 
 /**
  * @typedef {object} CatchTable
@@ -31,6 +31,18 @@ function findHeader(text) {
   return candidates.sort(
     (a, b) => b.score - a.score || b.width - a.width || a.rowIndex - b.rowIndex,
   )[0];
+}
+
+/** Moves a first row that holds only units, such as "kg" and "cm", into the headers. */
+function mergeUnitsRow({ headers, rows }) {
+  const units = rows[0]?.cells.map((cell) => cell.toLowerCase().replace(/[^a-z0-9]/g, '')) ?? [];
+  if (!units.some(isUnit) || units.some((word) => /\d/.test(word))) return { headers, rows };
+  return {
+    headers: headers.map((name, index) =>
+      isUnit(units[index]) ? `${name} (${units[index]})` : name,
+    ),
+    rows: rows.slice(1),
+  };
 }
 
 /** Detects a file that ends inside its last row, where every other row has all its cells. */
@@ -65,10 +77,10 @@ export async function parseCatchTable(fileText, reportProgress = async () => {})
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .slice(header.rowIndex + 1)
     .filter(({ cells }) => countFilledCells(cells) > 0 && !isRepeatedHeader(cells));
-  if (rows.length === 0) {
+  const table = mergeUnitsRow({ headers, rows });
+  if (table.rows.length === 0) {
     throw new InvalidFileError('This file has column headings, but no catches below them.');
   }
-  const table = { headers, rows };
   assertNotTruncated(text, table);
   return table;
 }

@@ -41,7 +41,6 @@ CREATE INDEX catchesBySpeciesTime ON catches (speciesKey, caughtAt) WHERE delete
 CREATE INDEX catchesBySpeciesSize ON catches (speciesKey, weightKg, lengthCm, caughtAt DESC)
   WHERE deleted = 0;
 CREATE INDEX catchesByMethod ON catches (methodType, caughtAt) WHERE deleted = 0;
-CREATE INDEX catchesByDeletion ON catches (updatedAt) WHERE deleted = 1;
 CREATE INDEX catchesByPosition ON catches (latBand, lon, lat) WHERE deleted = 0;
 
 -- Insights groups along these three, so it neither sorts nor reads the table.
@@ -73,7 +72,6 @@ END;
 CREATE TABLE locations (${RECORD_COLUMNS_V1},
   kind TEXT, name TEXT, lat REAL, lon REAL, notes TEXT, searchText TEXT, latBand INTEGER);
 CREATE INDEX locationsByPosition ON locations (latBand, lon, lat, kind) WHERE deleted = 0;
-CREATE INDEX locationsByDeletion ON locations (updatedAt) WHERE deleted = 1;
 CREATE INDEX locationsByName ON locations (name COLLATE NOCASE) WHERE deleted = 0;
 CREATE INDEX locationsByKind ON locations (kind, name COLLATE NOCASE) WHERE deleted = 0;
 

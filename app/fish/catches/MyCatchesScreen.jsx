@@ -56,6 +56,12 @@ export default function MyCatchesScreen({ navigation, route }) {
                 icon="add-circle-outline"
                 onPress={() => navigation.navigate('CatchForm')}
               />
+              <Button
+                label="Import from a Spreadsheet"
+                icon="download-outline"
+                variant="secondary"
+                onPress={() => navigation.navigate('ImportCatches')}
+              />
             </EmptyState>
           )}
         </QueryState>

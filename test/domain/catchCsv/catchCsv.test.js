@@ -32,6 +32,7 @@ describe('file layout', () => {
     ['empty rows', CLEAN_TEXT.replaceAll('\n', '\n,,,\n\n')],
     ['Windows line endings', CLEAN_TEXT.replaceAll('\n', '\r\n')],
     ['padded cells', CLEAN_TEXT.replaceAll(',', ' , ')],
+    ['a row of units', 'Species,Date,Time,Weight\n,,,(kg)\nSnapper,2026-03-14,06:42,3.5\n'],
     ['a repeated header', `${CLEAN_TEXT}Species,Date,Time,Weight (kg)\n`],
   ])('a file with %s reads as a clean one', async (_, text) => {
     expect((await readFile(text)).results).toEqual((await readFile(CLEAN_TEXT)).results);
@@ -152,6 +153,9 @@ describe('values', () => {
     [{ Moon: 'Full' }, { moonPhase: 'full', moonIllum: 1, moonIsManual: true }],
     [{ Moon: '' }, { moonPhase: 'waning-crescent', moonIsManual: false }],
     [{ Bottom: 'Gravel' }, { bottom: null, notes: 'Bottom: Gravel' }],
+    [{ Lat: '(27.35)', Lon: '153.28' }, { lat: -27.35 }],
+    [{ 'Length (cm)': '5.45E+01' }, { lengthCm: 54.5 }],
+    [{ Method: 'Lure.' }, { methodType: 'lure' }],
     [{ GPS: '0, 0' }, { lat: null, lon: null }],
   ])('reads %j', async (cells, expected) => {
     expect((await readRow(cells)).values).toMatchObject(expected);
