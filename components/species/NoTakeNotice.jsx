@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },

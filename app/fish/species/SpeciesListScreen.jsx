@@ -23,6 +23,11 @@ export default function SpeciesListScreen() {
   const speciesList = query.data ?? [];
   const matches = searchSpecies(speciesList, { text, habitat });
 
+  function clearFilters() {
+    setText('');
+    setHabitat(null);
+  }
+
   const header = (
     <>
       <SearchField
@@ -59,7 +64,7 @@ export default function SpeciesListScreen() {
       title="No species match."
       message="Try another name. You can log a fish that isn’t in the guide by typing its name in Log Catch."
     >
-      <Button label="Show all species" variant="secondary" onPress={() => setText('')} />
+      <Button label="Show all species" variant="secondary" onPress={clearFilters} />
     </EmptyState>
   );
 
