@@ -1,5 +1,5 @@
-import EmptyState from '../../components/EmptyState';
 import AppText from '../../components/AppText';
+import EmptyState from '../../components/EmptyState';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';

@@ -20,7 +20,7 @@ import { spacing } from '../../config/theme';
 import { useServices, useUnits } from '../../context/AppContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useLogQuery } from '../../context/queries';
-import { useCurrentPosition } from '../../context/usePosition';
+import { useListOrigin } from '../../context/useListOrigin';
 import { formatLatitude, formatLongitude } from '../../domain/coordinates';
 import { capitalizeText } from '../../domain/text';
 import { formatRelativeDate, getTimeZone } from '../../domain/time';
@@ -28,8 +28,8 @@ import { formatDepth } from '../../domain/units';
 import MarkSurroundings from './MarkSurroundings';
 
 function MarkFacts({ location }) {
-  const units = useUnits();
   const navigation = useNavigation();
+  const units = useUnits();
   const { name, lat, lon, mooring, createdAt } = location;
   return (
     <RowGroup>
@@ -51,7 +51,8 @@ function MarkFacts({ location }) {
       />
       <DetailRow
         icon="partly-sunny-outline"
-        label="Tide and weather here"
+        label="Conditions"
+        value="Weather and tides here"
         onPress={() => navigation.push('Conditions', { area: { name, lat, lon } })}
       />
     </RowGroup>
@@ -62,7 +63,7 @@ function MarkDetail({ location }) {
   const navigation = useNavigation();
   const { locations } = useServices();
   const { confirm, showError, showSuccess } = useFeedback();
-  const { position } = useCurrentPosition({ shouldPrompt: false });
+  const origin = useListOrigin();
   const { label } = MARK_KINDS[location.kind];
 
   async function deleteMark() {
@@ -86,7 +87,7 @@ function MarkDetail({ location }) {
     <>
       <Card isFlush>
         {location.photos.length > 0 && <PhotoGallery photos={location.photos} />}
-        <MarkRow mark={location} origin={position} subtitle={label} onPress={null} />
+        <MarkRow mark={location} origin={origin} subtitle={label} onPress={null} />
       </Card>
       <NavigateHereButton target={toCourseTarget(location)} />
       <MiniMap marker={location} height={180} />
@@ -99,8 +100,8 @@ function MarkDetail({ location }) {
           <AppText selectable>{location.notes}</AppText>
         </Card>
       )}
-      <ShareMarkRows location={location} />
       <MarkSurroundings location={location} />
+      <ShareMarkRows location={location} />
       <Button
         label={`Delete ${label}`}
         icon="trash-outline"

@@ -36,13 +36,16 @@ export default function useQuickMark() {
     showSuccess('Position marked. You can name it later.');
   }
 
-  async function markPosition() {
+  function markPosition() {
     if (isMarkingRef.current) return;
     isMarkingRef.current = true;
     setIsMarking(true);
-    await saveCurrentPosition().catch((error) => showError('Not marked', error));
-    isMarkingRef.current = false;
-    setIsMarking(false);
+    saveCurrentPosition()
+      .catch((error) => showError('Not marked', error))
+      .finally(() => {
+        isMarkingRef.current = false;
+        setIsMarking(false);
+      });
   }
 
   return { markPosition, isMarking };

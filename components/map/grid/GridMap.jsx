@@ -99,7 +99,7 @@ function MeasuredGridMap(props) {
           symbols={symbols}
           selectedMarker={selectedMarker}
           position={props.position}
-          onSymbolPress={handleSymbolPress}
+          onSymbolPress={isInteractive ? handleSymbolPress : null}
         />
       </GridCanvas>
       {isInteractive && (

@@ -61,10 +61,10 @@ export default function GridSymbols({
         <Anchor
           key={symbol.key}
           point={toScreenPoint(symbol)}
-          role="button"
+          role={onSymbolPress ? 'button' : 'img'}
           aria-label={symbol.count > 1 ? `${symbol.count} marks` : describeMarker(symbol.marker)}
           accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={() => onSymbolPress(symbol)}
+          onAccessibilityAction={() => onSymbolPress?.(symbol)}
         >
           {symbol.count > 1 ? (
             <View style={[styles.outline, styles.cluster]}>

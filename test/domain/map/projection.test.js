@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getBoundsOfPoints, getLongitudeSpan, isInBounds } from '../../../domain/geo';
 import { createProjection, getPrefetchBounds, resolveCamera } from '../../../domain/map/projection';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DEFAULT_POSITION } from '../../../dev/simulator';
 import { getBoundsAround, sortByDistance, WORLD_BOUNDS } from '../../../domain/geo';
