@@ -21,6 +21,8 @@ async function updateAllTables(queries, assignments, condition, parameters) {
   }
 }
 
+const createIdList = (records) => JSON.stringify(records.map(({ id }) => id));
+
 function getTextLength(row) {
   return Object.values(row).reduce((length, value) => length + (value?.length ?? 0), 0);
 }
@@ -33,16 +35,20 @@ export function countPushableRecords(queries) {
   return queries.getFirst(`SELECT ${columns.join(', ')}`);
 }
 
-/** Marks one page of the pushable records of `types` as 'syncing', and returns them by type. */
-export async function claimPage(transaction, types) {
+/**
+ * Marks one page of the pushable records of `types` as 'syncing', and returns them by type. It skips
+ * those in `unsettledPage`, even if edited since: settling that page would mark the edit as synced.
+ */
+export async function claimPage(transaction, types, unsettledPage = {}) {
   const recordsByType = {};
   let recordCount = 0;
   let textLength = 0;
   for (const type of types) {
     const columns = getFieldEntries(type).map(([name]) => `"${name}"`);
     const rows = await transaction.getAll(
-      `SELECT ${columns.join(', ')} FROM ${TABLES[type].name} WHERE ${IS_PUSHABLE} LIMIT ?`,
-      [MAX_PAGE_RECORDS - recordCount],
+      `SELECT ${columns.join(', ')} FROM ${TABLES[type].name}
+       WHERE ${IS_PUSHABLE} AND NOT ${IS_IN_ID_LIST} LIMIT ?`,
+      [createIdList(unsettledPage[type] ?? []), MAX_PAGE_RECORDS - recordCount],
     );
     const records = [];
     for (const row of rows) {
@@ -54,7 +60,7 @@ export async function claimPage(transaction, types) {
     if (records.length === 0) continue;
     await transaction.run(
       `UPDATE ${TABLES[type].name} SET syncState = 'syncing' WHERE ${IS_IN_ID_LIST}`,
-      [JSON.stringify(records.map(({ id }) => id))],
+      [createIdList(records)],
     );
     recordsByType[type] = records;
     recordCount += records.length;

@@ -32,9 +32,9 @@ export async function syncRecords({ log, syncApi, appVersion, onProgress, onToke
   }
 
   /** Commits a page with its cursor. Returns false if it only learnt that the epoch changed. */
-  function commitReply(reply, storePage) {
-    const { epoch, cursor } = reply;
-    const clockOffsetMs = clock.adjustToServer(reply.serverTime);
+  function commitReply(exchange, storePage) {
+    const { epoch, cursor, serverTime } = exchange.reply;
+    const clockOffsetMs = clock.adjustToServer(serverTime);
     return database.runTransaction(async (transaction) => {
       const previousEpoch = (await getCheckpoint(transaction)).epoch;
       if (previousEpoch !== null && previousEpoch !== epoch) {
@@ -42,13 +42,13 @@ export async function syncRecords({ log, syncApi, appVersion, onProgress, onToke
         await updateCheckpoint(transaction, { epoch, cursor: null, clockOffsetMs });
         return false;
       }
-      await storePage(transaction);
+      await storePage(transaction, exchange);
       await updateCheckpoint(transaction, { epoch, cursor, clockOffsetMs });
       return true;
     });
   }
 
-  async function storePushResults(transaction, page, { winners, rejections }) {
+  async function storePushResults(transaction, { page, reply: { winners, rejections } }) {
     await storeServerRecords(transaction, winners);
     for (const rejection of rejections) {
       const { type, index, code } = rejection;
@@ -62,43 +62,69 @@ export async function syncRecords({ log, syncApi, appVersion, onProgress, onToke
     }
   }
 
-  async function pushPendingRecords() {
-    const counts = await countPushableRecords(database);
-    const types = RECORD_TYPES.filter((type) => counts[type] > 0);
-    const totalCount = sumValues(counts);
-    let completedCount = 0;
-    while (types.length > 0) {
-      const page = await database.runTransaction((transaction) => claimPage(transaction, types));
-      if (countRecords(page) === 0) break;
-      const reply = await syncApi.pushRecords((await getCheckpoint(database)).cursor, page);
-      const storePage = (transaction) => storePushResults(transaction, page, reply);
-      if (!(await commitReply(reply, storePage))) return false;
-      completedCount = Math.min(completedCount + countRecords(page), totalCount);
-      onProgress({ stage: 'push', completedCount, totalCount });
+  /**
+   * Commits each page while the next one is in flight. Returns false if the epoch changed.
+   * `requestPage(cursor, previousExchange)` resolves to an exchange, `{ reply, page? }`, or to null
+   * after the last page.
+   */
+  async function exchangePages(requestPage, storePage, onCommit) {
+    let exchange = await requestPage((await getCheckpoint(database)).cursor, null);
+    while (exchange) {
+      const [next, commit] = await Promise.allSettled([
+        requestPage(exchange.reply.cursor, exchange),
+        commitReply(exchange, storePage),
+      ]);
+      if (commit.status === 'rejected') throw commit.reason;
+      if (!commit.value) return false;
+      onCommit(exchange);
+      if (next.status === 'rejected') throw next.reason;
+      exchange = next.value;
     }
     return true;
   }
 
-  async function storePulledPage(transaction, reply) {
+  function pushRecords(counts) {
+    const types = RECORD_TYPES.filter((type) => counts[type] > 0);
+    const totalCount = sumValues(counts);
+    let completedCount = 0;
+
+    async function pushPage(cursor, previousExchange) {
+      const page = await database.runTransaction((transaction) =>
+        claimPage(transaction, types, previousExchange?.page),
+      );
+      return countRecords(page) > 0
+        ? { page, reply: await syncApi.pushRecords(cursor, page) }
+        : null;
+    }
+
+    return exchangePages(pushPage, storePushResults, ({ page }) => {
+      completedCount = Math.min(completedCount + countRecords(page), totalCount);
+      onProgress({ stage: 'push', completedCount, totalCount });
+    });
+  }
+
+  async function storePulledPage(transaction, { reply }) {
     await storeServerRecords(transaction, reply.records);
     if (reply.remainingCount > 0) return;
     await applyMissingPhotoIds(transaction, reply.missingPhotoIds);
     await updateCheckpoint(transaction, { syncedAt: clock.getDeviceTime() });
   }
 
-  async function pullChanges() {
+  function pullRecords() {
     let completedCount = 0;
-    let reply;
-    do {
-      reply = await syncApi.pullRecords((await getCheckpoint(database)).cursor);
+
+    async function pullPage(cursor, previousExchange) {
+      if (previousExchange?.reply.remainingCount === 0) return null;
+      const reply = await syncApi.pullRecords(cursor);
       if (reply.renewedToken) await onTokenRenewed(reply.renewedToken);
-      const storePage = (transaction) => storePulledPage(transaction, reply);
-      if (!(await commitReply(reply, storePage))) return false;
+      return { reply };
+    }
+
+    return exchangePages(pullPage, storePulledPage, ({ reply }) => {
       completedCount += countRecords(reply.records);
       const totalCount = completedCount + reply.remainingCount;
       if (totalCount > 0) onProgress({ stage: 'pull', completedCount, totalCount });
-    } while (reply.remainingCount > 0);
-    return true;
+    });
   }
 
   async function rewindAfterAppUpdate() {
@@ -110,7 +136,11 @@ export async function syncRecords({ log, syncApi, appVersion, onProgress, onToke
   }
 
   await rewindAfterAppUpdate();
-  // An epoch change makes everything pending, so the sync starts again.
+  // An edit during a push, or an epoch change, leaves records pending, so the push runs again.
   let isComplete = false;
-  while (!isComplete) isComplete = (await pushPendingRecords()) && (await pullChanges());
+  while (!isComplete) {
+    const counts = await countPushableRecords(database);
+    if (sumValues(counts) > 0) await pushRecords(counts);
+    else isComplete = await pullRecords();
+  }
 }

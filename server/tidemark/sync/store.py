@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from datetime import UTC, datetime
+from operator import itemgetter
 from typing import Any, NamedTuple
 
 from sqlalchemy import Table, delete, func, select, update
@@ -17,6 +18,8 @@ from tidemark.sync.records import PHOTO_TYPE, RECORD_SCHEMAS, Tombstone, Version
 from tidemark.sync.schemas import JsonRecordSet
 
 VERSION_TABLE = Base.metadata.tables[RecordVersion.__tablename__]
+# How SQLAlchemy stores a DateTime column.
+SQLITE_DATETIME_FORMAT = "%Y-%m-%d %H:%M:%S.%f"
 
 
 class Version(NamedTuple):
@@ -66,7 +69,7 @@ class RecordStore:
     def list_versions_after(self, revision: int, limit: int) -> list[Version]:
         query = self._version_query.where(RecordVersion.revision > revision)
         rows = self.session.execute(query.order_by(RecordVersion.revision).limit(limit))
-        return [Version(*row) for row in rows]
+        return [Version(*row) for row in rows.all()]
 
     def count_versions_after(self, revision: int) -> int:
         query = select(func.count()).where(self._is_own_version, RecordVersion.revision > revision)
@@ -98,14 +101,14 @@ class RecordStore:
             query = select(*(table.c[name] for name in fields)).where(
                 table.c.user_id == self.user.id, table.c.id.in_(record_ids)
             )
-            rows = self.session.execute(query)
+            rows = self.session.execute(query).all()
             records[record_type].extend(dict(zip(keys, row, strict=True)) for row in rows)
         return records
 
     def save_changes(self, record_type: str, changes: Sequence[Change]) -> None:
         """Store `changes`, whose ids must be distinct, each under the user's next revision."""
         user_id = self.user.id
-        received_at = datetime.now(UTC)
+        received_at = datetime.now(UTC).strftime(SQLITE_DATETIME_FORMAT)
         version_rows, content_rows, purged_ids = [], [], []
         for revision, (record, json_bytes, _) in enumerate(changes, self.user.revision + 1):
             is_tombstone = isinstance(record, Tombstone)
@@ -142,7 +145,11 @@ class RecordStore:
             name: statement.excluded[name] for name in rows[0] if not table.c[name].primary_key
         }
         upsert = statement.on_conflict_do_update(index_elements=table.primary_key, set_=values)
-        self.session.execute(upsert, rows)
+        # SQLAlchemy's per-row parameter processing would take longer than SQLite's writes.
+        connection = self.session.connection()
+        compiled = upsert.compile(connection, column_keys=list(rows[0]))
+        get_parameters = itemgetter(*compiled.positiontup or ())
+        connection.exec_driver_sql(str(compiled), [get_parameters(row) for row in rows])
 
     def _erase_content(self, record_type: str, record_ids: list[str]) -> None:
         table = CONTENT_TABLES[record_type]
