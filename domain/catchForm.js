@@ -5,6 +5,7 @@ import {
   createPositionSchema,
   createRuleSchema,
   createTextSchema,
+  findFutureTimeError,
   findNumberError,
 } from './formSchemas';
 import { getMoon, getTypicalIllumination } from './moon';
@@ -22,7 +23,6 @@ import {
 } from './units';
 
 const FIELDS = RECORD_FIELDS.catch;
-const MAX_FUTURE_MS = 5 * MINUTE_MS;
 const MAX_AUTO_POSITION_AGE_MS = 30 * MINUTE_MS;
 const COPIED_FIELDS = [
   ...['speciesId', 'speciesName', 'caughtAt', 'released', 'methodType', 'methodColour'],
@@ -58,9 +58,7 @@ function findOuncesError(text, { weightText }) {
 
 export const catchSchema = object({
   speciesName: createTextSchema('Species', FIELDS.speciesName),
-  caughtAt: createRuleSchema((caughtAt) =>
-    Date.parse(caughtAt) > Date.now() + MAX_FUTURE_MS ? 'The time can’t be in the future' : null,
-  ),
+  caughtAt: createRuleSchema(findFutureTimeError),
   weightText: createRuleSchema((text, { units }) =>
     findNumberError(text, MEASUREMENT_RULES[units].weight),
   ),

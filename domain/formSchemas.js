@@ -2,6 +2,9 @@ import { mixed, string } from 'yup';
 
 import { describeDecimalError, parseDecimal } from './numbers';
 import { resolvePositionInput } from './positionInput';
+import { MINUTE_MS } from './time';
+
+const MAX_FUTURE_MS = 5 * MINUTE_MS;
 
 /** Returns a yup schema that fails with the message that `findError(value, formValues)` returns. */
 export function createRuleSchema(findError) {
@@ -41,6 +44,11 @@ export function findNumberError(text, { label, min, max, unit, isInteger, isRequ
 /** Returns the yup schema of a typed number. The validated value stays text. */
 export function createNumberSchema(rule) {
   return createRuleSchema((text) => findNumberError(text, rule));
+}
+
+/** Returns the user's message if the ISO `time` is over 5 minutes in the future, or null. */
+export function findFutureTimeError(time) {
+  return Date.parse(time) > Date.now() + MAX_FUTURE_MS ? 'The time can’t be in the future' : null;
 }
 
 /** Returns the yup schema of a `PositionField` value. */

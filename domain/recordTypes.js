@@ -101,6 +101,9 @@ export const RECORD_FIELDS = {
 
 export const RECORD_TYPES = Object.keys(RECORD_FIELDS);
 
+/** The record types that belong to a vessel. */
+export const VESSEL_CHILD_TYPES = RECORD_TYPES.filter((type) => 'vesselId' in RECORD_FIELDS[type]);
+
 const FIELD_ENTRIES = Object.fromEntries(
   RECORD_TYPES.map((type) => [type, Object.entries({ ...COMMON_FIELDS, ...RECORD_FIELDS[type] })]),
 );

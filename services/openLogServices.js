@@ -3,6 +3,7 @@ import { LOG_MIGRATIONS } from './database/logMigrations';
 import { openDatabase } from './database/openDatabase';
 import { createDrafts } from './drafts';
 import { createInsightsRepository } from './insights/insightsRepository';
+import { createMaintenanceRepository } from './maintenance/maintenanceRepository';
 import { createLocationRepository } from './marks/locationRepository';
 import { createMarkQueries } from './marks/markQueries';
 import { createPhotoStore } from './photos/photoStore';
@@ -46,5 +47,6 @@ export async function openLogServices(platform, logName = 'log', getDeviceTime =
     insights: createInsightsRepository({ database, records, locations }),
     ...createTransferServices(platform, { database, records, photos }),
     marks: createMarkQueries(database),
+    maintenance: createMaintenanceRepository({ database, records }),
   };
 }

@@ -1,3 +1,5 @@
+import { CREATE_MAINTENANCE_TOTALS_V1 } from './maintenanceTotals';
+
 // Content columns are nullable because a purged record keeps only its id, updatedAt and deleted.
 const RECORD_COLUMNS_V1 = `
   id TEXT PRIMARY KEY NOT NULL,
@@ -103,6 +105,7 @@ CREATE TABLE serviceEntries (${RECORD_COLUMNS_V1},
 CREATE INDEX serviceEntriesByVessel ON serviceEntries (vesselId, date) WHERE deleted = 0;
 
 CREATE TABLE reminders (${RECORD_COLUMNS_V1}, vesselId TEXT, kind TEXT, label TEXT, dueDate TEXT);
+${CREATE_MAINTENANCE_TOTALS_V1}
 ${RECORD_TABLES_V1.map(createSyncIndexes).join('')}
 `;
 

@@ -1,9 +1,9 @@
+import { VESSEL_CHILD_TYPES } from '../../domain/recordTypes';
 import { DAY_MS } from '../../domain/time';
 import { readRecordsById, TABLES } from '../records/tables';
 import { RETENTION_DAYS } from '../sync/purge';
 
 const PAGE_SIZE = 50;
-const VESSEL_CHILD_TYPES = ['trip', 'fuelEntry', 'serviceEntry', 'reminder'];
 // Records that one transaction deleted have `updatedAt` values at most this far apart.
 const SAME_DELETION_MS = 5000;
 
