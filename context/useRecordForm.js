@@ -29,6 +29,7 @@ const DISCARD_DIALOG = {
  * @param {string} options.savedMessage
  * @returns The form, with `initialValues`, `submit()`, `isSaving`, `saveDraft()`, and `editValue(name, value)` for a
  *   user's edit made outside a Controller. `setValue` is for autofill and counts as no edit.
+ *   After `closeDraft()` the screen can be left with no question, as when its record is deleted.
  */
 export function useRecordForm({ createValues, schema, onSave, onSaved, savedMessage }) {
   const navigation = useNavigation();
@@ -118,5 +119,5 @@ export function useRecordForm({ createValues, schema, onSave, onSaved, savedMess
     setValue(name, value, { shouldValidate: form.formState.isSubmitted });
   }
 
-  return { ...form, initialValues, submit, isSaving, saveDraft, editValue };
+  return { ...form, initialValues, submit, isSaving, saveDraft, closeDraft, editValue };
 }

@@ -9,5 +9,6 @@ export function createSettingsStore(platform) {
     regionCode: detectRegionCode(locale),
     theme: 'system',
     prefersGridMap: false,
+    vesselId: null,
   }));
 }

@@ -3,7 +3,10 @@ import { useIsFocused } from '@react-navigation/native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import ChipRow from '../../components/ChipRow';
 import GpsBanner from '../../components/course/GpsBanner';
+import useVessels from '../../components/maintenance/useVessels';
 import Screen from '../../components/Screen';
 import { useAppStore } from '../../context/AppContext';
 import { useKeepAwake } from '../../context/useKeepAwake';
@@ -28,12 +31,17 @@ function ScriptLine({ text }) {
   );
 }
 
-/** The words of a distress call on VHF channel 16, with the live position. */
+/** The words of a distress call on VHF channel 16, with the vessel's name and live position. */
 export default function MaydayScreen() {
   const gps = useLivePosition({ shouldPrompt: false });
   const isManOverboard = useAppStore('course', ({ course }) => Boolean(course?.manOverboard));
   useKeepAwake(useIsFocused());
-  const lines = buildMaydayScript({ coordinates: gps.position, isManOverboard });
+  const { vessels, vessel, selectVessel } = useVessels();
+  const lines = buildMaydayScript({
+    coordinates: gps.position,
+    vesselName: vessel?.name,
+    isManOverboard,
+  });
 
   return (
     <Screen title="Mayday on VHF 16">
@@ -43,6 +51,19 @@ export default function MaydayScreen() {
         message="Set the radio to channel 16, high power. If it has a red DISTRESS button, hold that first. Then hold the talk button and read this slowly."
       />
       <GpsBanner gps={gps} />
+      {vessels.length > 1 && (
+        <ChipRow>
+          {vessels.map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              icon="boat-outline"
+              isSelected={id === vessel.id}
+              onPress={() => selectVessel(id)}
+            />
+          ))}
+        </ChipRow>
+      )}
       <Card>
         {lines.map((line) => (
           <ScriptLine key={line} text={line} />

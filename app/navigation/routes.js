@@ -1,5 +1,6 @@
 import BoatHomeScreen from '../boat/BoatHomeScreen';
 import { conditionsRoutes } from '../boat/conditions/routes';
+import { maintenanceRoutes } from '../boat/maintenance/routes';
 import { rampRoutes } from '../boat/ramps/routes';
 import { browserRoutes } from '../browser/routes';
 import { emergencyRoutes } from '../emergency/routes';
@@ -27,6 +28,7 @@ const ROUTE_GROUPS = [
   speciesRoutes,
   zoneRoutes,
   rampRoutes,
+  maintenanceRoutes,
   browserRoutes,
   navRoutes,
   mapRoutes,

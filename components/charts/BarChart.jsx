@@ -5,7 +5,8 @@ import { useStyles } from '../../context/ThemeContext';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
-const PLOT_HEIGHT = 88;
+const DEFAULT_PLOT_HEIGHT = 88;
+const AXIS_HEIGHT = 20;
 const MIN_BAR_HEIGHT = 4;
 
 /**
@@ -14,15 +15,15 @@ const MIN_BAR_HEIGHT = 4;
  *   accessibilityLabel: string, onPress?: () => void }[]} bars `label` or `picture` goes below a
  *   bar, and `valueText` above it.
  */
-export default function BarChart({ bars }) {
+export default function BarChart({ bars, plotHeight = DEFAULT_PLOT_HEIGHT }) {
   const styles = useStyles(createStyles);
   const maxValue = Math.max(...bars.map(({ value }) => value));
   return (
-    <View style={styles.chart}>
+    <View style={[styles.chart, { minHeight: plotHeight + AXIS_HEIGHT }]}>
       {bars.map(({ label, picture, value, valueText, accessibilityLabel, onPress }, index) => {
         const Column = onPress ? Touchable : View;
         const isTallest = value > 0 && value === maxValue;
-        const height = value > 0 ? Math.max((value / maxValue) * PLOT_HEIGHT, MIN_BAR_HEIGHT) : 2;
+        const height = value > 0 ? Math.max((value / maxValue) * plotHeight, MIN_BAR_HEIGHT) : 2;
         return (
           <Column
             key={index}
@@ -59,7 +60,7 @@ function AxisText({ isStrong = false, children }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    chart: { flexDirection: 'row', minHeight: PLOT_HEIGHT + 20 },
+    chart: { flexDirection: 'row' },
     column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
     bar: { width: '78%', borderRadius: spacing.xs, backgroundColor: colors.primary },
     mutedBar: { opacity: 0.35 },

@@ -1,4 +1,5 @@
 import { createSampleCatches } from './sampleCatches';
+import { createSampleMaintenance } from './sampleMaintenance';
 import { createSampleMarks } from './sampleMarks';
 
 /** Saves the sample season into the open log. */
@@ -8,5 +9,8 @@ export function loadSampleData({ records }) {
     const { locations, moorings } = createSampleMarks();
     await writer.saveMany('location', locations);
     await writer.saveMany('mooring', moorings);
+    for (const [type, samples] of Object.entries(createSampleMaintenance())) {
+      await writer.saveMany(type, samples);
+    }
   });
 }

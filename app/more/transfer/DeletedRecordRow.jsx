@@ -1,29 +1,31 @@
 import Button from '../../../components/Button';
 import ListRow from '../../../components/ListRow';
+import useMaintenanceUnits from '../../../components/maintenance/useMaintenanceUnits';
 import MarkIcon from '../../../components/marks/MarkIcon';
 import { MARK_KINDS } from '../../../config/markKinds';
 import { useUnits } from '../../../context/AppContext';
 import { formatSizes } from '../../../domain/catchText';
-import { formatDecimal } from '../../../domain/numbers';
+import { formatVolume } from '../../../domain/fuelUnits';
+import { getReminderTitle } from '../../../domain/maintenance/reminders';
 import { formatCount } from '../../../domain/text';
 import { formatCalendarDate, formatDate } from '../../../domain/time';
 
 const DESCRIBERS = {
-  catch: (record, units) => ({
+  catch: (record, { units }) => ({
     markKind: 'catch',
     title: [record.speciesName, ...formatSizes(record, units).slice(0, 1)].join(', '),
     detail: formatDate(record.caughtAt, record.timeZone),
   }),
   location: ({ kind, name }) => ({ markKind: kind, title: name, detail: MARK_KINDS[kind].label }),
-  vessel: ({ name }) => ({ icon: 'boat-outline', title: name, detail: 'Boat, with its logs' }),
+  vessel: ({ name }) => ({ icon: 'boat-outline', title: name, detail: 'Vessel, with its logs' }),
   trip: ({ name, start, timeZone }) => ({
     icon: 'compass-outline',
     title: name || 'Trip',
     detail: formatDate(start, timeZone),
   }),
-  fuelEntry: ({ litres, date }) => ({
+  fuelEntry: ({ litres, date }, { fuelUnit }) => ({
     icon: 'water-outline',
-    title: `${formatDecimal(litres)} L fill-up`,
+    title: `${formatVolume(litres, fuelUnit)} fill-up`,
     detail: formatCalendarDate(date),
   }),
   serviceEntry: ({ description, date }) => ({
@@ -31,16 +33,18 @@ const DESCRIBERS = {
     title: description,
     detail: formatCalendarDate(date),
   }),
-  reminder: ({ label, dueDate }) => ({
+  reminder: (record) => ({
     icon: 'alarm-outline',
-    title: label || 'Reminder',
-    detail: `Due ${formatCalendarDate(dueDate)}`,
+    title: getReminderTitle(record),
+    detail: `Due ${formatCalendarDate(record.dueDate)}`,
   }),
 };
 
 /** A deleted record of any type, with the days that remain and its Restore button. */
 export default function DeletedRecordRow({ item: { type, record, remainingDays }, onRestore }) {
-  const { markKind, icon, title, detail } = DESCRIBERS[type](record, useUnits());
+  const units = useUnits();
+  const { fuelUnit } = useMaintenanceUnits();
+  const { markKind, icon, title, detail } = DESCRIBERS[type](record, { units, fuelUnit });
   return (
     <ListRow
       icon={icon}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
+import FuelEstimate from '../../../components/maintenance/FuelEstimate';
 import StatisticRow from '../../../components/StatisticRow';
 import { radius, shadows, spacing } from '../../../config/theme';
 import { useStyles } from '../../../context/ThemeContext';
@@ -28,6 +29,8 @@ export default function CoursePanel({ course, position, onEnd }) {
   const { distanceKm, bearingDegrees, headingDegrees, isStale } = figures;
   const isLive = distanceKm !== null && !isStale;
   const distanceText = distanceKm === null ? '–' : getNauticalMileParts(distanceKm)[0].value;
+  // From the start of the course, since the way back does not shorten as the target nears.
+  const origin = course.track[0] ?? position;
   const accentColor = isLive ? 'primary' : 'textMuted';
 
   return (
@@ -71,6 +74,7 @@ export default function CoursePanel({ course, position, onEnd }) {
             ]}
           />
         </View>
+        {!course.manOverboard && origin && <FuelEstimate origin={origin} target={course.target} />}
         <AppText variant="caption" color="textMuted">
           Alerts stop while the phone is locked or in another app.
         </AppText>

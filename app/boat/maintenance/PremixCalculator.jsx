@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import TextField from '../../../components/fields/TextField';
+import useMaintenanceUnits from '../../../components/maintenance/useMaintenanceUnits';
+import SummaryCard from '../../../components/SummaryCard';
+import { spacing } from '../../../config/theme';
+import { formatVolume, LITRE } from '../../../domain/fuelUnits';
+import {
+  DEFAULT_RATIO,
+  findPremixVolumeError,
+  findRatioError,
+  formatOil,
+  parsePremix,
+} from '../../../domain/premix';
+import RatioField from './RatioField';
+
+// The longest text that fits one line of the display size on a 320-point screen.
+const MAX_DISPLAY_LENGTH = 8;
+
+function OilResult({ premix, fuelUnit }) {
+  const oilText = premix ? formatOil(premix.litres, premix.ratio, fuelUnit) : '–';
+  const metricNote =
+    premix && fuelUnit.fluidOunce ? ` (${formatOil(premix.litres, premix.ratio, LITRE)})` : '';
+  return (
+    <SummaryCard style={styles.result}>
+      <AppText variant="secondary" color="onSummaryMuted">
+        Two-stroke oil to add
+      </AppText>
+      <AppText
+        aria-live="polite"
+        variant="display"
+        color="onSummary"
+        maxFontSizeMultiplier={1.2}
+        style={oilText.length > MAX_DISPLAY_LENGTH && styles.longAmount}
+      >
+        {oilText}
+      </AppText>
+      <AppText color="onSummaryMuted" style={styles.caption}>
+        {premix
+          ? `for ${formatVolume(premix.litres, fuelUnit)} at ${premix.ratio}:1${metricNote}`
+          : 'Enter the fuel and the ratio'}
+      </AppText>
+    </SummaryCard>
+  );
+}
+
+/** Calculates the oil for an amount of fuel as it is typed. `defaultRatio` may be null. */
+export default function PremixCalculator({ defaultRatio }) {
+  const { fuelUnit } = useMaintenanceUnits();
+  const [volumeText, setVolumeText] = useState('');
+  const [typedRatioText, setTypedRatioText] = useState(null);
+  const ratioText = typedRatioText ?? String(defaultRatio ?? DEFAULT_RATIO);
+  return (
+    <>
+      <OilResult premix={parsePremix(volumeText, ratioText, fuelUnit)} fuelUnit={fuelUnit} />
+      <Card style={styles.fields}>
+        <TextField
+          label={fuelUnit.name}
+          placeholder="Fuel you are adding"
+          unit={fuelUnit.symbol}
+          inputMode="decimal"
+          value={volumeText}
+          onChangeText={setVolumeText}
+          error={volumeText && findPremixVolumeError(volumeText, fuelUnit)}
+        />
+        <RatioField
+          value={ratioText}
+          onChange={setTypedRatioText}
+          error={ratioText && findRatioError(ratioText)}
+        />
+      </Card>
+      <AppText variant="secondary" color="textMuted">
+        Count only the fresh fuel, not what is already mixed in the tank, and use the ratio in your
+        engine’s manual.
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { alignItems: 'center', gap: spacing.xs },
+  longAmount: { fontSize: 34, textAlign: 'center' },
+  caption: { textAlign: 'center' },
+  fields: { gap: spacing.md },
+});

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+
+import AppText from '../../../components/AppText';
+import ListRow from '../../../components/ListRow';
+import { getReminderTitle, REMINDER_KINDS } from '../../../domain/maintenance/reminders';
+import { formatCalendarDate } from '../../../domain/time';
+
+function getTone(dueStatus) {
+  if (!dueStatus) return 'primary';
+  return dueStatus.isOverdue ? 'danger' : 'warning';
+}
+
+/** A reminder from `useReminders`, highlighted when it is near or past. It opens its form. */
+export default function ReminderRow({ reminder, isVesselShown = false }) {
+  const navigation = useNavigation();
+  const { id, kind, dueDate, dueStatus, vesselName } = reminder;
+  const tone = getTone(dueStatus);
+  const detail = isVesselShown ? vesselName : formatCalendarDate(dueDate);
+  const statusText = dueStatus && (
+    <AppText variant="label" color={tone}>{`${dueStatus.text} · `}</AppText>
+  );
+  return (
+    <ListRow
+      icon={REMINDER_KINDS[kind].icon}
+      tone={tone}
+      title={getReminderTitle(reminder)}
+      subtitle={
+        <>
+          {statusText}
+          {detail}
+        </>
+      }
+      onPress={() => navigation.navigate('ReminderForm', { recordId: id })}
+    />
+  );
+}

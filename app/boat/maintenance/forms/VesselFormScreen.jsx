@@ -1,0 +1,58 @@
+import { useWatch } from 'react-hook-form';
+
+import FormTextField from '../../../../components/fields/FormTextField';
+import useVessels from '../../../../components/maintenance/useVessels';
+import { useServices } from '../../../../context/AppContext';
+import { ENGINE_TYPES, PREMIX_ENGINE_TYPE } from '../../../../domain/maintenance/labels';
+import {
+  createVesselValues,
+  toVesselFields,
+  VESSEL_SCHEMA,
+} from '../../../../domain/maintenance/vesselForm';
+import RatioField from '../RatioField';
+import BoundField from './BoundField';
+import ChipField from './ChipField';
+import FieldCard from './FieldCard';
+import RecordFormScreen from './RecordFormScreen';
+
+function VesselFields() {
+  const engineType = useWatch({ name: 'engineType' });
+  return (
+    <FieldCard>
+      <FormTextField
+        name="name"
+        label="Name"
+        hint="The Mayday script uses this name."
+        autoCapitalize="words"
+      />
+      <BoundField name="engineType" Control={ChipField} label="Engine" options={ENGINE_TYPES} />
+      {engineType === PREMIX_ENGINE_TYPE && (
+        <BoundField name="ratioText" Control={RatioField} label="Usual ratio" />
+      )}
+    </FieldCard>
+  );
+}
+
+/** Adds a vessel and picks it, or edits the route's `recordId`. */
+export default function VesselFormScreen() {
+  const { records } = useServices();
+  const { selectVessel } = useVessels();
+
+  async function saveVessel(changes) {
+    const vessel = await records.save('vessel', changes);
+    selectVessel(vessel.id);
+    return vessel;
+  }
+
+  return (
+    <RecordFormScreen
+      type="vessel"
+      schema={VESSEL_SCHEMA}
+      createValues={createVesselValues}
+      toFields={toVesselFields}
+      onSave={saveVessel}
+    >
+      <VesselFields />
+    </RecordFormScreen>
+  );
+}
