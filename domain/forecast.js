@@ -3,7 +3,7 @@ import { normalizeLongitude } from './geo';
 import { formatAge, formatCalendarDate, formatClockTime, getLocalDate, HOUR_MS } from './time';
 
 /** Data older than this is shown as a forecast with its age, never as the present. */
-export const CURRENT_MAXIMUM_AGE_MS = HOUR_MS;
+const CURRENT_MAXIMUM_AGE_MS = HOUR_MS;
 
 const GRID_CELLS_PER_DEGREE = 20;
 const PRESSURE_TREND_SPAN_MS = 3 * HOUR_MS;
@@ -27,7 +27,7 @@ export function isCurrent(part, now) {
 }
 
 /** Returns the element of `hours` that is nearest to `time`, or null if none is within 30 minutes. */
-export function findHour(hours, time) {
+function findHour(hours, time) {
   return hours.find((hour) => Math.abs(Date.parse(hour.time) - time) <= HOUR_MS / 2) ?? null;
 }
 
@@ -38,13 +38,18 @@ export function getReadingAt(part, now) {
 }
 
 /**
- * Returns the marine reading at `now` for display under the weather's update time, or null if the
- * marine part is older than that time would suggest.
+ * Returns the marine hours for display under the weather's update time: none if the marine part is
+ * older than that time would suggest.
  */
-export function getAccompanyingSeaReading({ weather, marine }, now) {
-  if (!marine) return null;
+export function getAccompanyingMarineHours({ weather, marine }) {
+  if (!marine) return [];
   const lagMs = weather ? Date.parse(weather.fetchedAt) - Date.parse(marine.fetchedAt) : 0;
-  return lagMs > CURRENT_MAXIMUM_AGE_MS ? null : getReadingAt(marine, now);
+  return lagMs > CURRENT_MAXIMUM_AGE_MS ? [] : marine.hours;
+}
+
+/** Returns the accompanying marine hour of `snapshot` that is nearest to `time`, or null. */
+export function getAccompanyingSeaReading(snapshot, time) {
+  return findHour(getAccompanyingMarineHours(snapshot), time);
 }
 
 /** Returns up to `hourCount` of `hours`, from the one that contains `time`. */

@@ -1,7 +1,7 @@
 /** Names and formats of weather values. Each formatter shows a missing value as a dash. */
 import { metresToFeet } from './units';
 
-export const MISSING_VALUE = '–';
+const MISSING_VALUE = '–';
 
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 

@@ -7,7 +7,7 @@ import { isForRegion } from '../reference/referenceStore';
 import { saveRecord } from '../reference/referenceTables';
 
 /** A station chosen by the user applies this far from where it was chosen. */
-export const STATION_CHOICE_RADIUS_KM = 10;
+const STATION_CHOICE_RADIUS_KM = 10;
 
 const REGION_TYPE = 'tide-stations';
 // Stations that came with a reply of GET /conditions. They outlive the copy of the region.

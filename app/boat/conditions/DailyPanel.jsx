@@ -36,7 +36,7 @@ export default function DailyPanel({ view }) {
         ))}
       </View>
       <AppText variant="caption" color="textMuted">
-        Each day’s strongest wind. Tap a day to see when it blows.
+        Each day’s strongest wind. Tap a day for its hours.
       </AppText>
     </ForecastPanel>
   );

@@ -6,7 +6,12 @@ import Touchable from '../../../components/Touchable';
 import { radius, sizes, spacing } from '../../../config/theme';
 import { useUnits } from '../../../context/AppContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { getHoursWithin, getMaximumWaveHeightM, getWindPeaks } from '../../../domain/forecast';
+import {
+  getAccompanyingMarineHours,
+  getHoursWithin,
+  getMaximumWaveHeightM,
+  getWindPeaks,
+} from '../../../domain/forecast';
 import { formatCalendarDate, getDayInterval } from '../../../domain/time';
 import {
   formatHeight,
@@ -24,7 +29,7 @@ export default function DailyRow({ day, view, isToday, isExpanded, onPress }) {
   const units = useUnits();
   const { colors } = useTheme();
   const interval = getDayInterval(day.date, view.timeZone);
-  const waveHeightM = getMaximumWaveHeightM(view.marine?.hours ?? [], interval);
+  const waveHeightM = getMaximumWaveHeightM(getAccompanyingMarineHours(view), interval);
   const wind = getWindParts(day);
   const temperatures = [day.minTemperatureC, day.maxTemperatureC].map((celsius) =>
     formatTemperature(celsius, units),

@@ -1,14 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { DAY_MS, HOUR_MS } from '../../domain/time';
+import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import {
   createConditionsReply,
   createFakeConditionsServer,
-} from '../fakes/createFakeConditionsServer';
-import { createFakePlatform } from '../fakes/createFakePlatform';
-import { launchApp, openTab, relaunchApp, runAndSettle, tap } from '../support/launchApp';
-import { setSystemTime } from '../support/setSystemTime';
+} from '../../fakes/createFakeConditionsServer';
+import { createFakePlatform } from '../../fakes/createFakePlatform';
+import { launchApp, openTab, relaunchApp, runAndSettle, tap } from '../../support/launchApp';
+import { setSystemTime } from '../../support/setSystemTime';
 
 const getPanel = (title) => within(screen.getByTestId(`${title} panel`));
 

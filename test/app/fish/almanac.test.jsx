@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createFakePlatform } from '../fakes/createFakePlatform';
-import { launchApp, tap, typeText } from '../support/launchApp';
-import { setSystemTime } from '../support/setSystemTime';
+import { createFakePlatform } from '../../fakes/createFakePlatform';
+import { launchApp, tap, typeText } from '../../support/launchApp';
+import { setSystemTime } from '../../support/setSystemTime';
 
 const BRISBANE = { lat: -27.47, lon: 153.03 };
 const getPanel = (title) => within(screen.getByTestId(`${title} panel`));
