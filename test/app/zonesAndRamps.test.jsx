@@ -113,6 +113,33 @@ test('a zone tapped on the Map tab shows its rules', async () => {
   expect(screen.getByText(GREEN_ZONE.rules)).toBeVisible();
 });
 
+describe('a catch inside a zone', () => {
+  async function saveCatchInZone() {
+    const { services } = await launchWithData({ position: IN_ZONE });
+    await tap('Log Catch');
+    await tap(/^Species/);
+    await typeText('Species name', 'snapper');
+    await tap('Snapper');
+    await tap('Save Catch');
+    return services;
+  }
+
+  test('is not saved before the warning is answered', async () => {
+    const { catches } = await saveCatchInZone();
+
+    expect(screen.getByText('This catch is inside a green zone')).toBeVisible();
+    expect((await catches.search({})).items).toEqual([]);
+  });
+
+  test('can still be saved', async () => {
+    const { catches } = await saveCatchInZone();
+
+    await tap('Save anyway');
+
+    expect((await catches.search({})).items).toHaveLength(1);
+  });
+});
+
 describe('Boat Ramps', () => {
   async function openBoatRamps(simulatorState) {
     await launchWithData(simulatorState);

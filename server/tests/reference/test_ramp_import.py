@@ -28,6 +28,7 @@ def plan_csv(tmp_path, plan_import):
         ("Name;Latitude;Longitude\nCafé Point;-27,5;153,25\n", "utf-8"),
         ("Ramps of the bay\n\nname,lat,lon\n,,\nCafé Point,-27.5,153.25,\n\n", "utf-8"),
         ('NAME, LAT, LONG\n "Café Point", −27.5, 153.25', "utf-8"),
+        ("name,lat,lon\nCafé Point,-2.75E+01,1.5325E+02\n", "utf-8"),
         ("name,lat,lon\nCafé Point,27° 30.0′ S,153 15 00 E\n", "utf-8"),
     ],
 )

@@ -107,6 +107,15 @@ def test_rows_with_no_area_are_reported(plan_zones):
     ]
 
 
+def test_a_vertex_that_is_not_a_number_skips_the_row(write_geojson, plan_import):
+    path = write_geojson((GREEN, WEST_SQUARE), (GREEN, box(150.5, -20, 151, -19)))
+    path.write_text(path.read_text().replace("150.5", "NaN", 1))
+
+    [skipped_row] = plan_import("zones", path, preset="moreton-bay").skipped_rows
+
+    assert "longitude nan is out of range" in skipped_row
+
+
 def test_a_self_intersecting_ring_keeps_both_lobes(plan_zones):
     plan = plan_zones((GREEN, Polygon([(153, -27), (154, -28), (154, -27), (153, -28)])))
 

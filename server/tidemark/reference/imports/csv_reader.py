@@ -37,13 +37,17 @@ ANGLE_PATTERN = re.compile(
     rf"(?:[°º\s]+(?P<minutes>{NUMBER})(?:['\u2019′\s]+(?P<seconds>{NUMBER}))?)?"
     r"[°º'\u2019′\"\u201d\u2033\s]*(?P<suffix>[NSEW])?"
 )
+SCIENTIFIC_PATTERN = re.compile(rf"[+-]?{NUMBER}E[+-]\d+")
 # "500,123" is left out: in metres, its comma may be a decimal or a thousands separator.
 GRID_COORDINATE_PATTERN = re.compile(r"(?!-?\d{1,3},\d{3}$)-?\d+(?:[.,]\d+)?")
 
 
 def parse_angle(text: str, axis: Axis) -> float:
     """Parse decimal degrees, or degrees with minutes and seconds, with a sign or a hemisphere."""
-    match = ANGLE_PATTERN.fullmatch(text.upper().replace("−", "-").replace("–", "-"))
+    plain_text = text.upper().replace("−", "-").replace("–", "-")
+    if SCIENTIFIC_PATTERN.fullmatch(plain_text):
+        return float(plain_text.replace(",", "."))
+    match = ANGLE_PATTERN.fullmatch(plain_text)
     if not match:
         raise SkippedRowError(f"{axis} {text!r} is not a number of degrees")
     parts = [

@@ -4,6 +4,7 @@ import numpy as np
 import shapely
 from pyproj import CRS, Transformer
 from pyproj.exceptions import CRSError, ProjError
+from shapely.geometry.base import BaseGeometry
 
 from tidemark.reference.imports.features import Feature, ImportFileError
 
@@ -21,6 +22,17 @@ def parse_crs(definition: str) -> CRS:
         ) from None
 
 
+def describe_range_error(geometry: BaseGeometry) -> str | None:
+    for lon, lat in shapely.get_coordinates(geometry).tolist():
+        # Pacific data sets count longitudes from 0 to 360. NaN fails every comparison.
+        if not (-180 <= lon <= 360 and -90 <= lat <= 90):
+            return (
+                f"latitude {lat:g}, longitude {lon:g} is out of range; "
+                "check the order of the axes and the coordinate system"
+            )
+    return None
+
+
 def transform_to_wgs84(features: list[Feature], crs: CRS) -> None:
     """Replace each geometry in place. One that falls outside the globe becomes None."""
     try:
@@ -30,26 +42,17 @@ def transform_to_wgs84(features: list[Feature], crs: CRS) -> None:
             f"{crs.name} cannot be converted to latitude and longitude."
         ) from None
 
-    geometries = np.array([feature.geometry for feature in features], dtype=object)
-    if crs.is_projected:
-        metres_per_unit = crs.axis_info[0].unit_conversion_factor
-        geometries = shapely.segmentize(geometries, MAX_PROJECTED_EDGE_METRES / metres_per_unit)
-    geometries = shapely.transform(
-        geometries, lambda points: np.column_stack(transformer.transform(*points.T))
-    )
+    def transform(geometry: BaseGeometry) -> BaseGeometry:
+        return shapely.transform(
+            geometry, lambda points: np.column_stack(transformer.transform(*points.T))
+        )
 
-    for feature, geometry, bounds in zip(
-        features, geometries, shapely.bounds(geometries), strict=True
-    ):
-        if geometry is None or geometry.is_empty:
+    max_edge_length = MAX_PROJECTED_EDGE_METRES / crs.axis_info[0].unit_conversion_factor
+    for feature in features:
+        if feature.geometry is None:
             continue
-        west, south, east, north = bounds
-        # Pacific data sets count longitudes from 0 to 360.
-        if -180 <= west <= east <= 360 and -90 <= south <= north <= 90:
-            feature.geometry = geometry
-        else:
-            feature.geometry = None
-            feature.problem = (
-                f"latitude {south:g}, longitude {west:g} is out of range; "
-                "check the order of the axes and the coordinate system"
-            )
+        original, feature.geometry = feature.geometry, transform(feature.geometry)
+        if problem := describe_range_error(feature.geometry):
+            feature.geometry, feature.problem = None, problem
+        elif crs.is_projected:
+            feature.geometry = transform(original.segmentize(max_edge_length))
