@@ -4,6 +4,6 @@ export const ZONE_STYLES = {
   'no-take': { color: '#23994D', icon: 'leaf' },
   research: { color: '#EA7317', icon: 'flask' },
   'trolling-only': { color: '#848B1F', icon: 'boat' },
-  'limited-fishing': { color: '#D4A800', icon: 'fish' },
+  'limited-fishing': { color: '#FFC400', icon: 'fish', iconColor: '#B38900' },
   other: { color: '#8662D6', icon: 'alert-circle' },
 };

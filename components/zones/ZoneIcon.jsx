@@ -8,10 +8,10 @@ const TINT_ALPHA = '2E';
 
 /** The glyph of a kind of zone on a disc of its colour. */
 export default function ZoneIcon({ kind }) {
-  const { color, icon } = ZONE_STYLES[kind];
+  const { color, icon, iconColor = color } = ZONE_STYLES[kind];
   return (
     <View aria-hidden style={[styles.disc, { backgroundColor: `${color}${TINT_ALPHA}` }]}>
-      <Ionicons name={icon} size={22} color={color} />
+      <Ionicons name={icon} size={22} color={iconColor} />
     </View>
   );
 }

@@ -160,14 +160,14 @@ describe('Boat Ramps', () => {
   test('a ramp’s detail lists its facilities', async () => {
     await openBoatRamps();
 
-    await tap(/Near ramp.*Pontoon/);
+    await tap(/Pontoon/);
 
     expect(screen.getByText('Toilets')).toBeVisible();
   });
 
   test('Navigate Here starts a course to the ramp, with the zones on its map', async () => {
     await openBoatRamps({ position: IN_ZONE });
-    await tap(/Near ramp.*Pontoon/);
+    await tap(/Pontoon/);
 
     await tap('Navigate Here');
 

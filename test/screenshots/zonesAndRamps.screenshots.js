@@ -33,7 +33,7 @@ test('Green Zones with no data', async ({ phone }) => {
   await phone.tap('Green Zones');
   await phone.capture('zones-not-downloaded');
   await phone.simulate({ isOnline: true });
-  await expect(phone.getControl('Zones within 25 km')).toBeVisible();
+  await expect(phone.getText('Zones from Sample Marine Park')).toBeVisible();
   await phone.capture('zones-no-data');
 });
 

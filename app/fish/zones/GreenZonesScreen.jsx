@@ -5,10 +5,12 @@ import AreaPrompt from '../../../components/area/AreaPrompt';
 import AreaSelector from '../../../components/area/AreaSelector';
 import useArea from '../../../components/area/useArea';
 import GpsBanner from '../../../components/course/GpsBanner';
+import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import { spacing } from '../../../config/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useLivePosition } from '../../../context/usePosition';
+import { NEAR_ZONE_RADIUS_KM } from '../../../domain/zones';
 import ZoneMap from './ZoneMap';
 import ZoneNotices from './ZoneNotices';
 
@@ -32,8 +34,15 @@ export default function GreenZonesScreen() {
   }
 
   const spot = isNearMe ? (gps.position ?? center) : center;
+  const listButton = (
+    <IconButton
+      icon="list-outline"
+      label={`Zones within ${NEAR_ZONE_RADIUS_KM} km`}
+      onPress={() => setSelection({ isList: true })}
+    />
+  );
   return (
-    <Screen title="Green Zones" isScrollable={false}>
+    <Screen title="Green Zones" isScrollable={false} actions={listButton}>
       <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
         <AreaSelector areaState={areaState} />
         <ZoneNotices

@@ -1,16 +1,20 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import MapButton from '../../../components/map/MapButton';
 import MapSheet from '../../../components/map/MapSheet';
 import MapView from '../../../components/map/MapView';
 import useViewportZones from '../../../components/zones/useViewportZones';
 import ZoneSummary from '../../../components/zones/ZoneSummary';
+import { spacing } from '../../../config/theme';
 import { useServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
-import { getBoundsAround } from '../../../domain/geo';
-import { NEAR_ZONE_RADIUS_KM } from '../../../domain/zones';
 import NearbyZones from './NearbyZones';
 import UnzonedSpot from './UnzonedSpot';
 import ZoneLegend from './ZoneLegend';
+
+// About 50 km across a phone.
+const AREA_ZOOM = 9.2;
 
 /**
  * The zones around `center`, with their legend and a sheet.
@@ -23,16 +27,18 @@ export default function ZoneMap({ center, spot, isNearMe, selection, onSelect })
   const { showError } = useFeedback();
   const [viewport, setViewport] = useState(null);
   const zones = useViewportZones(viewport);
-  const areaCamera = useMemo(
-    () => ({ bounds: getBoundsAround(center, NEAR_ZONE_RADIUS_KM) }),
-    [center],
-  );
-  const [listFocus, setListFocus] = useState(null);
+  const areaCamera = useMemo(() => ({ center, zoom: AREA_ZOOM }), [center]);
+  // A move by the list or the button holds until the area changes.
+  const [move, setMove] = useState(null);
+  const moveCamera = (camera) => setMove({ center, camera });
   const [sheetHeight, setSheetHeight] = useState(0);
   const [legendHeight, setLegendHeight] = useState(0);
-  const coveredHeight = Math.max(0, sheetHeight - legendHeight);
-  const padding = useMemo(() => ({ bottom: coveredHeight }), [coveredHeight]);
-  const areaMarker = useMemo(() => ({ ...center, id: 'area', kind: 'location' }), [center]);
+  const bottom = Math.max(sheetHeight, legendHeight);
+  const padding = useMemo(() => ({ bottom }), [bottom]);
+  const markers = useMemo(
+    () => (isNearMe ? [] : [{ ...center, id: 'area', kind: 'location' }]),
+    [center, isNearMe],
+  );
 
   async function selectPoint(coordinates) {
     try {
@@ -44,7 +50,7 @@ export default function ZoneMap({ center, spot, isNearMe, selection, onSelect })
   }
 
   function selectListedZone(zone) {
-    setListFocus({ center, camera: { bounds: zone.bounds } });
+    moveCamera({ bounds: zone.bounds });
     onSelect({ zone });
   }
 
@@ -55,22 +61,29 @@ export default function ZoneMap({ center, spot, isNearMe, selection, onSelect })
   }
 
   return (
-    <>
+    <View style={styles.container}>
       <MapView
         accessibilityLabel="Map of zones"
         zones={zones}
         selectedZoneId={selection?.zone?.id}
         position={isNearMe ? spot : null}
-        selectedMarker={isNearMe ? null : areaMarker}
-        camera={listFocus?.center === center ? listFocus.camera : areaCamera}
+        markers={markers}
+        camera={move?.center === center ? move.camera : areaCamera}
         padding={padding}
         onPress={selectPoint}
         onMarkerPress={selectPoint}
         onViewportChange={setViewport}
       />
+      {!selection && (
+        <MapButton
+          icon="locate-outline"
+          accessibilityLabel={isNearMe ? 'Show my position' : 'Show the chosen area'}
+          onPress={() => moveCamera({ center: spot })}
+          style={[styles.centerButton, { bottom: bottom + spacing.md }]}
+        />
+      )}
       <ZoneLegend
         zones={zones}
-        onShowList={() => onSelect({ isList: true })}
         onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
       />
       <MapSheet
@@ -80,6 +93,11 @@ export default function ZoneMap({ center, spot, isNearMe, selection, onSelect })
       >
         {selection && renderSelection()}
       </MapSheet>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  centerButton: { position: 'absolute', right: spacing.lg },
+});

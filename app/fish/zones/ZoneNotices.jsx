@@ -1,5 +1,4 @@
 import Banner from '../../../components/Banner';
-import ReferenceGapNotice from '../../../components/ReferenceGapNotice';
 import useZoneStatus from '../../../components/zones/useZoneStatus';
 import ZoneWarnings from '../../../components/zones/ZoneWarnings';
 
@@ -33,14 +32,11 @@ export default function ZoneNotices({ spot, isNearMe, onShowRules }) {
         />
       )}
       {!status.parkName && (
-        <>
-          <Banner
-            tone="warning"
-            icon="help-circle"
-            message="No zone data for this spot. It may still be a green zone, so check the official maps."
-          />
-          <ReferenceGapNotice type="zone-coverage" noun="zones" />
-        </>
+        <Banner
+          tone="warning"
+          icon="help-circle"
+          message="No zone data for this spot. It may still be a green zone, so check the official maps."
+        />
       )}
     </>
   );

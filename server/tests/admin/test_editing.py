@@ -49,7 +49,7 @@ def test_an_edit_reaches_the_api(maintainer, ramp_id):
 def test_an_invalid_value_is_explained_and_not_saved(maintainer, ramp_id):
     response = maintainer.post(f"/admin/ramp/edit/{ramp_id}", data=RAMP | {"lat": "95"})
 
-    assert "less than or equal to 90" in response.text
+    assert "Latitude must be between −90 and 90" in response.text
     assert list_records(maintainer, "ramps")[0]["lat"] == -27.5
 
 

@@ -42,7 +42,7 @@ def test_csv_as_people_save_it_gives_the_same_ramp(plan_csv, text, encoding):
 @pytest.mark.parametrize(
     ("row", "expected_reason"),
     [
-        ("A,,153", "latitude '' is not a number"),
+        ("A,,153", "latitude is missing"),
         ("A,153.2,-27.4", "is out of range"),
         ("A,0,0", "stands for a missing position"),
         ("A,-27,4,153,2", "it has 5 cells, and the header has 3"),

@@ -44,6 +44,15 @@ class OptionalSelectField(SelectField):
 class CheckboxListField(SelectMultipleField):
     """Drawn as checkboxes by the form template."""
 
+    def list_options(self) -> list[tuple[str, str, bool]]:
+        """Return (value, label, is_checked), checked first, so that a save keeps their order."""
+        labels = {value: label for value, label, *_ in self.iter_choices()}
+        checked_values = self.data or []
+        return [
+            (value, labels.get(value, value), value in checked_values)
+            for value in dict.fromkeys([*checked_values, *labels])
+        ]
+
 
 class LinesField(TextAreaField):
     """A list of strings, one per line."""

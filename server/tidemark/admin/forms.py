@@ -44,11 +44,11 @@ class RegionalForm(Form):
     )
 
 
-class AreaForm(RegionalForm):
+class SourcedForm(RegionalForm):
     source = StringField("Source", description="The next import of this source replaces it.")
 
 
-class ZoneForm(AreaForm):
+class ZoneForm(SourcedForm):
     name = StringField("Name")
     kind = SelectField("Kind", choices=ZONE_KIND_CHOICES)
     zone_type = StringField("Zone type", description="The agency's own term.")
@@ -57,14 +57,13 @@ class ZoneForm(AreaForm):
     source_date = StringField("Date of the data")
 
 
-class RampForm(RegionalForm):
+class RampForm(SourcedForm):
     name = StringField("Name")
     locality = StringField("Locality", description="A suburb, waterway or nearby landmark.")
     lat = AngleField("latitude", description="For example -27.4529 or 27° 27.17′ S.")
     lon = AngleField("longitude")
     facilities = LinesField("Facilities", description="One per line.")
     notes = TextAreaField("Notes")
-    source = StringField("Source", description="The next import of this source replaces it.")
 
 
 class EmergencyContactForm(RegionalForm):

@@ -18,6 +18,8 @@ from tidemark.reference.models import ReferenceRow
 from tidemark.reference.registry import ReferenceType
 
 MESSAGES_BY_FIELD = {
+    "lat": "Latitude must be between −90 and 90.",
+    "lon": "Longitude must be between −180 and 180.",
     "phone": "Use digits and spaces, such as 1800 641 792.",
     "region_code": "Use a region code, such as AU-QLD.",
 }
@@ -28,10 +30,10 @@ def describe_error(error: ErrorDetails, path: list[str]) -> str:
     """Reword a schema error for a maintainer. `path` locates it within the form field."""
     if error["input"] in (None, "", []) or error["type"] == "string_too_short":
         message = "This is required."
-    elif error["type"] == "string_pattern_mismatch":
-        message = MESSAGES_BY_FIELD.get(path[-1], error["msg"])
-        if path[-1].endswith("_url"):
-            message = WEB_ADDRESS_MESSAGE
+    elif path[-1] in MESSAGES_BY_FIELD:
+        message = MESSAGES_BY_FIELD[path[-1]]
+    elif path[-1].endswith("_url"):
+        message = WEB_ADDRESS_MESSAGE
     else:
         message = f"{error['msg'].removeprefix('Value error, ')}."
     location = ", ".join(

@@ -32,7 +32,7 @@ def mount_back_office(app: FastAPI) -> None:
         app,
         app.state.database.engine,
         title="Tidemark back office",
-        favicon_url="/admin/assets/logo.svg",
+        favicon_url="/admin/assets/logo.png",
         templates_dir=str(PACKAGE_DIRECTORY / "templates"),
         authentication_backend=authentication,
     )

@@ -106,7 +106,7 @@ class KnotView(LabelledView, model=models.Knot):
 
 
 class TileView(LabelledView):
-    form = forms.AreaForm
+    form = forms.SourcedForm
     can_create = False
     column_list = ("source", "region_code", "bounds")
     column_searchable_list = column_sortable_list = ("source", "region_code")

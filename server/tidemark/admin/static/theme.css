@@ -27,6 +27,15 @@
   background: var(--tidemark-gradient) !important;
 }
 
+.navbar-vertical .navbar,
+.navbar-vertical .btn-secondary {
+  background: none !important;
+}
+
+.navbar-vertical .btn-secondary {
+  border-color: #5b6776;
+}
+
 .navbar-vertical .nav-link,
 .navbar-vertical .nav-link-icon {
   color: #eaf2f7 !important;
@@ -46,9 +55,11 @@
 }
 
 .navbar-brand a::before {
-  content: url('logo.svg');
+  content: '';
   flex: 0 0 32px;
-  line-height: 0;
+  height: 32px;
+  border-radius: 8px;
+  background: url('logo.png') center / cover;
 }
 
 .navbar-brand h3 {
@@ -118,13 +129,20 @@
 }
 
 .outline path {
+  fill: #bfe6f8;
   stroke: var(--tblr-primary);
   stroke-width: 1.5px;
   vector-effect: non-scaling-stroke;
 }
 
-.card-table td {
+.card-table td:nth-child(n + 3) {
   white-space: normal;
+}
+
+textarea.form-control {
+  field-sizing: content;
+  min-height: 64px;
+  max-height: 240px;
 }
 
 .skipped-rows {

@@ -6,10 +6,10 @@
     <input type="file" id="{{ field.id }}" name="{{ field.name }}" class="form-control{{ invalid_class }}"
       accept="image/jpeg,image/png,image/webp">
   {% elif field.type == "CheckboxListField" %}
-    {% for value, label in field.choices %}
+    {% for value, label, is_checked in field.list_options() %}
     <label class="form-check form-check-inline">
       <input type="checkbox" class="form-check-input" name="{{ field.name }}" value="{{ value }}"
-        {{ "checked" if value in (field.data or []) }}>
+        {{ "checked" if is_checked }}>
       <span class="form-check-label">{{ label }}</span>
     </label>
     {% endfor %}

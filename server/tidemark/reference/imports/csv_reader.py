@@ -44,6 +44,8 @@ GRID_COORDINATE_PATTERN = re.compile(r"(?!-?\d{1,3},\d{3}$)-?\d+(?:[.,]\d+)?")
 
 def parse_angle(text: str, axis: Axis) -> float:
     """Parse decimal degrees, or degrees with minutes and seconds, with a sign or a hemisphere."""
+    if not text:
+        raise SkippedRowError(f"{axis} is missing")
     plain_text = text.upper().replace("−", "-").replace("–", "-")
     if SCIENTIFIC_PATTERN.fullmatch(plain_text):
         return float(plain_text.replace(",", "."))

@@ -4,7 +4,7 @@
 <main class="sign-in">
   <form class="card card-md" action="{{ url_for('admin:login') }}" method="POST" data-once>
     <div class="card-body">
-      <img src="{{ url_for('admin:assets', path='logo.svg') }}" width="56" height="56" alt="">
+      <img src="{{ url_for('admin:assets', path='logo.png') }}" class="rounded-3" width="56" height="56" alt="">
       <h1 class="mt-3 mb-2">Tidemark back office</h1>
       {% if email %}
       <p class="text-secondary">
