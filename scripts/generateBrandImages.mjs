@@ -1,4 +1,4 @@
-// Renders the app icon, the Android adaptive icon and the splash image from one drawing.
+// Renders the app icon, the Android adaptive icon, the splash image and the back office's logo.
 import sharp from 'sharp';
 
 // A map pin that holds a fish, standing on the tide line.
@@ -19,6 +19,9 @@ function renderImage(content) {
 await renderImage(BACKGROUND + MARK)
   .removeAlpha()
   .toFile('assets/brand/icon.png');
+await renderImage(BACKGROUND + MARK)
+  .resize(128)
+  .toFile('server/tidemark/admin/static/logo.png');
 await renderImage(MARK).toFile('assets/brand/splash.png');
 // Android crops an adaptive icon to its middle two thirds.
 await renderImage(`<g transform="translate(174 174) scale(.66)">${MARK}</g>`).toFile(

@@ -2,7 +2,7 @@ import { isWithinRegion } from '../../domain/regions';
 import { fetchReferenceRecords } from '../api/reference';
 import { createEmitter } from '../createEmitter';
 import { readRecords, readRecordsInBounds, replaceRecords } from './referenceTables';
-import { REFERENCE_TYPES } from './referenceTypes';
+import { DOWNLOAD_GROUPS, REFERENCE_TYPES } from './referenceTypes';
 
 /** Returns whether `record` applies to `regionCode`, directly or through its country. */
 export function isForRegion(record, regionCode) {
@@ -22,36 +22,46 @@ export function createReferenceStore({ database, api }) {
   const getCopy = (type) =>
     database.getFirst('SELECT * FROM referenceCopies WHERE type = ?', [type]);
 
-  /** Replaces the copy of `type` with `records`, atomically. */
-  async function replaceCopy(type, regionCode, { records, etag }) {
+  /** Replaces the copy of each download's `type` with its `records`, in one transaction. */
+  async function replaceCopies(regionCode, downloads) {
     await database.runTransaction(async (transaction) => {
-      await replaceRecords(transaction, type, records);
-      await transaction.run('INSERT OR REPLACE INTO referenceCopies VALUES (?, ?, ?, ?, ?)', [
-        type,
-        regionCode,
-        etag,
-        new Date().toISOString(),
-        records.length,
-      ]);
+      for (const { type, records, etag } of downloads) {
+        await replaceRecords(transaction, type, records);
+        await transaction.run('INSERT OR REPLACE INTO referenceCopies VALUES (?, ?, ?, ?, ?)', [
+          type,
+          regionCode,
+          etag,
+          new Date().toISOString(),
+          records.length,
+        ]);
+      }
     });
-    changeEmitter.emit(type);
+    for (const { type } of downloads) changeEmitter.emit(type);
   }
 
-  async function refreshType(type, regionCode) {
+  /** Returns the server's records of `type`, or null if the copy is up to date. */
+  async function downloadChanges(type, regionCode) {
     const copy = await getCopy(type);
     const etag = copy?.regionCode === regionCode ? copy.etag : null;
     const download = await fetchReferenceRecords(api, type, regionCode, etag);
-    if (download) return replaceCopy(type, regionCode, download);
+    if (download) return { type, ...download };
     await database.run('UPDATE referenceCopies SET checkedAt = ? WHERE type = ?', [
       new Date().toISOString(),
       type,
     ]);
+    return null;
+  }
+
+  async function refreshGroup(types, regionCode) {
+    const downloads = [];
+    for (const type of types) downloads.push(await downloadChanges(type, regionCode));
+    await replaceCopies(regionCode, downloads.filter(Boolean));
   }
 
   return {
     getBundled,
     getCopy,
-    replaceCopy,
+    replaceCopy: (type, regionCode, download) => replaceCopies(regionCode, [{ type, ...download }]),
 
     /** Returns every record of `type` for the region. Use it for the small types only. */
     async getAll(type, regionCode) {
@@ -66,9 +76,9 @@ export function createReferenceStore({ database, api }) {
     /** Brings every type up to date. A type that fails keeps its copy. Returns whether all worked. */
     async refresh(regionCode) {
       let isComplete = true;
-      for (const type of Object.keys(REFERENCE_TYPES)) {
+      for (const types of DOWNLOAD_GROUPS) {
         try {
-          await refreshType(type, regionCode);
+          await refreshGroup(types, regionCode);
         } catch {
           isComplete = false;
         }

@@ -1,5 +1,5 @@
 /**
- * The reference types, in download order. `loadBundled` returns the copy that ships with the app;
+ * The reference types. `loadBundled` returns the copy that ships with the app;
  * it calls `require` so that a seed file is parsed only when a screen needs it.
  */
 export const REFERENCE_TYPES = {
@@ -18,3 +18,15 @@ export const REFERENCE_TYPES = {
   'zone-coverage': { label: 'Marine parks' },
   ramps: { label: 'Boat ramps' },
 };
+
+/** The types in download order. Those of a group are stored together or not at all. */
+export const DOWNLOAD_GROUPS = [
+  ['emergency-contacts'],
+  // Coverage without its zones would show a green zone as open water.
+  ['zone-coverage', 'zones'],
+  ['species'],
+  ['knots'],
+  ['tide-stations'],
+  ['coastline'],
+  ['ramps'],
+];

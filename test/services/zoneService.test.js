@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { getZoneStatus } from '../../domain/zones';
 import { openDeviceServices } from '../../services/openDeviceServices';
 import { createServicePlatform } from '../fakes/createServicePlatform';
-import { createZone, storeReferenceRecords } from '../support/createReferenceRecords';
+import { createArea, createZone, storeReferenceRecords } from '../support/createReferenceRecords';
 
 const BOUNDS = { minLat: -27.4, maxLat: -27.3, minLon: 153.2, maxLon: 153.3 };
 const CENTER = { lat: -27.35, lon: 153.25 };
@@ -19,6 +19,18 @@ test('a download replaces the zones that an earlier check cached', async () => {
   await storeReferenceRecords(services, 'zones', [createZone(BOUNDS)]);
 
   expect(await services.zones.findAt(CENTER)).toHaveLength(1);
+});
+
+test('a park counts as having no data if its coverage downloads but its zones do not', async () => {
+  async function sendRequest(config) {
+    if (config.url !== '/reference/zone-coverage') throw new Error('Connection lost');
+    return { status: 200, headers: {}, data: { records: [createArea(BOUNDS)] }, config };
+  }
+  const { reference, zones } = await openDeviceServices(createServicePlatform({ sendRequest }));
+
+  await reference.refresh('AU-QLD');
+
+  expect((await zones.getStatus(CENTER)).parkName).toBeNull();
 });
 
 test('a second check nearby reads nothing from the database', async () => {
