@@ -27,7 +27,7 @@ const TRUNCATED_MESSAGE =
 // GP39Comment is where a Furuno GP-39 keeps the waypoint's comment.
 const NOTE_ELEMENTS = ['desc', 'cmt', 'gp39comment'];
 const TEXT_ELEMENTS = new Set(['name', 'sym', 'type', 'time', ...NOTE_ELEMENTS]);
-const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)?$/;
 
 function getLocalName(qualifiedName) {

@@ -119,7 +119,7 @@ export function findStrongestPattern(counts, dayCount, speciesName) {
   if (!strongest) return null;
 
   const { phrase, conditions, matchCount, recordedCount, share } = strongest;
-  const subject = speciesName ? `catches of ${speciesName}` : 'catches';
+  const subject = speciesName ? `${speciesName} catches` : 'catches';
   const qualifier =
     recordedCount < sumCatchCounts(counts)
       ? ` with a known ${conditions.tideState ? 'tide' : 'time'}`

@@ -188,6 +188,9 @@ function readValues(cells, mapping, options) {
     throw new InvalidRowError('It has more cells than the file has column headings');
   }
   const row = collectCells(cells, mapping);
+  if (Object.values(row).some((cell) => cell.length > FIELDS.notes.maxLength)) {
+    throw new InvalidRowError(`A cell is longer than ${FIELDS.notes.maxLength} characters`);
+  }
   if (row.species === '') throw new InvalidRowError('It has no species');
   const coordinates = readCoordinates(row);
   const timeZone = readTimeZone(row.timeZone, coordinates, options.defaultTimeZone);

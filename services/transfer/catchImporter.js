@@ -15,7 +15,8 @@ import { forEachPage } from './recordPages';
  * @property {{ title: string, reason: string }[]} skipped
  */
 
-const BATCH_SIZE = 25;
+// Predicting a tide takes milliseconds, so progress is reported often.
+const BATCH_SIZE = 5;
 const NOT_TEXT_MESSAGE =
   'This is not a CSV file in UTF-8 text. In your spreadsheet, choose Save As or Download, then ' +
   '“CSV UTF-8”.';

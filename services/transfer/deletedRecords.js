@@ -4,8 +4,6 @@ import { readRecordsById, TABLES } from '../records/tables';
 import { RETENTION_DAYS } from '../sync/purge';
 
 const PAGE_SIZE = 50;
-// Records that one transaction deleted have `updatedAt` values at most this far apart.
-const SAME_DELETION_MS = 5000;
 
 /** The record types of each filter of Recently Deleted. */
 export const DELETED_TYPE_GROUPS = {
@@ -27,12 +25,12 @@ function createSelect(type) {
     WHERE ${IS_RESTORABLE} AND updatedAt > ? ${vesselCondition}`;
 }
 
+// Deleting a vessel deletes it first and then its entries, so theirs are the later times.
 async function restoreVesselChildren(writer, vessel) {
-  const earliestTime = new Date(Date.parse(vessel.updatedAt) - SAME_DELETION_MS).toISOString();
   for (const type of VESSEL_CHILD_TYPES) {
     const rows = await writer.transaction.getAll(
       `SELECT id FROM ${TABLES[type].name} WHERE ${IS_RESTORABLE} AND vesselId = ? AND updatedAt >= ?`,
-      [vessel.id, earliestTime],
+      [vessel.id, vessel.updatedAt],
     );
     await writer.saveMany(
       type,

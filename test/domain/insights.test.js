@@ -16,7 +16,7 @@ test('states a combination of tide and time with its counts', () => {
   const counts = [...buildCounts(24, { hour: 5, tideState: 'rising' }), ...buildCounts(17)];
   expect(findStrongestPattern(counts, 20, 'Snapper')).toMatchObject({
     headline: 'Most came on a rising tide in the early morning',
-    detail: '25 of your 41 catches of Snapper',
+    detail: '25 of your 41 Snapper catches',
   });
 });
 

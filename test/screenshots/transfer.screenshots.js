@@ -100,8 +100,8 @@ test('Import catches', async ({ phone }) => {
   await phone.chooseFile('Choose Another File', CATCHES_FILE);
   await phone.tap('Continue');
   await captureWithText(phone, 'questions first', 'import-catches-questions');
-  await phone.tap(/^Day first/);
-  await phone.tap('Kilograms');
+  await phone.tap('1 April 2025', 'radio');
+  await phone.tap('Kilograms', 'radio');
   await phone.tap(/^Boat column/);
   await phone.capture('import-catches-field');
   await phone.tap('Notes', 'radio');

@@ -18,8 +18,11 @@ import InsightRankings from './InsightRankings';
 import PatternCard from './PatternCard';
 import { getPeriodDates, PERIOD_LABELS } from './periods';
 
+const MAX_SPECIES_CHIP_COUNT = 150;
+
 async function loadSpecies({ catches }) {
-  return (await catches.getSpeciesSummaries()).sort((a, b) => b.catchCount - a.catchCount);
+  const summaries = await catches.getSpeciesSummaries();
+  return summaries.sort((a, b) => b.catchCount - a.catchCount).slice(0, MAX_SPECIES_CHIP_COUNT);
 }
 
 function Totals({ summary }) {

@@ -10,7 +10,11 @@ import { formatCount } from '../../../domain/text';
 const SAMPLE_COUNT = 3;
 
 /** The first catches of a CSV file as they would be saved, so a wrong unit or date shows. */
-export default function CatchPreview({ preview: { catches, dateOnlyCount }, onChangeColumns }) {
+export default function CatchPreview({
+  preview: { catches, dateOnlyCount },
+  mapping,
+  onChangeColumns,
+}) {
   const units = useUnits();
   if (catches.length === 0) {
     return (
@@ -41,6 +45,9 @@ export default function CatchPreview({ preview: { catches, dateOnlyCount }, onCh
         <Banner
           message={`${formatCount(dateOnlyCount, 'catch has', 'catches have')} a date but no time, so the tide can’t be filled in.`}
         />
+      )}
+      {!mapping.includes('released') && !mapping.includes('kept') && (
+        <Banner message="No column says which fish were released, so these will count as kept." />
       )}
     </>
   );

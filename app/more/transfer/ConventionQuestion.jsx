@@ -1,13 +1,12 @@
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import Chip from '../../../components/Chip';
-import ChipRow from '../../../components/ChipRow';
+import SegmentedControl from '../../../components/SegmentedControl';
 import { parseDateCell } from '../../../domain/catchCsv/dates';
 import { formatCalendarDate } from '../../../domain/time';
 
 function describeDate(example, dateOrder, orderLabel) {
   const day = parseDateCell(example, dateOrder);
-  return day ? `${orderLabel}: ${formatCalendarDate(day.date)}` : orderLabel;
+  return day ? formatCalendarDate(day.date, 'd MMMM yyyy') : orderLabel;
 }
 
 const QUESTIONS = {
@@ -41,16 +40,13 @@ export default function ConventionQuestion({ question: { key, example }, answer,
   return (
     <Card>
       <AppText variant="strong">{getTitle(example)}</AppText>
-      <ChipRow isWrapped>
-        {Object.entries(getOptions(example)).map(([value, label]) => (
-          <Chip
-            key={value}
-            label={label}
-            isSelected={value === answer}
-            onPress={() => onAnswer(value)}
-          />
-        ))}
-      </ChipRow>
+      <SegmentedControl
+        role="radio"
+        label={getTitle(example)}
+        options={getOptions(example)}
+        value={answer}
+        onChange={onAnswer}
+      />
     </Card>
   );
 }

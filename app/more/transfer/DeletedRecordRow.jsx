@@ -1,14 +1,18 @@
 import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
 import useMaintenanceUnits from '../../../components/maintenance/useMaintenanceUnits';
 import MarkIcon from '../../../components/marks/MarkIcon';
 import { MARK_KINDS } from '../../../config/markKinds';
 import { useUnits } from '../../../context/AppContext';
+import { useFontScale } from '../../../context/useFontScale';
 import { formatSizes } from '../../../domain/catchText';
 import { formatVolume } from '../../../domain/fuelUnits';
 import { getReminderTitle } from '../../../domain/maintenance/reminders';
 import { formatCount } from '../../../domain/text';
 import { formatCalendarDate, formatDate } from '../../../domain/time';
+
+const MAX_TEXT_BUTTON_FONT_SCALE = 1.2;
 
 const DESCRIBERS = {
   catch: (record, { units }) => ({
@@ -45,20 +49,20 @@ export default function DeletedRecordRow({ item: { type, record, remainingDays }
   const units = useUnits();
   const { fuelUnit } = useMaintenanceUnits();
   const { markKind, icon, title, detail } = DESCRIBERS[type](record, { units, fuelUnit });
+  const label = `Restore ${title}`;
+  const restoreButton =
+    useFontScale() > MAX_TEXT_BUTTON_FONT_SCALE ? (
+      <IconButton icon="arrow-undo-outline" label={label} onPress={onRestore} />
+    ) : (
+      <Button label="Restore" accessibilityLabel={label} variant="text" onPress={onRestore} />
+    );
   return (
     <ListRow
       icon={icon}
       leading={markKind && <MarkIcon kind={markKind} />}
       title={title}
       subtitle={`${detail} · ${formatCount(remainingDays, 'day')} left`}
-      trailing={
-        <Button
-          label="Restore"
-          accessibilityLabel={`Restore ${title}`}
-          variant="text"
-          onPress={onRestore}
-        />
-      }
+      trailing={restoreButton}
     />
   );
 }

@@ -1,16 +1,11 @@
-import { useState } from 'react';
-
-import { usePlatform, useRegionCode, useServices } from '../../../context/AppContext';
+import { useRegionCode, useServices } from '../../../context/AppContext';
 import { matchColumns } from '../../../domain/catchCsv/columns';
 import { formatCount } from '../../../domain/text';
 import CatchColumnsStep from './CatchColumnsStep';
 import CatchPreview from './CatchPreview';
-import FileTaskScreen from './FileTaskScreen';
-import ImportDoneStep from './ImportDoneStep';
+import ImportFlow from './ImportFlow';
 import ImportPreviewStep from './ImportPreviewStep';
-import ImportStartStep from './ImportStartStep';
-import { useFileTask } from './useFileTask';
-import { useUndoImport } from './useUndoImport';
+import { useImportFlow } from './useImportFlow';
 
 const CONTENT = {
   title: 'Import Catches',
@@ -18,6 +13,7 @@ const CONTENT = {
   formatRecords: (count) => formatCount(count, 'catch', 'catches'),
   chooseLabel: 'Choose CSV File',
   viewLabel: 'See Your Insights',
+  viewRouteName: 'Insights',
   intro: {
     icon: 'fish-outline',
     title: 'Bring your catch log',
@@ -43,88 +39,56 @@ const CONTENT = {
 };
 
 /** Imports catches from a CSV file: choose, match columns, preview, save, undo. */
-export default function ImportCatchesScreen({ navigation }) {
-  const { haptics } = usePlatform();
+export default function ImportCatchesScreen() {
   const { catchImporter, reference, tides } = useServices();
   const regionCode = useRegionCode();
-  const task = useFileTask();
-  const [draft, setDraft] = useState(null);
-  const [result, setResult] = useState(null);
-  const undoImport = useUndoImport({ ...CONTENT, task, onUndone: () => setResult(null) });
-  const changeDraft = (changes) => setDraft({ ...draft, ...changes });
-
-  const chooseFile = () =>
-    task.chooseFile(async (file, reportProgress) => {
-      const table = await catchImporter.readTable(file, reportProgress);
-      setDraft({ file, table, mapping: matchColumns(table.headers), answers: {}, preview: null });
-    });
+  const flow = useImportFlow(CONTENT, async (file, reportProgress) => {
+    const table = await catchImporter.readTable(file, reportProgress);
+    return { table, mapping: matchColumns(table.headers), answers: {}, preview: null };
+  });
+  const { file, table, mapping, preview } = flow.draft ?? {};
 
   const previewCatches = (conventions) =>
-    task.runTask(
+    flow.task.runTask(
       { label: 'Checking your catches', failureTitle: 'Couldn’t check the catches' },
       async (reportProgress) => {
         const speciesList = await reference.getAll('species', regionCode);
-        const options = { mapping: draft.mapping, conventions, speciesList, tides };
-        changeDraft({ preview: await catchImporter.preview(draft.table, options, reportProgress) });
+        const options = { mapping, conventions, speciesList, tides };
+        flow.changeDraft({ preview: await catchImporter.preview(table, options, reportProgress) });
       },
     );
 
-  const saveCatches = () =>
-    task.runTask(
-      { label: 'Saving your catches', failureTitle: 'No catches were imported' },
-      async (reportProgress) => {
-        const { catches, duplicateCount, skipped } = draft.preview;
-        const summary = await catchImporter.save(draft.file, catches, reportProgress);
-        haptics.notifySuccess();
-        setResult({ ...summary, duplicateCount, skipped });
-        setDraft(null);
-      },
-    );
-
-  function renderStep() {
-    if (draft?.preview) {
-      return (
-        <ImportPreviewStep
-          content={CONTENT}
-          fileName={draft.file.name}
-          counts={{ ...draft.preview, newCount: draft.preview.catches.length }}
-          onImport={saveCatches}
-          onChooseFile={chooseFile}
-        >
-          <CatchPreview
-            preview={draft.preview}
-            onChangeColumns={() => changeDraft({ preview: null })}
-          />
-        </ImportPreviewStep>
-      );
-    }
-    if (draft) {
+  function renderDraft() {
+    if (!preview) {
       return (
         <CatchColumnsStep
           title={CONTENT.title}
-          draft={draft}
-          onChange={changeDraft}
+          draft={flow.draft}
+          onChange={flow.changeDraft}
           onContinue={previewCatches}
-          onChooseFile={chooseFile}
+          onChooseFile={flow.chooseFile}
         />
       );
     }
-    if (!result) {
-      return <ImportStartStep content={CONTENT} onChooseFile={chooseFile} onUndo={undoImport} />;
-    }
+    const counts = { ...preview, newCount: preview.catches.length };
+    const saveCatches = (reportProgress) =>
+      catchImporter.save(file, preview.catches, reportProgress);
     return (
-      <ImportDoneStep
+      <ImportPreviewStep
         content={CONTENT}
-        result={result}
-        onView={() => navigation.popTo('Insights')}
-        onUndo={undoImport}
-      />
+        fileName={file.name}
+        counts={counts}
+        onImport={() => flow.saveDraft(counts, saveCatches)}
+        onChooseFile={flow.chooseFile}
+      >
+        <CatchPreview
+          preview={preview}
+          mapping={mapping}
+          onChangeColumns={() => flow.changeDraft({ preview: null })}
+        />
+      </ImportPreviewStep>
     );
   }
 
-  return (
-    <FileTaskScreen title={CONTENT.title} task={task} onChooseFile={chooseFile}>
-      {renderStep()}
-    </FileTaskScreen>
-  );
+  return <ImportFlow content={CONTENT} flow={flow} renderDraft={renderDraft} />;
 }

@@ -1,14 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { usePlatform, useServices } from '../../../context/AppContext';
+import { useServices } from '../../../context/AppContext';
 import { formatCount } from '../../../domain/text';
-import FileTaskScreen from './FileTaskScreen';
-import ImportDoneStep from './ImportDoneStep';
+import ImportFlow from './ImportFlow';
 import ImportPreviewStep from './ImportPreviewStep';
-import ImportStartStep from './ImportStartStep';
 import MarkPreview from './MarkPreview';
-import { useFileTask } from './useFileTask';
-import { useUndoImport } from './useUndoImport';
+import { useImportFlow } from './useImportFlow';
 
 const CONTENT = {
   title: 'Import Marks',
@@ -16,6 +13,7 @@ const CONTENT = {
   formatRecords: (count) => formatCount(count, 'mark'),
   chooseLabel: 'Choose GPX File',
   viewLabel: 'View Saved Waypoints',
+  viewRouteName: 'SavedWaypoints',
   intro: {
     icon: 'flag-outline',
     title: 'Bring your marks aboard',
@@ -48,73 +46,38 @@ function selectPoints(preview, includesRoutes) {
 }
 
 /** Imports marks from a GPX file: choose, preview, save, undo. */
-export default function ImportMarksScreen({ navigation }) {
-  const { haptics } = usePlatform();
+export default function ImportMarksScreen() {
   const { markImporter } = useServices();
-  const task = useFileTask();
-  const [draft, setDraft] = useState(null);
-  const [result, setResult] = useState(null);
-  const undoImport = useUndoImport({ ...CONTENT, task, onUndone: () => setResult(null) });
-  const { preview, includesRoutes } = draft ?? {};
+  const flow = useImportFlow(CONTENT, async (file, reportProgress) => {
+    const preview = await markImporter.preview(file, reportProgress);
+    return { preview, includesRoutes: preview.waypoints.pointCount === 0, kindsByGroup: {} };
+  });
+  const { file, preview, includesRoutes, kindsByGroup } = flow.draft ?? {};
   const selection = useMemo(
     () => preview && selectPoints(preview, includesRoutes),
     [preview, includesRoutes],
   );
 
-  const chooseFile = () =>
-    task.chooseFile(async (file, reportProgress) => {
-      const filePreview = await markImporter.preview(file, reportProgress);
-      const hasWaypoints = filePreview.waypoints.pointCount > 0;
-      setDraft({ file, preview: filePreview, includesRoutes: !hasWaypoints, kindsByGroup: {} });
-    });
-
   const saveMarks = () =>
-    task.runTask(
-      { label: 'Saving your marks', failureTitle: 'No marks were imported' },
-      async (reportProgress) => {
-        const { candidates, duplicateCount, skipped } = selection;
-        const { file, kindsByGroup } = draft;
-        const summary = await markImporter.save(file, candidates, kindsByGroup, reportProgress);
-        haptics.notifySuccess();
-        setResult({ ...summary, duplicateCount, skipped });
-        setDraft(null);
-      },
+    flow.saveDraft(selection, (reportProgress) =>
+      markImporter.save(file, selection.candidates, kindsByGroup, reportProgress),
     );
 
-  function renderStep() {
-    if (draft) {
-      return (
-        <ImportPreviewStep
-          content={CONTENT}
-          fileName={draft.file.name}
-          counts={selection}
-          onImport={saveMarks}
-          onChooseFile={chooseFile}
-        >
-          <MarkPreview
-            draft={draft}
-            candidates={selection.candidates}
-            onChange={(changes) => setDraft({ ...draft, ...changes })}
-          />
-        </ImportPreviewStep>
-      );
-    }
-    if (!result) {
-      return <ImportStartStep content={CONTENT} onChooseFile={chooseFile} onUndo={undoImport} />;
-    }
-    return (
-      <ImportDoneStep
-        content={CONTENT}
-        result={result}
-        onView={() => navigation.popTo('SavedWaypoints')}
-        onUndo={undoImport}
+  const renderDraft = () => (
+    <ImportPreviewStep
+      content={CONTENT}
+      fileName={file.name}
+      counts={selection}
+      onImport={saveMarks}
+      onChooseFile={flow.chooseFile}
+    >
+      <MarkPreview
+        draft={flow.draft}
+        candidates={selection.candidates}
+        onChange={flow.changeDraft}
       />
-    );
-  }
-
-  return (
-    <FileTaskScreen title={CONTENT.title} task={task} onChooseFile={chooseFile}>
-      {renderStep()}
-    </FileTaskScreen>
+    </ImportPreviewStep>
   );
+
+  return <ImportFlow content={CONTENT} flow={flow} renderDraft={renderDraft} />;
 }

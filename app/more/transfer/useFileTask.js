@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { usePlatform } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
+import { useKeepAwake } from '../../../context/useKeepAwake';
 import { InvalidFileError } from '../../../domain/transfer/errors';
 import { CancelledError, createProgressReporter } from '../../../services/transfer/progress';
 
@@ -26,6 +27,7 @@ export function useFileTask() {
   const controllerRef = useRef(null);
   const isPickingRef = useRef(false);
 
+  useKeepAwake(progress !== null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   usePreventRemove(progress !== null, async ({ data }) => {

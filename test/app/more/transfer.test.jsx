@@ -40,6 +40,13 @@ describe('importing marks', () => {
     expect(await services.locations.search()).toMatchObject([{ kind: 'hotspot' }]);
   });
 
+  test('the result leads to Saved Waypoints', async () => {
+    await chooseFile('Choose GPX File', formatGpx([REEF]));
+    await tap('Import 1 mark');
+    await tap('View Saved Waypoints');
+    expect(await screen.findByText('Reef')).toBeVisible();
+  });
+
   test('a file that is imported already shows both counts and no Import button', async () => {
     await runAndSettle(() => services.locations.save(REEF));
     await chooseFile('Choose GPX File', formatGpx([REEF]));
@@ -95,8 +102,8 @@ describe('importing catches', () => {
 
   test('the answers decide the date and the weight', async () => {
     await chooseFile('Choose CSV File', AMBIGUOUS_CSV);
-    await tap('Month first: 4 Mar 2025');
-    await tap('Pounds');
+    await tap('4 March 2025', 'radio');
+    await tap('Pounds', 'radio');
     await tap('Continue');
     await tap('Import 1 catch');
     await screen.findByText('1 catch added');
