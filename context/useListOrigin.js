@@ -7,12 +7,15 @@ import { useAnchorPoint } from './useAnchorPoint';
 
 const TOLERANCE_KM = 0.02;
 
+const hasAccurateFix = ({ status, position }) => status === 'ready' && !hasPoorAccuracy(position);
+
 /** Keeps the GPS on until one accurate fix or a timeout. Returns the function that cancels it. */
 function requestOneFix(store) {
+  if (hasAccurateFix(store.getState())) return undefined;
   const release = store.getState().acquire({ shouldPrompt: false });
   let isFinished = false;
-  const unsubscribe = store.subscribe(({ status, position }) => {
-    if (status === 'unavailable' || (status === 'ready' && !hasPoorAccuracy(position))) finish();
+  const unsubscribe = store.subscribe((state) => {
+    if (state.status === 'unavailable' || hasAccurateFix(state)) finish();
   });
   function finish() {
     if (isFinished) return;

@@ -117,10 +117,10 @@ export function formatFixAge(milliseconds) {
 
 /** Says when the man overboard mark was made, and from how old a fix. */
 export function describeManOverboard({ reportedAt, fixTime }, timeZone) {
-  const report = `Man overboard at ${formatClockTime(reportedAt, timeZone)}.`;
-  if (fixTime === null) return `${report} The first GPS fix will be marked.`;
+  if (fixTime === null) return 'No position yet. The first GPS fix will be marked.';
   const gapText = formatFixAge(Math.abs(reportedAt - fixTime));
-  return `${report} Marked from a fix ${gapText} ${fixTime > reportedAt ? 'later' : 'old'}.`;
+  const fixText = `a fix ${gapText} ${fixTime > reportedAt ? 'later' : 'old'}`;
+  return `Marked at ${formatClockTime(reportedAt, timeZone)} from ${fixText}`;
 }
 
 /** A fast boat can cross the whole arrival circle between two fixes, so the segment counts too. */

@@ -31,11 +31,18 @@ export function createPositionInput(source, position = null) {
   };
 }
 
+function differsByOneKeystroke(first, second) {
+  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
+  if (longer.length !== shorter.length + 1) return false;
+  let index = 0;
+  while (index < shorter.length && shorter[index] === longer[index]) index += 1;
+  return shorter.slice(index) === longer.slice(index + 1);
+}
+
 /** Returns `input` with `changes` typed into `latText` or `lonText`. A pasted pair fills both. */
 export function typePositionInput(input, changes) {
   const [[name, text]] = Object.entries(changes);
-  const isKeystroke = Math.abs(text.length - input[name].length) === 1;
-  if (!isKeystroke && isCoordinatePair(text))
+  if (!differsByOneKeystroke(text, input[name]) && isCoordinatePair(text))
     return createPositionInput('pasted', parseCoordinates(text));
   return { ...input, ...changes, source: 'typed', coordinates: null, accuracyM: null };
 }

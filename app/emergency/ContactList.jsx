@@ -2,8 +2,6 @@ import IconCircle from '../../components/IconCircle';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** A card of emergency contacts, each of which calls `onCall(contact)` when pressed. */
 export default function ContactList({ contacts, onCall }) {
   return (
@@ -13,7 +11,7 @@ export default function ContactList({ contacts, onCall }) {
           key={contact.id}
           aria-label={`Call ${contact.label}, ${contact.organisation}, ${contact.phone}`}
           title={contact.label}
-          subtitle={`${contact.organisation} · ${contact.phone.replace(/ /g, NO_BREAK_SPACE)}`}
+          subtitle={`${contact.organisation}\n${contact.phone}`}
           trailing={<IconCircle icon="call" tone="success" />}
           onPress={() => onCall(contact)}
         />

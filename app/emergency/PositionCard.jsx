@@ -52,7 +52,12 @@ export default function PositionCard() {
           />
         </View>
         {lines.map((line) => (
-          <AppText key={line} variant="tabTitle" style={styles.coordinate}>
+          <AppText
+            key={line}
+            variant="tabTitle"
+            maxFontSizeMultiplier={1.2}
+            style={styles.coordinate}
+          >
             {line}
           </AppText>
         ))}

@@ -19,7 +19,7 @@ export default function NavHomeScreen({ navigation }) {
   ];
 
   return (
-    <Screen title="Nav" isHome>
+    <Screen title="Nav" isHome footer={<ManOverboardButton />}>
       <NavSummary onOpenCourse={openPage('Course')} />
       <Button
         label="Mark This Spot"
@@ -28,7 +28,6 @@ export default function NavHomeScreen({ navigation }) {
         onPress={markPosition}
       />
       <TileGrid tiles={tiles} columnCount={2} />
-      <ManOverboardButton />
       <NearestMarks
         kinds={LOCATION_KINDS}
         pluralNoun="waypoints"

@@ -46,7 +46,7 @@ function PositionCard({ position }) {
         <AppText variant="secondary" color="onSummaryMuted">
           {`Your position${accuracyText}`}
         </AppText>
-        <AppText variant="statistic" color="onSummary">
+        <AppText variant="statistic" color="onSummary" maxFontSizeMultiplier={1.2}>
           {`${formatLatitude(position.lat)}\n${formatLongitude(position.lon)}`}
         </AppText>
       </View>

@@ -28,7 +28,9 @@ export default function GpsBanner({ gps }) {
   }
   if (!position) return <Banner icon="locate" message="Finding you…" />;
   if (staleAgeMs !== null) {
-    return <Banner tone="danger" message={`GPS lost, so this is out of date.${ageText}`} />;
+    if (status === 'locating')
+      return <Banner tone="warning" icon="locate" message={`Finding you…${ageText}`} />;
+    return <Banner tone="danger" message={`GPS lost.${ageText}`} />;
   }
   if (hasPoorAccuracy(position)) {
     const message = `Weak GPS signal: this could be out by ${Math.round(position.accuracyM)} m.`;

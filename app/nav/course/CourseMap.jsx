@@ -10,8 +10,6 @@ import { radius, spacing } from '../../../config/theme';
 import { useAnchorPoint } from '../../../context/useAnchorPoint';
 import { getLineBounds } from '../../../domain/courseLine';
 import { getDistanceKm } from '../../../domain/geo';
-import CourseNotices from './CourseNotices';
-import useLineWarnings from './useLineWarnings';
 
 const TARGET_MARKER_ID = 'target';
 const TARGET_ONLY_ZOOM = 12;
@@ -33,12 +31,10 @@ function useLineCamera(position, target, padding) {
   }, [origin, target, padding]);
 }
 
-/** The course line, track and hazards, under the notices. It follows the boat until it is moved. */
-export default function CourseMap({ course, gps }) {
+/** The course line, track and hazards, under `children`. It follows the boat until it is moved. */
+export default function CourseMap({ course, position, hazards, children }) {
   const navigation = useNavigation();
   const { target, track } = course;
-  const { position } = gps;
-  const warnings = useLineWarnings(position, target);
   const [isFollowing, setIsFollowing] = useState(true);
   const [viewport, setViewport] = useState(null);
   const zones = useViewportZones(viewport);
@@ -63,7 +59,7 @@ export default function CourseMap({ course, gps }) {
     <View style={styles.container}>
       <MapView
         accessibilityLabel="Course map"
-        markers={warnings.nearbyHazards}
+        markers={hazards}
         selectedMarker={targetMarker}
         zones={zones}
         courseLine={courseLine}
@@ -82,7 +78,7 @@ export default function CourseMap({ course, gps }) {
         style={styles.notices}
         contentContainerStyle={styles.noticesContent}
       >
-        <CourseNotices course={course} gps={gps} warnings={warnings} />
+        {children}
       </ScrollView>
       {!isFollowing && (
         <MapButton
@@ -99,7 +95,7 @@ export default function CourseMap({ course, gps }) {
 const styles = StyleSheet.create({
   // The map runs on behind the panel's rounded corners.
   container: { flex: 1, marginBottom: -radius.sheet },
-  notices: { position: 'absolute', top: 0, left: 0, right: 0, maxHeight: '70%' },
+  notices: { position: 'absolute', top: 0, left: 0, right: 0, maxHeight: '80%' },
   noticesContent: { gap: spacing.xs, paddingTop: spacing.sm, paddingHorizontal: spacing.md },
   followButton: { position: 'absolute', right: spacing.lg, bottom: radius.sheet + spacing.md },
 });

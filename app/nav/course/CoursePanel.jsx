@@ -22,7 +22,7 @@ function describeDirection({ bearingDegrees, steeringDegrees }) {
 }
 
 /** The figures to steer by, and End Course. */
-export default function CoursePanel({ course, position, onEnd }) {
+export default function CoursePanel({ course, position, isStacked, onEnd }) {
   const styles = useStyles(createStyles);
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const figures = useCourseFigures(position, course.target);
@@ -34,26 +34,33 @@ export default function CoursePanel({ course, position, onEnd }) {
   const accentColor = isLive ? 'primary' : 'textMuted';
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, !isStacked && styles.panelUnderMap]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.figures}>
-        <View style={styles.summary}>
+        <View style={isStacked ? styles.stackedSummary : styles.summary}>
           <SteeringDial
             bearingDegrees={bearingDegrees}
             headingDegrees={headingDegrees}
             color={accentColor}
-            size={isCompact ? 96 : 120}
+            size={isCompact ? 84 : 120}
           />
-          <View style={styles.distance}>
-            <AppText
-              variant="display"
-              color={isLive ? 'text' : 'textMuted'}
-              maxFontSizeMultiplier={1.2}
+          <View style={!isStacked && styles.distance}>
+            <View
+              accessible
+              aria-label={`Distance, ${distanceText} nm`}
+              style={styles.distanceLine}
             >
-              {distanceText}
-              <AppText variant="section" color="textMuted" style={styles.unit}>
-                {' nm'}
+              <AppText
+                variant="display"
+                color={isLive ? 'text' : 'textMuted'}
+                maxFontSizeMultiplier={1.2}
+                style={isCompact && styles.compactDistance}
+              >
+                {distanceText}
               </AppText>
-            </AppText>
+              <AppText variant="section" color="textMuted" style={styles.unit}>
+                nm
+              </AppText>
+            </View>
             <View style={styles.metricLine}>
               {distanceKm !== null && (
                 <AppText color="textMuted">{`${formatKilometres(distanceKm)} to go`}</AppText>
@@ -91,7 +98,6 @@ export default function CoursePanel({ course, position, onEnd }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     panel: {
-      maxHeight: '62%',
       gap: spacing.sm,
       padding: spacing.lg,
       paddingBottom: spacing.md,
@@ -100,10 +106,19 @@ const createStyles = (colors) =>
       backgroundColor: colors.surface,
       ...shadows.floating,
     },
+    panelUnderMap: { maxHeight: '62%' },
     figures: { gap: spacing.sm },
     summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+    stackedSummary: { flexDirection: 'column-reverse', gap: spacing.md },
     distance: { flex: 1 },
-    unit: { fontWeight: '400', lineHeight: 62 },
+    compactDistance: { fontSize: 40, lineHeight: 44 },
+    unit: { fontWeight: '400' },
+    distanceLine: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: spacing.sm,
+    },
     metricLine: {
       flexDirection: 'row',
       flexWrap: 'wrap',

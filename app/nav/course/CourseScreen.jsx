@@ -1,15 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import { useAppStore, useStores } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
-import { useKeepAwake } from '../../../context/useKeepAwake';
-import { useLivePosition } from '../../../context/usePosition';
-import CourseMap from './CourseMap';
-import CoursePanel from './CoursePanel';
+import ActiveCourse from './ActiveCourse';
 
 const END_MAN_OVERBOARD_DIALOG = {
   title: 'End the man overboard course?',
@@ -41,17 +36,6 @@ function TargetButton({ target, navigation }) {
       label="Save as waypoint"
       onPress={() => navigation.navigate('MarkForm', { coordinates: { lat, lon } })}
     />
-  );
-}
-
-function ActiveCourse({ course, onEnd }) {
-  const gps = useLivePosition({ shouldPrompt: !course.manOverboard });
-  useKeepAwake(useIsFocused());
-  return (
-    <>
-      <CourseMap course={course} gps={gps} />
-      <CoursePanel course={course} position={gps.position} onEnd={onEnd} />
-    </>
   );
 }
 

@@ -114,7 +114,14 @@ export default function SavedWaypointsScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Saved Waypoints" isScrollable={false} footer={footer}>
+    <Screen
+      title={selectedIds ? `${selectedIds.size} selected` : 'Saved Waypoints'}
+      isScrollable={false}
+      actions={
+        selectedIds && <Button label="Done" variant="text" onPress={() => setSelectedIds(null)} />
+      }
+      footer={footer}
+    >
       <RowList query={query} header={header} renderRow={renderRow} emptyState={emptyState} />
     </Screen>
   );

@@ -2,9 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
 import LoadingState from '../../../components/LoadingState';
 import OptionSheet from '../../../components/OptionSheet';
 import useShareMarks from '../../../components/transfer/useShareMarks';
@@ -14,6 +11,7 @@ import { useServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { LOCATION_KINDS } from '../../../domain/marks';
 import { formatCount } from '../../../domain/text';
+import ToolbarButton from './ToolbarButton';
 
 const KIND_OPTIONS = LOCATION_KINDS.map((kind) => ({ value: kind, label: MARK_KINDS[kind].label }));
 
@@ -67,37 +65,33 @@ export default function SelectionActions({ selectedIds, filter, onChange }) {
 
   return (
     <>
-      <View style={styles.summary}>
-        <AppText variant="strong" aria-live="polite" style={styles.count}>
-          {`${countText} selected`}
-        </AppText>
-        <Button label="Select All" variant="text" onPress={() => runAction(selectAll)} />
-        <Button label="Done" variant="text" onPress={() => onChange(null)} />
-      </View>
-      <ButtonRow>
-        <Button
-          label="Change Kind"
-          icon="pricetag-outline"
-          variant="secondary"
-          isDisabled={isDisabled}
-          onPress={() => setIsChoosingKind(true)}
-        />
-        <Button
+      <View style={styles.toolbar}>
+        <ToolbarButton
           label="Export GPX"
           icon="share-outline"
-          variant="secondary"
           isDisabled={isDisabled}
           isLoading={isSharing}
           onPress={() => shareAsGpx(ids)}
         />
-      </ButtonRow>
-      <Button
-        label="Delete Selected"
-        icon="trash-outline"
-        variant="dangerText"
-        isDisabled={isDisabled}
-        onPress={confirmRemoval}
-      />
+        <ToolbarButton
+          label="Change Kind"
+          icon="pricetag-outline"
+          isDisabled={isDisabled}
+          onPress={() => setIsChoosingKind(true)}
+        />
+        <ToolbarButton
+          label="Select All"
+          icon="checkmark-done-outline"
+          onPress={() => runAction(selectAll)}
+        />
+        <ToolbarButton
+          label="Delete"
+          icon="trash-outline"
+          color="danger"
+          isDisabled={isDisabled}
+          onPress={confirmRemoval}
+        />
+      </View>
       {isChoosingKind && (
         <OptionSheet
           title={`Change ${countText} to`}
@@ -111,11 +105,5 @@ export default function SelectionActions({ selectedIds, filter, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    marginVertical: -spacing.sm,
-  },
-  count: { flexGrow: 1 },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginVertical: -spacing.sm },
 });
