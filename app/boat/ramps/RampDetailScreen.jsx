@@ -10,13 +10,27 @@ import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../config/theme';
+import { useReferenceQuery } from '../../../context/queries';
 import { formatCoordinates } from '../../../domain/coordinates';
+import { getBoundsAround } from '../../../domain/geo';
 import { toRampMarker } from '../../../domain/ramps';
+
+const SEARCH_RADIUS_KM = 1;
+
+/**
+ * Follows `ramp` through a download that lands while the screen is open.
+ * @param {import('../../../domain/ramps').Ramp} ramp
+ */
+function useLatestRamp(ramp) {
+  const query = useReferenceQuery(['rampsAround', ramp.lat, ramp.lon], ({ reference }) =>
+    reference.getInBounds('ramps', getBoundsAround(ramp, SEARCH_RADIUS_KM)),
+  );
+  return query.data?.find(({ id }) => id === ramp.id) ?? ramp;
+}
 
 /** One boat ramp: where it is, its facilities, and Navigate Here. */
 export default function RampDetailScreen({ navigation, route }) {
-  /** @type {{ ramp: import('../../../domain/ramps').Ramp }} */
-  const { ramp } = route.params;
+  const ramp = useLatestRamp(route.params.ramp);
   const marker = toRampMarker(ramp);
   const { kind, name, lat, lon } = marker;
 
