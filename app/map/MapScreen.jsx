@@ -22,6 +22,8 @@ import MarkSummary from './MarkSummary';
 import SaveAreaButton from './SaveAreaButton';
 import useSelectedMark from './useSelectedMark';
 
+const SHEET_VIEWPORT_FRACTION = 0.4;
+
 function MapNotice({ markersQuery, hasNoMarks }) {
   if (markersQuery.error) {
     return (
@@ -68,6 +70,14 @@ export default function MapScreen({ navigation, route }) {
     setTappedZone(null);
   }
 
+  function handleMarkerPress(marker) {
+    setTappedZone(null);
+    selectMarker(marker);
+    const { minLat, maxLat } = viewport.bounds;
+    const isUnderSheet = marker.lat < minLat + (maxLat - minLat) * SHEET_VIEWPORT_FRACTION;
+    if (isUnderSheet) moveCamera({ center: marker });
+  }
+
   async function selectZoneAt(coordinates) {
     const [zone = null] = await zones.findAt(coordinates);
     selectMarker(null);
@@ -111,7 +121,7 @@ export default function MapScreen({ navigation, route }) {
         position={gps.position}
         camera={camera}
         padding={padding}
-        onMarkerPress={selectMarker}
+        onMarkerPress={handleMarkerPress}
         onPress={(coordinates) => selectZoneAt(coordinates).catch(closeSheet)}
         onLongPress={(coordinates) => navigation.navigate('MarkForm', { coordinates })}
         onViewportChange={homeCamera.handleViewportChange}

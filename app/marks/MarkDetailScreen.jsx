@@ -51,8 +51,7 @@ function MarkFacts({ location }) {
       />
       <DetailRow
         icon="partly-sunny-outline"
-        label="Conditions"
-        value="Weather and tides here"
+        label="Tide and weather here"
         onPress={() => navigation.push('Conditions', { area: { name, lat, lon } })}
       />
     </RowGroup>

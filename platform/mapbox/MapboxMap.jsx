@@ -6,7 +6,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { fromLonLat } from '../../domain/map/geoJson';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/projection';
 import { GraticuleLayers, LandLayers } from './BackdropLayers';
-import { CourseLayers, PositionLayers, ZoneLayers } from './OverlayLayers';
+import { CourseLayers, HeadingLayer, PositionLayers, ZoneLayers } from './OverlayLayers';
 import { MarkerLayers, SelectedMarkerLayers } from './MarkerLayers';
 import { STYLE_URLS } from './sdk';
 import useMapboxCamera from './useMapboxCamera';
@@ -87,6 +87,7 @@ export default function MapboxMap(props) {
       <GraticuleLayers viewport={viewport} />
       <ZoneLayers zones={props.zones} selectedZoneId={props.selectedZoneId} />
       <CourseLayers courseLine={props.courseLine} track={props.track} />
+      <PositionLayers position={props.position} />
       <MarkerLayers
         markers={props.markers}
         zoom={viewport.zoom}
@@ -94,7 +95,7 @@ export default function MapboxMap(props) {
         onZoom={(view) => moveTo(view, true)}
       />
       <SelectedMarkerLayers marker={props.selectedMarker} onMarkerPress={onMarkerPress} />
-      <PositionLayers position={props.position} />
+      <HeadingLayer position={props.position} />
     </MapView>
   );
 }

@@ -73,20 +73,19 @@ export const CourseLayers = memo(function CourseLayers({ courseLine, track }) {
   );
 });
 
-function createPositionFeature(position) {
+function createPositionShape(position) {
+  if (!position) return createFeatureCollection([]);
   const headingDegrees = getTravelHeading(position);
-  return createPointFeature(
-    position,
-    headingDegrees === null ? {} : { rotation: headingDegrees - HEADING_ICON.bearingDegrees },
-  );
+  const properties =
+    headingDegrees === null ? {} : { rotation: headingDegrees - HEADING_ICON.bearingDegrees };
+  return createFeatureCollection([createPointFeature(position, properties)]);
 }
 
 /** The app's own fix. Mapbox's location puck is not used because it would start a second GPS watch. */
 export const PositionLayers = memo(function PositionLayers({ position }) {
   const { colors } = useTheme();
-  const shape = createFeatureCollection(position ? [createPositionFeature(position)] : []);
   return (
-    <ShapeSource id="tidemark-position" shape={shape}>
+    <ShapeSource id="tidemark-position" shape={createPositionShape(position)}>
       <CircleLayer
         id="tidemark-position-halo"
         style={{
@@ -105,8 +104,17 @@ export const PositionLayers = memo(function PositionLayers({ position }) {
           circleStrokeWidth: MAP_STYLE.markerOutlineWidth + 1,
         }}
       />
+    </ShapeSource>
+  );
+});
+
+/** The arrow that replaces the position's dot while the boat is moving. */
+export const HeadingLayer = memo(function HeadingLayer({ position }) {
+  const { colors } = useTheme();
+  return (
+    <ShapeSource id="tidemark-heading" shape={createPositionShape(position)}>
       <SymbolLayer
-        id="tidemark-position-arrow"
+        id="tidemark-heading-arrow"
         filter={['has', 'rotation']}
         style={{
           iconImage: getHeadingImageName(colors.text),

@@ -27,27 +27,31 @@ function Anchor({ point, children, ...accessibilityProps }) {
   );
 }
 
-function PositionSymbol({ position, point }) {
+function PositionDot({ point, isMoving }) {
   const { colors } = useTheme();
-  const headingDegrees = getTravelHeading(position);
   return (
     <Anchor point={point} role="img" aria-label="Your position">
       <View style={[styles.halo, { backgroundColor: colors.primary }]} />
-      {headingDegrees === null ? (
-        <View style={[styles.dot, { backgroundColor: colors.primary }]} />
-      ) : (
-        <Ionicons
-          name={HEADING_ICON.name}
-          size={MAP_STYLE.headingArrowSize}
-          color={colors.text}
-          style={{ transform: [{ rotate: `${headingDegrees - HEADING_ICON.bearingDegrees}deg` }] }}
-        />
-      )}
+      {!isMoving && <View style={[styles.dot, { backgroundColor: colors.primary }]} />}
     </Anchor>
   );
 }
 
-/** The grid map's markers, clusters and position. */
+function HeadingArrow({ point, headingDegrees }) {
+  const { colors } = useTheme();
+  return (
+    <Anchor point={point} aria-hidden>
+      <Ionicons
+        name={HEADING_ICON.name}
+        size={MAP_STYLE.headingArrowSize}
+        color={colors.text}
+        style={{ transform: [{ rotate: `${headingDegrees - HEADING_ICON.bearingDegrees}deg` }] }}
+      />
+    </Anchor>
+  );
+}
+
+/** The grid map's markers and clusters. The position's dot is under them, and its arrow above. */
 export default function GridSymbols({
   projection: { toScreenPoint },
   symbols,
@@ -55,8 +59,11 @@ export default function GridSymbols({
   position,
   onSymbolPress,
 }) {
+  const headingDegrees = position ? getTravelHeading(position) : null;
+  const isMoving = headingDegrees !== null;
   return (
     <>
+      {position && <PositionDot point={toScreenPoint(position)} isMoving={isMoving} />}
       {symbols.map((symbol) => (
         <Anchor
           key={symbol.key}
@@ -86,7 +93,7 @@ export default function GridSymbols({
           <MarkIcon kind={selectedMarker.kind} size={selectedMarkerSize} style={styles.outline} />
         </Anchor>
       )}
-      {position && <PositionSymbol position={position} point={toScreenPoint(position)} />}
+      {isMoving && <HeadingArrow point={toScreenPoint(position)} headingDegrees={headingDegrees} />}
     </>
   );
 }

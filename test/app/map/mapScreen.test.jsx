@@ -1,0 +1,311 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { DEFAULT_POSITION } from '../../../dev/simulator';
+import { createFakePlatform } from '../../fakes/createFakePlatform';
+import { createCatch } from '../../support/createCatch';
+import { createMark, createMooring, getCoordinatesAt } from '../../support/createMark';
+import { launchApp, openTab, runAndSettle, tap, typeText } from '../../support/launchApp';
+
+const getMapProps = () => screen.getByTestId('map').props;
+const getMarkerNames = () =>
+  getMapProps()
+    .markers.map((marker) => marker.name)
+    .sort();
+const fireMapEvent = (name, ...parameters) =>
+  runAndSettle(() => fireEvent(screen.getByTestId('map'), name, ...parameters));
+
+async function openMap({ marks = [], catches = [], ...simulatorState } = {}) {
+  const application = await launchApp(createFakePlatform(simulatorState));
+  const { services } = application;
+  await runAndSettle(async () => {
+    for (const mark of marks) await services.locations.save(mark);
+    for (const values of catches) await services.catches.save(createCatch(values));
+  });
+  await openTab('Map');
+  return application;
+}
+
+describe('marks', () => {
+  const LOG = {
+    marks: [createMark(), createMooring({ distanceKm: 3 })],
+    catches: [getCoordinatesAt(2)],
+  };
+
+  test('the map shows catches and locations', async () => {
+    await openMap(LOG);
+
+    expect(getMarkerNames()).toEqual(['Eastern ledge', 'Home pen', 'Snapper']);
+  });
+
+  test('filter chips limit the map to their kinds', async () => {
+    await openMap(LOG);
+
+    await tap('Catches');
+    await tap('Moorings');
+
+    expect(getMarkerNames()).toEqual(['Home pen', 'Snapper']);
+  });
+
+  test('an empty map says how to add a mark', async () => {
+    await openMap();
+
+    expect(screen.getByText(/Press and hold the map/)).toBeOnTheScreen();
+  });
+
+  test('a long press adds a mark at that point', async () => {
+    await openMap();
+
+    await fireMapEvent('longPress', { lat: -27.35, lon: 153.29 });
+    await typeText('Name', 'New ledge');
+    await tap('Save Waypoint');
+
+    expect(getMapProps().markers).toMatchObject([{ name: 'New ledge', lat: -27.35, lon: 153.29 }]);
+  });
+});
+
+describe('the sheet', () => {
+  test('shows the distance, the bearing and the catches nearby', async () => {
+    await openMap({ marks: [createMark({ distanceKm: 1.852 })], catches: [getCoordinatesAt(2)] });
+
+    await tap('Eastern ledge');
+
+    expect(screen.getByText('1.00 nm')).toBeOnTheScreen();
+    expect(screen.getByText('090°T')).toBeOnTheScreen();
+    expect(screen.getByText('Hotspot · 1 catch nearby')).toBeOnTheScreen();
+  });
+
+  test('Navigate Here starts a course to the mark', async () => {
+    await openMap({ marks: [createMark()] });
+
+    await tap('Eastern ledge');
+    await tap('Navigate Here');
+
+    const maps = screen.getAllByTestId('map', { includeHiddenElements: true });
+    const courseLines = maps.map((map) => map.props.courseLine).filter(Boolean);
+    expect(courseLines).toMatchObject([{ destination: getCoordinatesAt(1) }]);
+  });
+
+  test('lists the other marks at the same spot', async () => {
+    await openMap({ marks: [createMark()], catches: [getCoordinatesAt(1), getCoordinatesAt(1)] });
+
+    await tap('Eastern ledge');
+
+    expect(screen.getByText('2 more at this spot')).toBeOnTheScreen();
+  });
+
+  test('a mark that it would cover moves to the centre', async () => {
+    const coordinates = { lat: DEFAULT_POSITION.lat - 0.08, lon: DEFAULT_POSITION.lon };
+    await openMap({ marks: [createMark(coordinates)] });
+
+    await tap('Eastern ledge');
+
+    expect(getMapProps().camera.center).toMatchObject(coordinates);
+  });
+
+  test('closes on a press on open water', async () => {
+    await openMap({ marks: [createMark()] });
+    await tap('Eastern ledge');
+
+    await fireMapEvent('press', DEFAULT_POSITION);
+
+    expect(screen.queryByRole('button', { name: 'Details' })).toBeNull();
+  });
+
+  test('does not cover another tab', async () => {
+    await openMap({ marks: [createMark()] });
+    await tap('Eastern ledge');
+
+    await openTab('Fish');
+
+    expect(screen.queryByRole('button', { name: 'Details' })).toBeNull();
+  });
+});
+
+describe('the camera', () => {
+  test('opens on the latest mark when location is denied', async () => {
+    await openMap({ marks: [createMark({ distanceKm: 400 })], locationPermission: 'denied' });
+
+    expect(getMarkerNames()).toEqual(['Eastern ledge']);
+  });
+
+  test('does not follow later fixes', async () => {
+    const { platform } = await openMap();
+    const { camera } = getMapProps();
+
+    const position = { ...DEFAULT_POSITION, ...getCoordinatesAt(5) };
+    await runAndSettle(() => platform.simulator.setState({ position }));
+
+    expect(getMapProps().position).toMatchObject(position);
+    expect(getMapProps().camera).toBe(camera);
+  });
+
+  test('Show all marks fits a distant mark', async () => {
+    await openMap({ marks: [createMark(), createMooring({ distanceKm: 400 })] });
+
+    await tap('Show all marks');
+
+    expect(getMarkerNames()).toEqual(['Eastern ledge', 'Home pen']);
+  });
+
+  test('the GPS stops when the tab is left', async () => {
+    const { platform } = await openMap();
+
+    await openTab('More');
+
+    expect(platform.location.getWatchCount()).toBe(0);
+  });
+});
+
+describe('one-tap mark', () => {
+  test('saves the current position as a waypoint', async () => {
+    await openMap();
+
+    await tap('Mark my position');
+
+    const { lat, lon } = DEFAULT_POSITION;
+    expect(getMapProps().markers).toMatchObject([{ kind: 'location', lat, lon }]);
+  });
+
+  test('two quick taps save one mark', async () => {
+    await openMap();
+    const button = screen.getByRole('button', { name: 'Mark my position' });
+
+    await runAndSettle(() => [fireEvent.press(button), fireEvent.press(button)]);
+
+    expect(getMapProps().markers).toHaveLength(1);
+  });
+
+  test('waits for a new fix instead of saving an old one', async () => {
+    const oldFix = { ...DEFAULT_POSITION, timestamp: Date.now() - 60_000 };
+    const { platform } = await openMap({ position: oldFix });
+
+    await tap('Mark my position');
+    const position = { ...DEFAULT_POSITION, ...getCoordinatesAt(1) };
+    await runAndSettle(() => platform.simulator.setState({ position }));
+
+    expect(getMapProps().markers).toMatchObject([getCoordinatesAt(1)]);
+  });
+
+  test('warns of a poor fix', async () => {
+    await openMap({ position: { ...DEFAULT_POSITION, accuracyM: 240 } });
+
+    await tap('Mark my position');
+    await tap('Wait');
+
+    expect(getMapProps().markers).toEqual([]);
+  });
+
+  test('offers the form when location is denied', async () => {
+    await openMap({ locationPermission: 'denied' });
+
+    await tap('Mark my position');
+    await tap('Place it myself');
+
+    expect(screen.getByRole('heading', { name: 'Add Mark' })).toBeOnTheScreen();
+  });
+});
+
+describe('the choice of map', () => {
+  const layOutMap = () =>
+    runAndSettle(() =>
+      fireEvent(screen.getByTestId('map-frame'), 'layout', {
+        nativeEvent: { layout: { width: 390, height: 600 } },
+      }),
+    );
+
+  test('a style that fails to load gives the grid, with the marks', async () => {
+    await openMap({ marks: [createMark()] });
+    await layOutMap();
+
+    await fireMapEvent('loadError');
+
+    expect(screen.getByTestId('grid-map')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Eastern ledge, Hotspot' })).toBeOnTheScreen();
+  });
+
+  test('the detailed map returns when the phone reconnects', async () => {
+    const { platform } = await openMap();
+    await fireMapEvent('loadError');
+
+    await runAndSettle(() => platform.simulator.setState({ isOnline: true }));
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
+  });
+
+  test('a satellite style that fails to load gives the plain style', async () => {
+    await openMap();
+    await tap('Show satellite view');
+    expect(getMapProps().isSatellite).toBe(true);
+
+    await fireMapEvent('loadError');
+
+    expect(getMapProps().isSatellite).toBe(false);
+  });
+
+  test('choosing the grid map in More removes the Mapbox map', async () => {
+    await openMap();
+    await layOutMap();
+
+    await openTab('More');
+    await tap(/^Maps/);
+    await tap(/^Grid map/, 'radio');
+    await openTab('Map');
+
+    expect(screen.queryByTestId('map', { includeHiddenElements: true })).toBeNull();
+    expect(screen.getByTestId('grid-map')).toBeOnTheScreen();
+  });
+});
+
+describe('offline areas', () => {
+  async function startAreaDownload() {
+    const application = await openMap({ isOnline: true });
+    const download = {};
+    const { offlineAreas } = application.platform.maps;
+    jest
+      .spyOn(offlineAreas, 'downloadArea')
+      .mockImplementationOnce(
+        (area, onProgress) =>
+          new Promise((_, reject) => Object.assign(download, { onProgress, reject })),
+      );
+    await tap('Save this area for offline');
+    await typeText('Area name', 'Mud Island');
+    await tap('Save Area');
+    return download;
+  }
+
+  test('a download shows its progress', async () => {
+    const download = await startAreaDownload();
+
+    await runAndSettle(() => download.onProgress(0.42));
+
+    expect(screen.getByText('Saving… 42%')).toBeOnTheScreen();
+  });
+
+  test('a failed download can be resumed', async () => {
+    const download = await startAreaDownload();
+    await runAndSettle(() => download.reject(new Error('Network unreachable')));
+    await tap('OK');
+
+    await tap('Resume');
+
+    expect(await screen.findByText(/^7 × 11 nm · 24 MB/)).toBeOnTheScreen();
+  });
+
+  test('deleting an area during its download reports no failure', async () => {
+    const download = await startAreaDownload();
+
+    await tap('Delete Mud Island');
+    await tap('Delete');
+    await runAndSettle(() => download.reject(new Error('Cancelled')));
+
+    expect(screen.getByText('No saved areas yet')).toBeOnTheScreen();
+  });
+
+  test('an area past the limit is refused with the limit', async () => {
+    await openMap({ locationPermission: 'denied' });
+
+    await tap('Save this area for offline');
+
+    expect(screen.getByText(/no more than 60 nm each way/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,111 @@
+import { expect, test } from '../support/preview';
+
+const PHOTO_PATH = 'assets/brand/icon.png';
+
+async function openMapTab(phone, simulatorState) {
+  await phone.launch(simulatorState);
+  await phone.loadSampleData();
+  await phone.openTab('Map');
+  await expect(phone.page.getByTestId('map-land')).toHaveAttribute('d', /^M/, { timeout: 60_000 });
+}
+
+// The map hit-tests its own symbols, which take no pointer events.
+const tapSymbol = (phone, name) => phone.getControl(name).first().click({ force: true });
+
+test('Map tab', async ({ phone }) => {
+  await openMapTab(phone);
+  await phone.tap('Zoom out');
+  await phone.capture('map-home');
+  await phone.tap('Hotspots');
+  await tapSymbol(phone, 'Coffee rock, Hotspot');
+  await phone.capture('map-sheet');
+  await phone.tap('Details');
+  await phone.capture('mark-detail');
+  await phone.getControl('Delete Hotspot').scrollIntoViewIfNeeded();
+  await phone.capture('mark-detail-nearby');
+  await phone.tap(/^See all/);
+  await phone.capture('marks-around');
+  await phone.tap('Back');
+  await phone.tap('Delete Hotspot');
+  await phone.capture('mark-delete');
+});
+
+test('Map tab with no marks and location denied', async ({ phone }) => {
+  await phone.launch({ locationPermission: 'denied' });
+  await phone.openTab('Map');
+  await expect(phone.page.getByTestId('map-land')).toHaveAttribute('d', /^M/, { timeout: 60_000 });
+  await phone.capture('map-empty');
+  await phone.tap('Show my position');
+  await phone.capture('map-location-denied');
+  await phone.tap('Not now');
+  await phone.tap('Save this area for offline');
+  await phone.capture('map-area-too-large');
+  await phone.tap('Close');
+  await phone.tap('Add a mark');
+  await phone.tap('Save Waypoint');
+  await phone.capture('mark-form-location-denied');
+});
+
+test('Offline areas', async ({ phone }) => {
+  await openMapTab(phone);
+  await phone.tap('Save this area for offline');
+  await phone.typeText('Area name', 'Mud Island');
+  await phone.capture('map-save-area');
+  await phone.tap('Save Area');
+  await phone.capture('map-settings-downloading');
+  await expect(phone.getText(/24 MB/)).toBeVisible({ timeout: 20_000 });
+  await phone.capture('map-settings');
+  await phone.tap('Back');
+  await phone.tap('Save this area for offline');
+  await phone.tap('Save Area');
+  await phone.simulate({ isOnline: false });
+  await phone.tap('OK');
+  await phone.capture('map-settings-stopped');
+});
+
+test('Mark forms', async ({ phone }) => {
+  await openMapTab(phone);
+  await phone.openTab('Boat');
+  await phone.tap('Save Obstacle');
+  await phone.capture('mark-form-obstacle');
+  await phone.tap('Close');
+  await phone.tap('Save Mooring');
+  await phone.capture('mark-form-mooring');
+  await phone.tap(/^GPS ±/);
+  await phone.tap('Pin on map');
+  await phone.capture('pin-on-map');
+  await phone.tap('Use This Position');
+  await phone.typeText('Name', 'Weekend buoy');
+  await phone.typeText('Depth', '5.5');
+  await phone.chooseFile('Library', PHOTO_PATH);
+  await phone.chooseFile('Library', PHOTO_PATH);
+  await expect(phone.getControl('Remove photo 2')).toBeVisible();
+  await phone.capture('mark-form-mooring-photos');
+  await phone.tap('Save Mooring');
+  await phone.tap('Moorings');
+  await phone.tap(/Weekend buoy/);
+  await phone.capture('mooring-detail');
+});
+
+test('Moorings and Choose Area', async ({ phone }) => {
+  await phone.launch();
+  await phone.openTab('Boat');
+  await phone.tap('Moorings');
+  await phone.capture('moorings-empty');
+  await phone.loadSampleData();
+  await phone.capture('moorings');
+  await phone.tap('Choose Area', 'tab');
+  await phone.capture('choose-area-saved');
+  await phone.tap('Map', 'tab');
+  await phone.capture('choose-area-map');
+  await phone.tap('Coordinates', 'tab');
+  await phone.typeText('Latitude and longitude', '27 61 S 153 10 E');
+  await phone.tap('Use This Area');
+  await phone.capture('choose-area-coordinates');
+  await phone.typeText('Latitude and longitude', '27 05 S 153 20 E');
+  await phone.tap('Use This Area');
+  await phone.capture('moorings-area-empty');
+  await phone.simulate({ locationPermission: 'denied' });
+  await phone.tap('Near Me', 'tab');
+  await phone.capture('moorings-location-denied');
+});
