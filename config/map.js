@@ -25,7 +25,7 @@ export const CAMERA_ANIMATION_MS = 300;
 const createCamera = (lat, lon, zoom) => ({ center: { lat, lon }, zoom });
 
 const REGION_CAMERAS = {
-  'AU-QLD': createCamera(-21, 149.5, 4.2),
+  'AU-QLD': createCamera(-19.8, 149.3, 4.7),
   'AU-NSW': createCamera(-33, 151, 5),
   'AU-ACT': createCamera(-35.4, 149.8, 6.5),
   'AU-VIC': createCamera(-38, 145.4, 5),

@@ -37,9 +37,7 @@ function MapNotice({ markersQuery, hasNoMarks }) {
     );
   }
   return (
-    hasNoMarks && (
-      <Banner message="No marks yet. Press and hold the map to add one." style={styles.notice} />
-    )
+    hasNoMarks && <Banner message="Press and hold the map to add a mark." style={styles.notice} />
   );
 }
 

@@ -36,7 +36,7 @@ function MarkFacts({ location }) {
       <DetailRow
         icon="location-outline"
         label="Position"
-        value={`${formatLatitude(lat)}\n${formatLongitude(lon)}`}
+        value={`${formatLatitude(lat)}  ${formatLongitude(lon)}`}
       />
       {mooring && (
         <DetailRow icon="boat-outline" label="Type" value={capitalizeText(mooring.type)} />

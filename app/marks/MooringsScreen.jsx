@@ -9,6 +9,7 @@ import MarkRow from '../../components/marks/MarkRow';
 import RowList from '../../components/RowList';
 import Screen from '../../components/Screen';
 import { usePagedLogQuery } from '../../context/queries';
+import { useListOrigin } from '../../context/useListOrigin';
 import { NEAR_MOORING_RADIUS_KM } from '../../domain/marks';
 
 const kinds = ['mooring'];
@@ -17,7 +18,8 @@ const kinds = ['mooring'];
 export default function MooringsScreen({ navigation }) {
   const [isShowingAll, setIsShowingAll] = useState(true);
   const areaState = useArea({ shouldPrompt: !isShowingAll });
-  const origin = isShowingAll ? areaState.position : areaState.center;
+  const listOrigin = useListOrigin();
+  const origin = isShowingAll ? listOrigin : areaState.center;
   const maxRadiusKm = isShowingAll ? undefined : NEAR_MOORING_RADIUS_KM;
   const needsArea = !isShowingAll && !origin;
 

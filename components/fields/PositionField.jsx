@@ -79,6 +79,7 @@ export default function PositionField({ name = 'position', isRequired = false })
       valueColor={coordinates ? 'text' : 'textMuted'}
       needsAttention={hasError || hasGpsProblem || hasPoorAccuracy(input)}
     >
+      {!latError && !lonError && <FieldError message={fieldState.error?.message} />}
       {isFromGps && (
         <GpsNotice input={input} status={gps.status} onRequestAccess={gps.requestAccess} />
       )}
@@ -107,7 +108,6 @@ export default function PositionField({ name = 'position', isRequired = false })
         errors={hasError ? { latError, lonError } : null}
         onChange={onChange}
       />
-      {!latError && !lonError && <FieldError message={fieldState.error?.message} />}
     </ExpandableRow>
   );
 }

@@ -10,10 +10,10 @@ const LONGITUDE_LABEL_CLEARANCE = 24;
 /** The zoom buttons and the satellite toggle, at the top right of a map. */
 export default function MapControls({ implementation, top, onZoom }) {
   const styles = useStyles(createStyles);
-  const { hasSatellite, isSatellite, toggleSatellite, canRetry, retry } = implementation;
+  const { isGridMap, isSatellite, toggleSatellite, canRetry, retry } = implementation;
   return (
     <View style={[styles.controls, { top: top + LONGITUDE_LABEL_CLEARANCE }]}>
-      {hasSatellite && (
+      {!isGridMap && (
         <MapButton
           icon={isSatellite ? 'map-outline' : 'earth-outline'}
           accessibilityLabel={isSatellite ? 'Show plain map' : 'Show satellite view'}

@@ -42,7 +42,10 @@ import useMapImplementation from './useMapImplementation';
 
 const NO_ITEMS = [];
 const NO_PADDING = {};
+// Without it, a region with no coastline data would look like open water.
+const NO_LAND_NOTE = 'No land outlines saved for this area';
 
+/** Returns the downloaded land in and around `viewport`, or undefined until it is read. */
 function useLand(viewport) {
   const bounds = viewport && getPrefetchBounds(viewport.bounds);
   const query = useReferenceQuery(
@@ -51,7 +54,7 @@ function useLand(viewport) {
     // Structural sharing would compare every vertex.
     { enabled: bounds !== null, placeholderData: keepPreviousData, structuralSharing: false },
   );
-  return query.data ?? NO_ITEMS;
+  return query.data;
 }
 
 /** Holds the latest camera from the screen or a zoom button. A removed `camera` moves nothing. */
@@ -91,6 +94,7 @@ export default function MapView({
   const [size, setSize] = useState(null);
   const [viewport, setViewport] = useState(null);
   const land = useLand(viewport);
+  const isLandMissing = implementation.isGridMap && land?.length === 0;
   const { activeCamera, isFromButton, setButtonCamera } = useActiveCamera(camera);
 
   function handleZoom(step) {
@@ -124,7 +128,7 @@ export default function MapView({
         markers={markers}
         zones={zones}
         track={track}
-        land={land}
+        land={land ?? NO_ITEMS}
         padding={padding}
         size={size}
         camera={activeCamera}
@@ -135,7 +139,11 @@ export default function MapView({
       />
       {isInteractive && viewport && (
         <>
-          <ScaleBar viewport={viewport} bottom={padding.bottom ?? 0} />
+          <ScaleBar
+            viewport={viewport}
+            bottom={padding.bottom ?? 0}
+            note={isLandMissing ? NO_LAND_NOTE : null}
+          />
           <MapControls implementation={implementation} top={padding.top ?? 0} onZoom={handleZoom} />
         </>
       )}

@@ -6,7 +6,7 @@ import Card from '../Card';
 import Touchable from '../Touchable';
 import MapView from './MapView';
 
-const ZOOM = 11.5;
+const ZOOM = 10.5;
 
 /**
  * A card with a still map of one marker.

@@ -47,9 +47,12 @@ export default function PinMap({ initialCoordinates, confirmLabel, onConfirm }) 
       </View>
       <View style={styles.footer}>
         <View>
-          <AppText variant="strong" style={styles.centered}>
-            {center ? `${formatLatitude(center.lat)}  ${formatLongitude(center.lon)}` : ' '}
-          </AppText>
+          {center && (
+            <View style={styles.coordinates}>
+              <AppText variant="strong">{formatLatitude(center.lat)}</AppText>
+              <AppText variant="strong">{formatLongitude(center.lon)}</AppText>
+            </View>
+          )}
           <AppText variant="secondary" color="textMuted" style={styles.centered}>
             Tap or drag the map to move the pin.
           </AppText>
@@ -75,5 +78,11 @@ const createStyles = (colors) =>
     },
     locateButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
     footer: { padding: spacing.lg, gap: spacing.md, backgroundColor: colors.surface },
+    coordinates: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      columnGap: spacing.md,
+    },
     centered: { textAlign: 'center' },
   });

@@ -6,31 +6,35 @@ import { useStyles } from '../../context/ThemeContext';
 import { getScaleBar } from '../../domain/map/scaleBar';
 import AppText from '../AppText';
 
-/** The scale at the centre of `viewport`, at the bottom left of a map. */
-export default function ScaleBar({ viewport, bottom }) {
+/**
+ * The scale at the centre of `viewport`, at the bottom left of a map.
+ * @param {string | null} note Shown above the bar.
+ */
+export default function ScaleBar({ viewport, bottom, note }) {
   const styles = useStyles(createStyles);
   const { width, label } = getScaleBar(viewport, useUnits());
   return (
-    <View style={[styles.bar, { width, bottom: bottom + spacing.md }]}>
-      <View style={[StyleSheet.absoluteFill, styles.backing]} />
-      <AppText variant="caption" aria-label={`Scale: ${label}`} allowFontScaling={false}>
-        {label}
-      </AppText>
+    <View style={[styles.corner, { bottom: bottom + spacing.md }]}>
+      {note && (
+        <AppText variant="caption" color="textMuted" allowFontScaling={false} style={styles.note}>
+          {note}
+        </AppText>
+      )}
+      <View accessible role="img" aria-label={`Scale: ${label}`} style={[styles.bar, { width }]}>
+        <View style={[StyleSheet.absoluteFill, styles.backing]} />
+        <AppText aria-hidden variant="caption" allowFontScaling={false}>
+          {label}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    bar: {
-      position: 'absolute',
-      left: spacing.lg,
-      paddingLeft: spacing.xs,
-      borderWidth: 1,
-      borderTopWidth: 0,
-      borderColor: colors.text,
-      pointerEvents: 'none',
-    },
+    corner: { position: 'absolute', left: spacing.lg, gap: spacing.xs, pointerEvents: 'none' },
+    note: { backgroundColor: colors.mapWater },
+    bar: { paddingLeft: spacing.xs, borderWidth: 1, borderTopWidth: 0, borderColor: colors.text },
     // Keeps the label readable over satellite imagery.
     backing: { backgroundColor: colors.mapWater, opacity: 0.7 },
   });

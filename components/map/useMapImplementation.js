@@ -24,7 +24,7 @@ export default function useMapImplementation() {
   return {
     Component,
     isSatellite,
-    hasSatellite: Component !== GridMap,
+    isGridMap: Component === GridMap,
     canRetry: hasFailed && !prefersGridMap,
     toggleSatellite: () => setIsSatellite(!isSatellite),
     retry: () => setHasFailed(false),

@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 
 import { MARKER_FOREGROUND_COLOR, MARKER_KINDS } from '../../config/markKinds';
+import Icon from '../Icon';
 
 /**
  * The coloured disc and glyph of a kind of mark, the same in lists and on the grid map.
@@ -14,14 +14,13 @@ export default function MarkIcon({ kind, size = 40, style }) {
   const { icon, color } = MARKER_KINDS[kind];
   return (
     <View
-      aria-hidden
       style={[
         styles.disc,
         { width: size, height: size, borderRadius: size / 2, backgroundColor: color },
         style,
       ]}
     >
-      <Ionicons name={icon} size={size / 2} color={MARKER_FOREGROUND_COLOR} />
+      <Icon name={icon} size={size / 2} color={MARKER_FOREGROUND_COLOR} />
     </View>
   );
 }

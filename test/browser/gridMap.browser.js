@@ -42,7 +42,7 @@ test('a mark follows a drag that is long enough to redraw the map', async ({ pho
 
 test('a pinch zooms in', async ({ phone }) => {
   await openMapWithMark(phone);
-  await expect(phone.getText('1 nm')).toBeVisible();
+  await expect(phone.getControl('Scale: 2 nm', 'img')).toBeVisible();
 
   const frames = Array.from({ length: 12 }, (_, index) => [
     { id: 0, x: START.x, y: START.y - 25 - index * 15 },
@@ -50,7 +50,7 @@ test('a pinch zooms in', async ({ phone }) => {
   ]);
   await performTouch(phone.page, frames);
 
-  await expect(phone.getText(/^0\.[25] nm$/)).toBeVisible();
+  await expect(phone.getControl(/^Scale: 0\.[25] nm$/, 'img')).toBeVisible();
 });
 
 test('a long press opens the form for a mark at that point', async ({ phone }) => {

@@ -1,3 +1,4 @@
+import { DEFAULT_POSITION } from '../../dev/simulator';
 import { expect, test } from '../support/preview';
 
 const PHOTO_PATH = 'assets/brand/icon.png';
@@ -46,6 +47,16 @@ test('Map tab with no marks and location denied', async ({ phone }) => {
   await phone.capture('mark-form-location-denied');
 });
 
+test('Marks at one spot, outside the coastline data', async ({ phone }) => {
+  await phone.launch({ position: { ...DEFAULT_POSITION, lat: -33.84, lon: 151.3 } });
+  await phone.openTab('Map');
+  await phone.tap('Mark my position');
+  await expect(phone.getControl(/, Waypoint$/)).toBeVisible();
+  await phone.tap('Mark my position');
+  await tapSymbol(phone, '2 marks');
+  await phone.capture('map-sheet-same-spot');
+});
+
 test('Offline areas', async ({ phone }) => {
   await openMapTab(phone);
   await phone.tap('Save this area for offline');
@@ -85,6 +96,11 @@ test('Mark forms', async ({ phone }) => {
   await phone.tap('Moorings');
   await phone.tap(/Weekend buoy/);
   await phone.capture('mooring-detail');
+  await phone.tap('Edit');
+  await phone.capture('mark-form-edit');
+  await phone.tap('Close');
+  await phone.tap('Show Weekend buoy on the map');
+  await phone.capture('mark-map');
 });
 
 test('Moorings and Choose Area', async ({ phone }) => {
@@ -108,4 +124,8 @@ test('Moorings and Choose Area', async ({ phone }) => {
   await phone.simulate({ locationPermission: 'denied' });
   await phone.tap('Near Me', 'tab');
   await phone.capture('moorings-location-denied');
+  await phone.simulate({ position: null, locationPermission: 'granted' });
+  await phone.tap('Near Me', 'tab');
+  await expect(phone.getText('No GPS fix yet')).toBeVisible();
+  await phone.capture('moorings-no-fix');
 });

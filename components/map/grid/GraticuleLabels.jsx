@@ -7,7 +7,7 @@ import { TILE_SIZE, toWorldPoint } from '../../../domain/map/projection';
 
 const LABEL_HEIGHT = 16;
 const LABEL_GAP = 4;
-const SCALE_BAR_CLEARANCE = 48;
+const SCALE_BAR_CLEARANCE = 52;
 
 /** A label that slides along one edge of the map with its line, and hides outside min..max. */
 function EdgeLabel({ text, axis, worldValue, liveCamera, length, min, max, style }) {
@@ -24,6 +24,7 @@ function EdgeLabel({ text, axis, worldValue, liveCamera, length, min, max, style
   });
   return (
     <Animated.Text
+      aria-hidden
       allowFontScaling={false}
       style={[styles.label, { color: colors.textMuted }, style, animatedStyle]}
     >
@@ -36,7 +37,7 @@ function EdgeLabel({ text, axis, worldValue, liveCamera, length, min, max, style
 export default function GraticuleLabels({ graticule, liveCamera, size, padding }) {
   const { top = 0, bottom = 0 } = padding;
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       {graticule.meridians.map(({ lon, label }) => (
         <EdgeLabel
           key={label}

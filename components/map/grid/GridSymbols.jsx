@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { HEADING_ICON, MAP_STYLE } from '../../../config/map';
@@ -6,6 +5,7 @@ import { CLUSTER_COLOR, MARKER_FOREGROUND_COLOR, MARKER_KINDS } from '../../../c
 import { useTheme } from '../../../context/ThemeContext';
 import { formatClusterCount } from '../../../domain/map/clusters';
 import { getTravelHeading } from '../../../domain/map/heading';
+import Icon from '../../Icon';
 import MarkIcon from '../../marks/MarkIcon';
 
 const { markerSize, selectedMarkerSize, positionSize, positionHaloSize } = MAP_STYLE;
@@ -38,13 +38,12 @@ function PositionDot({ point, isMoving }) {
 }
 
 function HeadingArrow({ point, headingDegrees }) {
-  const { colors } = useTheme();
   return (
     <Anchor point={point} aria-hidden>
-      <Ionicons
+      <Icon
         name={HEADING_ICON.name}
         size={MAP_STYLE.headingArrowSize}
-        color={colors.text}
+        color="text"
         style={{ transform: [{ rotate: `${headingDegrees - HEADING_ICON.bearingDegrees}deg` }] }}
       />
     </Anchor>
@@ -75,7 +74,7 @@ export default function GridSymbols({
         >
           {symbol.count > 1 ? (
             <View style={[styles.outline, styles.cluster]}>
-              <Text allowFontScaling={false} style={styles.count}>
+              <Text aria-hidden allowFontScaling={false} style={styles.count}>
                 {formatClusterCount(symbol.count)}
               </Text>
             </View>

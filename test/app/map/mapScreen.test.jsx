@@ -223,6 +223,14 @@ describe('the choice of map', () => {
     expect(screen.getByRole('button', { name: 'Eastern ledge, Hotspot' })).toBeOnTheScreen();
   });
 
+  test('the grid map says when it has no land outlines', async () => {
+    await openMap();
+
+    await fireMapEvent('loadError');
+
+    expect(screen.getByText('No land outlines saved for this area')).toBeOnTheScreen();
+  });
+
   test('the detailed map returns when the phone reconnects', async () => {
     const { platform } = await openMap();
     await fireMapEvent('loadError');
