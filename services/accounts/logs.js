@@ -4,10 +4,18 @@ import { mergeNewerRecords } from '../sync/mergeRecords';
 
 const COPY_BATCH_SIZE = 500;
 
-/** Returns the number of live records of each type. */
+// Photos and moorings stay live when their owner is deleted.
+const OWNER_CONDITIONS = {
+  photo: `EXISTS (SELECT 1 FROM catches WHERE id = photos.ownerId AND deleted = 0
+    UNION ALL SELECT 1 FROM locations WHERE id = photos.ownerId AND deleted = 0)`,
+  mooring: 'EXISTS (SELECT 1 FROM locations WHERE id = moorings.id AND deleted = 0)',
+};
+
+/** Returns the number of records of each type that the user can see. */
 export function countLiveRecords(database) {
   const columns = RECORD_TYPES.map(
-    (type) => `(SELECT count(*) FROM ${TABLES[type].name} WHERE deleted = 0) AS "${type}"`,
+    (type) => `(SELECT count(*) FROM ${TABLES[type].name}
+      WHERE deleted = 0 AND ${OWNER_CONDITIONS[type] ?? 'TRUE'}) AS "${type}"`,
   );
   return database.getFirst(`SELECT ${columns.join(', ')}`);
 }

@@ -4,8 +4,15 @@ import { TABLES, upsertRecords } from '../records/tables';
 import { createTombstone } from './mergeRecords';
 
 export const RETENTION_DAYS = 30;
-const PHOTO_OWNER_TYPES = ['catch', 'location'];
-const HAS_OWNER_IN_LIST = 'ownerId IN (SELECT value FROM json_each(?))';
+
+// Records that stay live when their owner is deleted, and are purged with it: [type, owner column].
+const DEPENDENTS_BY_OWNER_TYPE = {
+  catch: [['photo', 'ownerId']],
+  location: [
+    ['photo', 'ownerId'],
+    ['mooring', 'id'],
+  ],
+};
 
 /** Deletes the files of photos that are now tombstones. A crash leaves the rest for the next call. */
 export async function deletePurgedPhotoFiles(database, files) {
@@ -19,7 +26,7 @@ export async function deletePurgedPhotoFiles(database, files) {
 }
 
 /**
- * Replaces records deleted more than RETENTION_DAYS ago, and their photos, with tombstones. Only
+ * Replaces records deleted more than RETENTION_DAYS ago, and their dependents, with tombstones. Only
  * for a log with no account: any other receives its tombstones from the server.
  */
 export async function purgeDeletedRecords({ database, records, clock }, files) {
@@ -37,8 +44,9 @@ export async function purgeDeletedRecords({ database, records, clock }, files) {
     let recordCount = 0;
     for (const type of RECORD_TYPES) {
       const ids = await purgeRecords(type, 'deleted = 1 AND updatedAt <= ?', cutoff);
-      if (ids.length > 0 && PHOTO_OWNER_TYPES.includes(type)) {
-        await purgeRecords('photo', HAS_OWNER_IN_LIST, JSON.stringify(ids));
+      for (const [dependentType, column] of DEPENDENTS_BY_OWNER_TYPE[type] ?? []) {
+        const hasPurgedOwner = `${column} IN (SELECT value FROM json_each(?))`;
+        await purgeRecords(dependentType, hasPurgedOwner, JSON.stringify(ids));
       }
       recordCount += ids.length;
     }

@@ -13,7 +13,7 @@ const FAILURES_BEFORE_ERROR = 3;
  * @typedef {{ stage: 'push' | 'pull' | 'upload' | 'download', completedCount: number,
  *   totalCount: number }} Progress
  * @typedef {{ phase: 'idle' | 'syncing' | 'offline' | 'failed', progress?: Progress,
- *   error?: Error }} SyncStatus
+ *   error?: Error, isRetrying?: boolean }} SyncStatus A failure's phase stays while it is retried.
  */
 
 /**
@@ -33,6 +33,7 @@ export function startSyncEngine({ platform, api, log, token, onStatusChange, onT
   let isRequested = false;
   let shouldClearRejections = true;
   let failureCount = 0;
+  let failureStatus = null;
   let activeRun = null;
   let timeoutId;
   let closeNotifications = null;
@@ -68,12 +69,13 @@ export function startSyncEngine({ platform, api, log, token, onStatusChange, onT
       return;
     }
     isRequested = false;
-    onStatusChange(isOfflineError(error) ? { phase: 'offline' } : { phase: 'failed', error });
+    failureStatus = isOfflineError(error) ? { phase: 'offline' } : { phase: 'failed', error };
+    onStatusChange(failureStatus);
     scheduleSync(getRetryDelayMs(failureCount));
   }
 
   async function runSync() {
-    onStatusChange({ phase: 'syncing' });
+    onStatusChange(failureStatus ? { ...failureStatus, isRetrying: true } : { phase: 'syncing' });
     try {
       if (shouldClearRejections) {
         shouldClearRejections = false;
@@ -88,6 +90,7 @@ export function startSyncEngine({ platform, api, log, token, onStatusChange, onT
         shouldYield: () => isRequested,
       });
       failureCount = 0;
+      failureStatus = null;
       if (!isRequested) onStatusChange({ phase: 'idle' });
     } catch (error) {
       if (!signal.aborted) await handleFailure(error);

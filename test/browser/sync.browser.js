@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createCatch } from '../support/createCatch';
 import { createPhotoFile } from '../support/createPhotoFile';
 import { createPhone, expect, test } from '../support/preview';
 import { signIn } from '../support/previewAccount';
@@ -47,4 +48,26 @@ test('a catch and its photo reach a second phone, and so does its deletion', asy
     await expect(secondPhone.getText('No catches yet')).toBeVisible();
   });
   await secondContext.close();
+});
+
+test('a catch logged while signed out joins the account that returns', async ({ phone, page }) => {
+  const email = `${randomUUID()}@example.com`;
+  const saveCatch = (speciesName) =>
+    page.evaluate(
+      (values) => window.preview.services.catches.save(values),
+      createCatch({ speciesName }),
+    );
+  await phone.launch();
+  await saveCatch('Bream');
+  await signIn(phone, email);
+  await phone.tap(/^Account/);
+  await phone.tap('Sign out');
+  await phone.tap('Sign out');
+  await phone.getText('Your log is only on this phone').waitFor();
+  await saveCatch('Tailor');
+
+  await signIn(phone, email);
+
+  await phone.relaunch();
+  await expect(page.getByTestId('catch-row')).toHaveCount(2);
 });

@@ -68,7 +68,7 @@ test('backup states', async ({ phone, page }) => {
 
   await page.evaluate(async () => {
     const { database, records } = window.preview.services;
-    const reason = 'Your backup storage is full. Delete some old photos, then retry.';
+    const reason = 'Your backup storage is full. Deleted photos free their space after 30 days.';
     await database.run("UPDATE catches SET syncState = 'error', syncError = ? WHERE rowid = 1", [
       reason,
     ]);

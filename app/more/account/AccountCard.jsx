@@ -8,14 +8,17 @@ import IconCircle from '../../../components/IconCircle';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import { spacing } from '../../../config/theme';
-import { useAppStore } from '../../../context/AppContext';
+import { useAppStore, usePlatform } from '../../../context/AppContext';
 import SyncStatus from './SyncStatus';
 
 /** The account section of More: an invitation to sign in, or the account and its backup. */
 export default function AccountCard() {
   const navigation = useNavigation();
   const email = useAppStore('account', (account) => account.email);
+  const { serverUrl } = usePlatform();
 
+  // A build with no server address has nothing to sign in to.
+  if (!serverUrl) return null;
   if (email !== null) {
     return (
       <RowGroup>

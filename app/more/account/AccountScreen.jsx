@@ -33,7 +33,7 @@ function createSignOutDialog(email, unsyncedText) {
       }
     : {
         title: 'Sign out?',
-        message: `Your log is backed up. It will be hidden on this phone until you sign in again as ${email}.`,
+        message: `Nothing is deleted. Your log will be hidden on this phone until you sign in again as ${email}.`,
         confirmLabel: 'Sign out',
       };
 }

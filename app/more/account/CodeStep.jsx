@@ -6,7 +6,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import TextField from '../../../components/fields/TextField';
 import Screen from '../../../components/Screen';
-import { typography } from '../../../config/theme';
+import { sizes, spacing, typography } from '../../../config/theme';
 import { useServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { describeAccountError } from '../../../services/accounts/accountErrors';
@@ -83,28 +83,32 @@ export default function CodeStep({ email, isSigningIn, onVerified, onChangeEmail
       footer={<Button label="Continue" isLoading={isBusy} onPress={() => submitCode(code)} />}
     >
       <StepIntroduction icon="mail-outline" title="Check your email">
-        We sent a code to <AppText variant="strong">{email}</AppText>. It works for 10 minutes.
+        We sent a code to{'\n'}
+        <AppText variant="strong">{email}</AppText>
       </StepIntroduction>
       <TextField
         label="6-digit code"
         value={code}
         error={errorMessage}
-        hint="Not there? Look in your junk folder."
+        hint="It works for 10 minutes. Not there? Look in your junk folder."
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
         inputStyle={styles.codeInput}
         onChangeText={handleTextChange}
       />
-      <Button
-        label={
-          secondsUntilResend > 0 ? `Send a new code in ${secondsUntilResend} s` : 'Send a new code'
-        }
-        variant="secondary"
-        isDisabled={secondsUntilResend > 0}
-        isLoading={resending.isPending}
-        onPress={resending.mutate}
-      />
+      {secondsUntilResend > 0 ? (
+        <AppText color="textMuted" style={styles.countdown}>
+          You can ask for a new code in {secondsUntilResend} s
+        </AppText>
+      ) : (
+        <Button
+          label="Send a new code"
+          variant="secondary"
+          isLoading={resending.isPending}
+          onPress={resending.mutate}
+        />
+      )}
       {onChangeEmail && (
         <Button label="Use a different email" variant="text" onPress={onChangeEmail} />
       )}
@@ -113,5 +117,6 @@ export default function CodeStep({ email, isSigningIn, onVerified, onChangeEmail
 }
 
 const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.button, paddingTop: spacing.lg, textAlign: 'center' },
   codeInput: { ...typography.tabTitle, minHeight: 60, letterSpacing: 10, textAlign: 'center' },
 });

@@ -67,7 +67,7 @@ export default function EmailStep({ initialEmail, isReauthentication, onCodeSent
         <AppText variant="secondary" color="textMuted">
           {isReauthentication
             ? 'To use another email, sign out first in More, under Account.'
-            : 'No password needed. New to Tidemark? This creates your account. What you’ve logged on this phone joins it.'}
+            : 'No password needed. If you’re new, this creates your account. Everything you’ve logged on this phone comes with you.'}
         </AppText>
       </Screen>
     </FormProvider>

@@ -69,7 +69,7 @@ export default function SyncStatus({ hasSyncNow = false }) {
           label={canRetry ? 'Retry' : 'Sync now'}
           icon="refresh-outline"
           variant="secondary"
-          isLoading={isRetrying}
+          isLoading={isRetrying || status.isRetrying}
           onPress={retry}
         />
       )}

@@ -54,6 +54,7 @@ class ServerProcess:
         self._process.wait()
 
     def create_client(self):
+        # There is no TLS on loopback, and loading the CA bundle for each of 200 clients is slow.
         return httpx.Client(base_url=self.url, timeout=60, trust_env=False, verify=False)
 
     def get_peak_memory_megabytes(self):

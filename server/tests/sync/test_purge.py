@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import select
 
-from tests.phone import LATER, create_image, create_location, create_tombstone
+from tests.phone import LATER, create_image, create_location, create_record, create_tombstone
 from tidemark.auth.models import User
 from tidemark.jobs import delete_expired_data
 from tidemark.sync.models import CONTENT_TABLES
@@ -69,6 +69,16 @@ def test_purge_includes_the_live_photos_of_a_purged_owner(phone, run_job_after):
 
     assert phone.download(orphaned_photo).status_code == 404
     assert phone.download(live_photo).status_code == 200
+
+
+def test_purge_includes_the_mooring_of_a_purged_location(phone, run_job_after):
+    location = create_location(kind="mooring", deleted=True)
+    mooring = create_record(id=location["id"], locationId=location["id"], type="buoy", depthM=4)
+    phone.push(location=[location], mooring=[mooring])
+
+    run_job_after(days=30)
+
+    assert phone.pull_all("mooring") == [create_tombstone(mooring)]
 
 
 def test_file_uploaded_after_its_tombstone_is_not_deleted(phone, run_job_after):

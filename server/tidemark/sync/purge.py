@@ -10,12 +10,11 @@ from sqlalchemy.orm import aliased
 from tidemark.auth.models import User
 from tidemark.database import Database
 from tidemark.sync.models import CONTENT_TABLES, IS_AWAITING_PURGE, RecordVersion
-from tidemark.sync.records import PHOTO_TYPE, Tombstone
+from tidemark.sync.records import OWNER_REFERENCES, Tombstone
 from tidemark.sync.store import Change, RecordStore
 
 RETENTION_PERIOD = timedelta(days=30)
 BATCH_SIZE = 500
-PHOTO_OWNER_TYPES = ("catch", "location")
 
 
 def purge_deleted_records(database: Database, now: datetime) -> None:
@@ -24,30 +23,32 @@ def purge_deleted_records(database: Database, now: datetime) -> None:
     )
     purge_matching_records(database, old_versions.where(IS_AWAITING_PURGE))
 
-    # A photo can outlive its owner: one phone adds it while another deletes the catch.
-    photos = CONTENT_TABLES[PHOTO_TYPE]
     owner = aliased(RecordVersion)
-    orphaned_photos = old_versions.where(
-        RecordVersion.type == PHOTO_TYPE,
-        RecordVersion.user_id == photos.c.user_id,
-        RecordVersion.id == photos.c.id,
-        owner.user_id == photos.c.user_id,
-        owner.type.in_(PHOTO_OWNER_TYPES),
-        owner.id == photos.c.owner_id,
-        owner.purged,
-    )
-    purge_matching_records(database, orphaned_photos)
+    for record_type, (owner_field, owner_types) in OWNER_REFERENCES.items():
+        table = CONTENT_TABLES[record_type]
+        orphaned_versions = old_versions.where(
+            RecordVersion.type == record_type,
+            RecordVersion.user_id == table.c.user_id,
+            RecordVersion.id == table.c.id,
+            owner.user_id == table.c.user_id,
+            owner.type.in_(owner_types),
+            owner.id == table.c[owner_field],
+            owner.purged,
+        )
+        purge_matching_records(database, orphaned_versions)
 
 
 def purge_matching_records(database: Database, query: Select[Any, Any, Any]) -> None:
     """Purge each (user_id, type, id) of `query`, releasing the write lock between batches."""
     while True:
+        # Searching can scan a whole table, so it is first done without the write lock.
+        with database.read() as session:
+            if session.execute(query.limit(1)).first() is None:
+                return
         with database.write() as session:
             ids_by_user_and_type = defaultdict(list)
             for user_id, record_type, record_id in session.execute(query.limit(BATCH_SIZE)):
                 ids_by_user_and_type[user_id, record_type].append(record_id)
-            if not ids_by_user_and_type:
-                return
             for (user_id, record_type), record_ids in ids_by_user_and_type.items():
                 store = RecordStore(session, session.get_one(User, user_id))
                 purge_records(store, record_type, record_ids)

@@ -171,3 +171,9 @@ RECORD_SCHEMAS: dict[str, type[Record]] = {
     "serviceEntry": ServiceEntry,
     "reminder": Reminder,
 }
+
+# Types that stay live when their owner is deleted, and are purged with it: (field, owner types).
+OWNER_REFERENCES = {
+    PHOTO_TYPE: ("owner_id", ("catch", "location")),
+    "mooring": ("location_id", ("location",)),
+}

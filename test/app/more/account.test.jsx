@@ -93,7 +93,7 @@ describe('signing in', () => {
     await signIn();
     expect(screen.getByText(/That code has expired/)).toBeOnTheScreen();
     await tap('Send a new code');
-    expect(screen.getByRole('button', { name: /Send a new code in \d+ s/ })).toBeDisabled();
+    expect(screen.getByText(/You can ask for a new code in \d+ s/)).toBeOnTheScreen();
   });
 });
 

@@ -23,6 +23,7 @@ class FakeWebSocket {
 }
 
 const getPhase = () => onStatusChange.mock.lastCall[0].phase;
+const isSyncRunning = () => getPhase() === 'syncing' || onStatusChange.mock.lastCall[0].isRetrying;
 const saveCatch = (target = phone) => target.log.records.save('catch', createCatch());
 const getSyncState = async ({ id }) => (await phone.log.records.get('catch', id)).syncState;
 const setOnline = (isOnline) => phone.platform.simulator.setState({ isOnline });
@@ -31,7 +32,7 @@ const setOnline = (isOnline) => phone.platform.simulator.setState({ isOnline });
 async function advanceTime(milliseconds = 0) {
   await jest.advanceTimersByTimeAsync(milliseconds);
   do await new Promise(setImmediate);
-  while (getPhase() === 'syncing' && onTokenChange.mock.lastCall?.[0] !== null);
+  while (isSyncRunning() && onTokenChange.mock.lastCall?.[0] !== null);
 }
 
 function refuseRequests(status, data) {

@@ -259,6 +259,15 @@ describe('the purge on a phone with no account', () => {
     expect(await deleteCatchAndPurgeAfter(31)).toEqual({ notes: null, fileCount: 0 });
   });
 
+  test('erases the mooring of a purged location', async () => {
+    const { locations, records } = phoneA.log;
+    const mooring = { type: 'buoy', depthM: 4 };
+    const { id } = await locations.save({ kind: 'mooring', name: 'Bay', lat: 0, lon: 0, mooring });
+    await locations.remove(id);
+    await deleteCatchAndPurgeAfter(31);
+    expect(await records.get('mooring', id)).toBeNull();
+  });
+
   test('keeps live records of any age', async () => {
     const { id } = await saveCatch(phoneA);
     await deleteCatchAndPurgeAfter(400);
