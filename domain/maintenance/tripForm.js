@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns';
+import { max, startOfMinute } from 'date-fns';
 import { object } from 'yup';
 
 import { createRuleSchema, createTextSchema, findFutureTimeError } from '../formSchemas';
@@ -6,6 +6,9 @@ import { parseDecimal } from '../numbers';
 import { RECORD_FIELDS } from '../recordTypes';
 import { collapseWhitespace } from '../text';
 import { createDivisorValues, DIVISOR_SCHEMAS } from './formRules';
+
+// The pickers have no seconds, so a start with seconds would follow an end in the same minute.
+const getCurrentMinute = () => startOfMinute(Date.now()).toISOString();
 
 function findEndError(end, { start, isCompleted }) {
   if (!isCompleted) return null;
@@ -19,18 +22,19 @@ export const TRIP_SCHEMA = object({
   ...DIVISOR_SCHEMAS,
 });
 
-/**
- * Returns the form values for `trip`, or for a new one if it is null.
- * @param {boolean} [isEnding] Completes a trip that is under way.
- */
-export function createTripValues(trip, { timeZone, isEnding = false }) {
-  // The pickers have no seconds, so an end in the same minute must not precede the start.
-  const now = startOfMinute(Date.now()).toISOString();
+/** Returns the end of a trip that began at `start` and ends now. Both are ISO strings. */
+export function getDefaultEnd(start) {
+  return max([start, getCurrentMinute()]).toISOString();
+}
+
+/** Returns the form values for `trip`, or for a new one if it is null. */
+export function createTripValues(trip, { timeZone }) {
+  const start = trip?.start ?? getCurrentMinute();
   return {
     name: trip?.name ?? '',
-    start: trip?.start ?? now,
-    end: trip?.end ?? now,
-    isCompleted: !trip || trip.end !== null || isEnding,
+    start,
+    end: trip?.end ?? getDefaultEnd(start),
+    isCompleted: !trip || trip.end !== null,
     timeZone: trip?.timeZone ?? timeZone,
     ...createDivisorValues(trip),
   };

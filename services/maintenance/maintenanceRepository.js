@@ -1,6 +1,6 @@
 import { calculatePremixOilMl } from '../../domain/premix';
 import { VESSEL_CHILD_TYPES } from '../../domain/recordTypes';
-import { readRecordsById, TABLES } from '../records/tables';
+import { TABLES } from '../records/tables';
 import { createMaintenanceQueries } from './maintenanceQueries';
 
 async function getChildIds(queries, type, vesselId) {
@@ -17,10 +17,10 @@ export function createMaintenanceRepository({ database, records }) {
     saveFuelEntry: (changes, tripChanges = null) =>
       records.write(async (writer) => {
         if (tripChanges) await writer.save('trip', tripChanges);
-        const storedById = await readRecordsById(writer.transaction, 'fuelEntry', [changes.id]);
-        const { litres, premixRatio } = { ...storedById.get(changes.id), ...changes };
-        const oilMl = premixRatio ? calculatePremixOilMl(litres, premixRatio) : null;
-        return writer.save('fuelEntry', { ...changes, oilMl });
+        // `changes` may omit either input of the oil amount; the saved record has both.
+        const { id, litres, premixRatio } = await writer.save('fuelEntry', changes);
+        const oilMl = premixRatio === null ? null : calculatePremixOilMl(litres, premixRatio);
+        return writer.save('fuelEntry', { id, oilMl });
       }),
 
     /** Returns the number of a vessel's live records, by record type. */

@@ -17,6 +17,7 @@ import { formatDecimal } from '../../../domain/numbers';
 import { formatClockTime, formatDate } from '../../../domain/time';
 import AveragesCard from './AveragesCard';
 import DeleteRecordButton from './DeleteRecordButton';
+import EndTripButton from './EndTripButton';
 import FuelEntryRow from './FuelEntryRow';
 
 function TripFacts({ trip }) {
@@ -58,13 +59,7 @@ function TripDetail({ trip }) {
         ))}
       </RowGroup>
       <ButtonRow>
-        {trip.end === null && (
-          <Button
-            label="End Trip"
-            icon="flag-outline"
-            onPress={() => navigation.navigate('TripForm', { recordId: id, isEnding: true })}
-          />
-        )}
+        {trip.end === null && <EndTripButton trip={trip} />}
         <Button
           label="Add Fill-up"
           icon="add"

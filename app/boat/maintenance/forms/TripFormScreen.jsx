@@ -57,14 +57,13 @@ function TripFields() {
   );
 }
 
-/** Adds or edits a trip. With the route's `isEnding`, it opens the trip as finished now. */
-export default function TripFormScreen({ route }) {
-  const { isEnding } = route.params;
+/** Adds or edits a trip. */
+export default function TripFormScreen() {
   return (
     <RecordFormScreen
       type="trip"
       schema={TRIP_SCHEMA}
-      createValues={(trip, context) => createTripValues(trip, { ...context, isEnding })}
+      createValues={createTripValues}
       toFields={toTripFields}
       isDeletable={false}
     >
