@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import AreaPrompt from '../../../components/area/AreaPrompt';
@@ -10,9 +9,13 @@ import Screen from '../../../components/Screen';
 import { spacing } from '../../../config/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useLivePosition } from '../../../context/usePosition';
+import { getBoundsAround } from '../../../domain/geo';
 import { NEAR_ZONE_RADIUS_KM } from '../../../domain/zones';
+import useZoneMapState from './useZoneMapState';
 import ZoneMap from './ZoneMap';
 import ZoneNotices from './ZoneNotices';
+
+const CLOSE_UP_RADIUS_KM = 3;
 
 /** The marine park zones around the user or a chosen area, and whether fishing is allowed there. */
 export default function GreenZonesScreen() {
@@ -22,7 +25,7 @@ export default function GreenZonesScreen() {
   const isNearMe = mode === 'nearMe';
   // The boat drifts, so the banner follows the GPS, while the map stays on the first fix.
   const gps = useLivePosition({ isEnabled: isNearMe, shouldPrompt: false });
-  const [selection, setSelection] = useState(null);
+  const mapState = useZoneMapState(center);
 
   if (!center) {
     return (
@@ -38,7 +41,7 @@ export default function GreenZonesScreen() {
     <IconButton
       icon="list-outline"
       label={`Zones within ${NEAR_ZONE_RADIUS_KM} km`}
-      onPress={() => setSelection({ isList: true })}
+      onPress={() => mapState.select({ isList: true })}
     />
   );
   return (
@@ -48,17 +51,13 @@ export default function GreenZonesScreen() {
         <ZoneNotices
           spot={spot}
           isNearMe={isNearMe}
-          onShowRules={(zone) => setSelection({ zone })}
+          onShowRules={(zone) =>
+            mapState.select({ zone, camera: { bounds: getBoundsAround(spot, CLOSE_UP_RADIUS_KM) } })
+          }
         />
         {isNearMe && <GpsBanner gps={gps} />}
       </ScrollView>
-      <ZoneMap
-        center={center}
-        spot={spot}
-        isNearMe={isNearMe}
-        selection={selection}
-        onSelect={setSelection}
-      />
+      <ZoneMap center={center} spot={spot} isNearMe={isNearMe} mapState={mapState} />
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ export default function ZoneLegend({ zones, onLayout }) {
             ))}
           </View>
           <AppText variant="caption" color="textMuted">
-            Zones from {parkNames.join(' and ')} only. Tap one for its rules.
+            Zones from {parkNames.join(' and ')} only.
           </AppText>
         </>
       )}

@@ -13,25 +13,19 @@ import NearbyZones from './NearbyZones';
 import UnzonedSpot from './UnzonedSpot';
 import ZoneLegend from './ZoneLegend';
 
-// About 50 km across a phone.
-const AREA_ZOOM = 9.2;
+const GRATICULE_LABEL_CLEARANCE = 24;
 
 /**
  * The zones around `center`, with their legend and a sheet.
  * @param {object} spot The GPS position if `isNearMe`, else the chosen area.
- * @param {{ zone: object } | { parkName: string | null } | { isList: true } | null} selection What
- *   the sheet shows: a zone, a tapped point that is in none, or the zones nearby.
+ * @param {ReturnType<import('./useZoneMapState').default>} mapState
  */
-export default function ZoneMap({ center, spot, isNearMe, selection, onSelect }) {
+export default function ZoneMap({ center, spot, isNearMe, mapState }) {
+  const { selection, select, camera, moveCamera, sheetHeight } = mapState;
   const services = useServices();
   const { showError } = useFeedback();
   const [viewport, setViewport] = useState(null);
   const zones = useViewportZones(viewport);
-  const areaCamera = useMemo(() => ({ center, zoom: AREA_ZOOM }), [center]);
-  // A move by the list or the button holds until the area changes.
-  const [move, setMove] = useState(null);
-  const moveCamera = (camera) => setMove({ center, camera });
-  const [sheetHeight, setSheetHeight] = useState(0);
   const [legendHeight, setLegendHeight] = useState(0);
   const bottom = Math.max(sheetHeight, legendHeight);
   const padding = useMemo(() => ({ bottom }), [bottom]);
@@ -40,23 +34,21 @@ export default function ZoneMap({ center, spot, isNearMe, selection, onSelect })
     [center, isNearMe],
   );
 
+  const selectZone = (zone) => select({ zone, camera: { bounds: zone.bounds } });
+
   async function selectPoint(coordinates) {
     try {
       const { currentZone, parkName } = await services.zones.getStatus(coordinates);
-      onSelect(currentZone ? { zone: currentZone } : { parkName });
+      if (currentZone) selectZone(currentZone);
+      else select({ parkName });
     } catch (error) {
       showError('The zones didn’t load', error);
     }
   }
 
-  function selectListedZone(zone) {
-    moveCamera({ bounds: zone.bounds });
-    onSelect({ zone });
-  }
-
   function renderSelection() {
     if (selection.zone) return <ZoneSummary zone={selection.zone} />;
-    if (selection.isList) return <NearbyZones origin={spot} onSelect={selectListedZone} />;
+    if (selection.isList) return <NearbyZones origin={spot} onSelect={selectZone} />;
     return <UnzonedSpot parkName={selection.parkName} />;
   }
 
@@ -68,28 +60,26 @@ export default function ZoneMap({ center, spot, isNearMe, selection, onSelect })
         selectedZoneId={selection?.zone?.id}
         position={isNearMe ? spot : null}
         markers={markers}
-        camera={move?.center === center ? move.camera : areaCamera}
+        camera={camera}
         padding={padding}
         onPress={selectPoint}
         onMarkerPress={selectPoint}
         onViewportChange={setViewport}
       />
-      {!selection && (
-        <MapButton
-          icon="locate-outline"
-          accessibilityLabel={isNearMe ? 'Show my position' : 'Show the chosen area'}
-          onPress={() => moveCamera({ center: spot })}
-          style={[styles.centerButton, { bottom: bottom + spacing.md }]}
-        />
-      )}
+      <MapButton
+        icon="locate-outline"
+        accessibilityLabel={isNearMe ? 'Show my position' : 'Show the chosen area'}
+        onPress={() => moveCamera({ center: spot })}
+        style={styles.centerButton}
+      />
       <ZoneLegend
         zones={zones}
         onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
       />
       <MapSheet
         isOpen={selection !== null}
-        onClose={() => onSelect(null)}
-        onHeightChange={setSheetHeight}
+        onClose={() => select(null)}
+        onHeightChange={mapState.handleSheetHeightChange}
       >
         {selection && renderSelection()}
       </MapSheet>
@@ -99,5 +89,5 @@ export default function ZoneMap({ center, spot, isNearMe, selection, onSelect })
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  centerButton: { position: 'absolute', right: spacing.lg },
+  centerButton: { position: 'absolute', top: GRATICULE_LABEL_CLEARANCE, left: spacing.lg },
 });
