@@ -41,11 +41,11 @@ export function formatVolumeInput(litres, fuelUnit) {
 
 /** Returns the user's message for a typed volume that is invalid, or null. Limits are in litres. */
 export function findVolumeError(text, fuelUnit, { min, max }) {
+  if (text.trim() === '') return 'Enter the amount of fuel';
   return findNumberError(text, {
     label: fuelUnit.name,
     min: Number(formatVolumeInput(min, fuelUnit)),
     max: Number(formatVolumeInput(max, fuelUnit)),
-    isRequired: true,
   });
 }
 

@@ -5,7 +5,7 @@ import { REGIONS } from './regions';
 
 const CURRENCY_SYMBOLS = { AUD: '$', NZD: '$', USD: '$', GBP: '£' };
 const MAX_COST = RECORD_FIELDS.fuelEntry.cost.max;
-const COMPACT_THRESHOLD_CENTS = 100_000;
+const COMPACT_THRESHOLD_CENTS = 10_000;
 
 export const toCents = (amount) => Math.round(amount * 100);
 
@@ -23,7 +23,7 @@ export function formatMoney(cents, currency, fractionDigitCount = 2) {
   return `${CURRENCY_SYMBOLS[currency] ?? ''}${amount}`;
 }
 
-/** Formats `cents` for a narrow space: "$41.80", and from 1,000 with no cents, "$1,285". */
+/** Formats `cents` for a narrow space: "$41.80", and from 100 with no cents, "$1,285". */
 export function formatCompactMoney(cents, currency) {
   return formatMoney(cents, currency, cents < COMPACT_THRESHOLD_CENTS ? 2 : 0);
 }

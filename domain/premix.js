@@ -8,7 +8,7 @@ const ROUNDING_STEP_ML = 10;
 const MIN_FLUID_OUNCES = 0.1;
 
 export const PREMIX_LITRES_RANGE = { min: 0.1, max: 500 };
-export const COMMON_RATIOS = [25, 32, 40, 50, 100];
+export const COMMON_RATIOS = [25, 40, 50, 100];
 export const DEFAULT_RATIO = 50;
 
 // toFixed removes the binary error that would round a tie down: 2.01 * 1000 is 2009.9999999999998.

@@ -3,6 +3,12 @@ import { test } from '../support/preview';
 const tapRow = (phone, name, role = 'button') =>
   phone.page.getByRole(role, { name }).filter({ visible: true }).first().click();
 
+// `capture` waits for the toast to go, so the toast must have appeared first.
+async function saveForm(phone, buttonName) {
+  await phone.tap(buttonName);
+  await phone.page.getByTestId('toast').waitFor();
+}
+
 async function openBoatTab(phone, { hasSamples }) {
   await phone.launch({ isOnline: false });
   if (hasSamples) await phone.loadSampleData();
@@ -27,13 +33,13 @@ test('empty logs', async ({ phone }) => {
   await phone.tap('Add Vessel');
   await phone.capture('maintenance-vessel-form-empty');
   await phone.typeText('Name', 'Reel Time');
-  await phone.tap('Save Vessel');
+  await saveForm(phone, 'Save Vessel');
   await phone.capture('maintenance-fuel-empty');
   await phone.tap('Trips', 'tab');
   await phone.capture('maintenance-trips-empty');
   await phone.tap('Service', 'tab');
   await phone.capture('maintenance-service-empty');
-  await phone.tap('Due dates');
+  await tapRow(phone, /^Due dates/);
   await phone.capture('maintenance-due-dates-empty');
   await phone.tap('Add Due Date');
   await phone.capture('maintenance-due-date-form-empty');
@@ -58,7 +64,7 @@ test('empty forms', async ({ phone }) => {
   await phone.tap('Add Trip');
   await phone.capture('maintenance-trip-form-empty');
   await phone.tap('Under way', 'radio');
-  await phone.tap('Save Trip');
+  await saveForm(phone, 'Save Trip');
   await phone.capture('maintenance-trip-under-way');
   await tapRow(phone, /Trip on/);
   await phone.capture('maintenance-trip-empty');
@@ -101,7 +107,7 @@ test('service and due dates', async ({ phone }) => {
   await tapRow(phone, /100-hour service/);
   await phone.capture('maintenance-service-form');
   await phone.tap('Close');
-  await phone.tap('Due dates');
+  await tapRow(phone, /^Due dates/);
   await phone.capture('maintenance-due-dates');
   await tapRow(phone, /Registration/);
   await phone.capture('maintenance-due-date-form');

@@ -12,7 +12,7 @@ export default function DueDatesRow({ vesselId }) {
   const [earliest] = useReminders(vesselId).reminders;
   const subtitle = earliest
     ? `${getReminderTitle(earliest)} · ${earliest.dueStatus?.text ?? formatCalendarDate(earliest.dueDate)}`
-    : 'Service, registration, flares, EPIRB, licence';
+    : 'Registration, flares and more';
   return (
     <RowGroup>
       <ListRow

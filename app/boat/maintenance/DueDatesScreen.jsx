@@ -25,7 +25,7 @@ function ReminderList({ vesselId }) {
           <EmptyState
             icon="alarm-outline"
             title="No due dates yet"
-            message={`Add the next service, or when your registration, flares, EPIRB or licence expire. The Boat tab shows each one from ${DUE_SOON_DAYS} days before.`}
+            message={`Add your next service, registration, flares, EPIRB or licence. The Boat tab warns you ${DUE_SOON_DAYS} days ahead.`}
           />
         )
       }

@@ -34,11 +34,11 @@ function OilResult({ premix, fuelUnit }) {
         variant="display"
         color="onSummary"
         maxFontSizeMultiplier={1.2}
-        style={oilText.length > MAX_DISPLAY_LENGTH && styles.longAmount}
+        style={[styles.centered, oilText.length > MAX_DISPLAY_LENGTH && styles.longAmount]}
       >
         {oilText}
       </AppText>
-      <AppText color="onSummaryMuted" style={styles.caption}>
+      <AppText color="onSummaryMuted" style={styles.centered}>
         {premix
           ? `for ${formatVolume(premix.litres, fuelUnit)} at ${premix.ratio}:1${metricNote}`
           : 'Enter the fuel and the ratio'}
@@ -82,7 +82,7 @@ export default function PremixCalculator({ defaultRatio }) {
 
 const styles = StyleSheet.create({
   result: { alignItems: 'center', gap: spacing.xs },
-  longAmount: { fontSize: 34, textAlign: 'center' },
-  caption: { textAlign: 'center' },
+  longAmount: { fontSize: 34 },
+  centered: { textAlign: 'center' },
   fields: { gap: spacing.md },
 });

@@ -20,7 +20,7 @@ export default function RatioField({ label = 'Ratio', value, onChange, error }) 
         onChangeText={onChange}
         error={error}
       />
-      <ChipRow isWrapped>
+      <ChipRow>
         {COMMON_RATIOS.map((ratio) => (
           <Chip
             key={ratio}

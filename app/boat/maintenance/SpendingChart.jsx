@@ -3,6 +3,14 @@ import useMaintenanceUnits from '../../../components/maintenance/useMaintenanceU
 import { formatMoney } from '../../../domain/money';
 import { formatCalendarDate } from '../../../domain/time';
 
+// A label with five digits is wider than the space over a bar.
+const THOUSANDS_THRESHOLD_CENTS = 1_000_000;
+
+function formatBarValue(cents, currency) {
+  if (cents < THOUSANDS_THRESHOLD_CENTS) return formatMoney(cents, currency, 0);
+  return `${formatMoney(cents / 1000, currency, 0)}k`;
+}
+
 /** A bar for each month's spending in `year`. `monthlyCents` has 12 values. */
 export default function SpendingChart({ year, monthlyCents, plotHeight }) {
   const { currency } = useMaintenanceUnits();
@@ -14,7 +22,7 @@ export default function SpendingChart({ year, monthlyCents, plotHeight }) {
     return {
       label: monthName[0],
       value: cents,
-      valueText: isTallest ? formatMoney(cents, currency, 0) : undefined,
+      valueText: isTallest ? formatBarValue(cents, currency) : undefined,
       accessibilityLabel: `${monthName}, ${formatMoney(cents, currency)}`,
     };
   });

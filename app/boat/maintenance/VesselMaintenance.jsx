@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import IconButton from '../../../components/IconButton';
 import RowList from '../../../components/RowList';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
@@ -17,7 +16,7 @@ import VesselPicker from './VesselPicker';
 
 const TAB_LABELS = { fuel: 'Fuel Log', trips: 'Trips', service: 'Service', premix: 'Premix' };
 
-/** The Maintenance screen of one vessel: its summary over one of its logs or the calculator. */
+/** The Maintenance screen of one vessel: its summary over one of its logs, or the calculator. */
 export default function VesselMaintenance({ vessel, tab, onTabChange }) {
   const navigation = useNavigation();
   const vesselId = vessel.id;
@@ -33,17 +32,10 @@ export default function VesselMaintenance({ vessel, tab, onTabChange }) {
     { enabled: Boolean(log), placeholderData: undefined },
   );
 
-  const dueDatesButton = (
-    <IconButton
-      icon="alarm-outline"
-      label="Due dates"
-      onPress={() => navigation.push('DueDates')}
-    />
-  );
   const header = (
     <>
       <VesselPicker vessel={vessel} />
-      {summary && (
+      {log && summary && (
         <SpendingCard
           summary={summary}
           pickedYear={pickedYear}
@@ -61,7 +53,7 @@ export default function VesselMaintenance({ vessel, tab, onTabChange }) {
 
   if (!log) {
     return (
-      <Screen title="Maintenance" actions={dueDatesButton}>
+      <Screen title="Maintenance">
         {header}
         <PremixCalculator defaultRatio={vessel.defaultRatio} />
       </Screen>
@@ -72,7 +64,6 @@ export default function VesselMaintenance({ vessel, tab, onTabChange }) {
     <Screen
       title="Maintenance"
       isScrollable={false}
-      actions={dueDatesButton}
       footer={<Button label={log.addLabel} icon="add" onPress={addRecord} />}
     >
       <RowList

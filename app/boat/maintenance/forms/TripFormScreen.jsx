@@ -29,6 +29,12 @@ function TripFields() {
     <>
       <FieldCard>
         <FormTextField name="name" label="Name" placeholder="Optional" autoCapitalize="sentences" />
+        <DivisorFields />
+        <AppText variant="caption" color="textMuted">
+          For this trip only, not the meter’s total. Either one gives a fuel average.
+        </AppText>
+      </FieldCard>
+      <FieldCard>
         <BoundField
           name="start"
           Control={DateTimeField}
@@ -46,12 +52,6 @@ function TripFields() {
         {isCompleted && (
           <BoundField name="end" Control={DateTimeField} label="End" timeZone={timeZone} />
         )}
-      </FieldCard>
-      <FieldCard>
-        <DivisorFields />
-        <AppText variant="caption" color="textMuted">
-          For this trip only, not the meter’s total. Either one gives a fuel average.
-        </AppText>
       </FieldCard>
     </>
   );
