@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, shadows, spacing } from '../config/theme';
 import { useStyles } from '../context/ThemeContext';
+import { useFontScale } from '../context/useFontScale';
 import AppText from './AppText';
 import IconCircle from './IconCircle';
 import Touchable from './Touchable';
@@ -15,10 +16,16 @@ const PERCENT_WITHOUT_GAPS = 94;
 export default function TileGrid({ tiles, columnCount = 3 }) {
   const styles = useStyles(createStyles);
   const minWidth = `${Math.floor(PERCENT_WITHOUT_GAPS / columnCount)}%`;
+  // Equal widths keep the columns aligned; enlarged labels size their own tiles.
+  const flexBasis = useFontScale() > 1 ? 'auto' : minWidth;
   return (
     <View style={styles.grid}>
       {tiles.map(({ label, icon, tone, onPress }) => (
-        <Touchable key={label} onPress={() => onPress()} style={[styles.tile, { minWidth }]}>
+        <Touchable
+          key={label}
+          onPress={() => onPress()}
+          style={[styles.tile, { minWidth, flexBasis }]}
+        >
           <IconCircle icon={icon} tone={tone} />
           <AppText variant="label" style={styles.label}>
             {label}
