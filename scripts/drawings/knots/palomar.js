@@ -45,10 +45,10 @@ const overhand = createLayout(`${OUTWARD} ${RETURN}`, {
   bight: '176,154 216,148 240,164 214,182 168,170',
 });
 
-// The loop passes in front of the shank and returns behind the shank and the point.
-const overHook = createLayout(`${OUTWARD} OUU ${RETURN}`, {
+// The loop passes in front of the shank and returns behind it.
+const overHook = createLayout(`${OUTWARD} OU ${RETURN}`, {
   centreline: OVERHAND,
-  bight: '184,162 246,158 286,128,1 297,85,1 318,46 342,85,-1 344,140,-1 310,178 240,184 174,174',
+  bight: '184,162 240,158 280,130,1 291,88,1 304,50 318,84,-1 306,134,-1 280,172 226,183 174,174',
 });
 
 // The loop has passed the eye and encircles all four strands that enter it.
@@ -70,7 +70,7 @@ const highlight = ['bightStart', 'bightEnd'];
 export default [
   { layout: threaded, highlight, arrows: ['112,116 76,100,2 68,70,2 76,40,2'] },
   { layout: overhand, highlight, arrows: ['254,170 330,178 384,158'] },
-  { layout: overHook, highlight, arrows: ['298,34 262,24 218,30'] },
+  { layout: overHook, highlight, arrows: ['288,40 258,28 218,32'] },
   { layout: collared, highlight, arrows: ['50,46 16,46'] },
   { layout: tight, highlight, arrows: ['146,50 116,50'], zoom: { x: 250, y: 94, scale: 1.35 } },
 ];

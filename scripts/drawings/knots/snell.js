@@ -11,7 +11,7 @@ import {
 const TURN_COUNT = 6;
 const DETERMINANT = 13;
 
-const THROUGH_EYE = '-10,105 30,105,1 52,103,1 #start 68,99 84,95,-1';
+const THROUGH_EYE = '-10,140 24,128,1 52,112,1 #start 68,102 84,95,-1';
 
 const HOOK = { x: 68, y: 105, eyeRadius: 17, shankLength: 272, gape: 76, wireWidth: 6 };
 
@@ -58,7 +58,7 @@ export default [
   {
     layout: createTightLayout(95, 16),
     highlight: ['tag'],
-    arrows: ['56,72 26,72'],
+    arrows: ['48,92 22,106'],
     zoom: TIGHT_ZOOM,
   },
 ];
