@@ -9,14 +9,13 @@ import Screen from '../../../components/Screen';
 import SectionHeader from '../../../components/SectionHeader';
 import StatisticRow from '../../../components/StatisticRow';
 import SummaryCard from '../../../components/SummaryCard';
-import { useAppStore, useServices, useStores } from '../../../context/AppContext';
+import { useAppStore, useStores } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useLogQuery } from '../../../context/queries';
 import { UserError } from '../../../domain/errors';
 import { describeRecordCounts, describeUnsyncedRecords } from '../../../domain/syncSummary';
 import { describeAccountError } from '../../../services/accounts/accountErrors';
 import { countLiveRecords } from '../../../services/accounts/logs';
-import { getBacklog } from '../../../services/sync/backlog';
 import SyncStatus from './SyncStatus';
 import { useBacklog } from './useBacklog';
 
@@ -86,7 +85,7 @@ function Rejections() {
 
 /** The signed-in account: its backup, sign-out and deletion. */
 export default function AccountScreen() {
-  const { database } = useServices();
+  const { data: backlog } = useBacklog();
   const { signOut, deleteAccount } = useStores().account.getState();
   const email = useAppStore('account', (account) => account.email);
   const { confirm, showError } = useFeedback();
@@ -102,7 +101,7 @@ export default function AccountScreen() {
   });
 
   async function confirmSignOut() {
-    const unsyncedText = describeUnsyncedRecords(await getBacklog(database));
+    const unsyncedText = describeUnsyncedRecords(backlog);
     if (await confirm(createSignOutDialog(email, unsyncedText))) signingOut.mutate();
   }
 
@@ -129,7 +128,7 @@ export default function AccountScreen() {
         icon="log-out-outline"
         variant="secondary"
         isLoading={signingOut.isPending}
-        isDisabled={deletion.isPending}
+        isDisabled={!backlog || deletion.isPending}
         onPress={confirmSignOut}
       />
       <Button

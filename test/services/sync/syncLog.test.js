@@ -116,6 +116,21 @@ describe('records', () => {
     expect((await getCatch(phoneB, id)).notes).toBe('In flight');
   });
 
+  test('an edit made during the first page survives the loss of the second', async () => {
+    const [{ id }] = await phoneA.log.records.write((writer) =>
+      writer.saveMany('catch', Array(501).fill(createCatch())),
+    );
+    interceptReplies(phoneA, async (response) => {
+      phoneA.sendRequest = () => Promise.reject(new Error('Dropped'));
+      await editCatch(phoneA, id, { notes: 'In flight' });
+      return response;
+    });
+    await expect(phoneA.sync()).rejects.toThrow('Dropped');
+    phoneA.sendRequest = server.sendRequest;
+    await syncInTurn(phoneA, phoneB);
+    expect((await getCatch(phoneB, id)).notes).toBe('In flight');
+  });
+
   test('a captive portal counts as offline and nothing is marked synced', async () => {
     await saveCatch(phoneA);
     replyWithHtml(phoneA, /./);
