@@ -127,7 +127,7 @@ export function findStrongestPattern(counts, dayCount, speciesName) {
   return {
     title: capitalizeText(phrase),
     headline: `${share > 0.5 ? 'Most' : 'Many'} came ${phrase}`,
-    detail: `${matchCount} of your ${recordedCount} ${subject}${qualifier}`,
+    detail: `${matchCount.toLocaleString('en-AU')} of your ${recordedCount.toLocaleString('en-AU')} ${subject}${qualifier}`,
     conditions,
   };
 }

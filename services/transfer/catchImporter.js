@@ -2,6 +2,7 @@ import { readCatchRow } from '../../domain/catchCsv/rows';
 import { parseCatchTable } from '../../domain/catchCsv/table';
 import { hasRecordedTime } from '../../domain/catchTime';
 import { normalizeText } from '../../domain/text';
+import { predictTideState } from '../../domain/tides';
 import { getDeviceTimeZone, MINUTE_MS } from '../../domain/time';
 import { forEachBatch, ignoreProgress, scaleProgress } from './progress';
 import { readTextChunks } from './readText';
@@ -36,9 +37,17 @@ function chooseTide(values, predicted) {
   return isSameState && isSameTime ? { ...predicted, tideIsManual: false } : {};
 }
 
-async function fillTide(values, tides) {
-  if (values.lat === null || !hasRecordedTime(values)) return values;
-  return { ...values, ...chooseTide(values, await tides.getCatchTide(values, values.caughtAt)) };
+/** Returns `fillTide(values)`. It looks a station up once for each cell of about 1 km. */
+function createTideFiller(tides) {
+  const stationsByCell = new Map();
+  return async (values) => {
+    if (values.lat === null || !hasRecordedTime(values)) return values;
+    const cell = `${values.lat.toFixed(2)} ${values.lon.toFixed(2)}`;
+    if (!stationsByCell.has(cell)) stationsByCell.set(cell, await tides.findStation(values));
+    const station = stationsByCell.get(cell);
+    if (!station) return values;
+    return { ...values, ...chooseTide(values, predictTideState(station, values.caughtAt)) };
+  };
 }
 
 /** Imports the rows of a CSV file as catches. */
@@ -85,6 +94,7 @@ export function createCatchImporter({ documents, database, importHistory }) {
           { speciesId: id, speciesName: commonName },
         ]),
       );
+      const fillTide = createTideFiller(tides);
       const options = { ...conventions, defaultTimeZone: getDeviceTimeZone(), now: Date.now() };
       const preview = { catches: [], duplicateCount: 0, dateOnlyCount: 0, skipped: [] };
 
@@ -103,7 +113,7 @@ export function createCatchImporter({ documents, database, importHistory }) {
           }
           if (!hasRecordedTime(values)) preview.dateOnlyCount += 1;
           const species = speciesByName.get(normalizeText(values.speciesName));
-          preview.catches.push({ ...(await fillTide(values, tides)), ...species });
+          preview.catches.push({ ...(await fillTide(values)), ...species });
         }
       });
       return preview;

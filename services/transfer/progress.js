@@ -4,6 +4,8 @@
  */
 
 const TIME_SLICE_MS = 40;
+// Each call of `onProgress` renders the screen, which costs about as much as a slice of work.
+const PROGRESS_INTERVAL_MS = 250;
 
 export class CancelledError extends Error {
   name = 'CancelledError';
@@ -13,15 +15,20 @@ export class CancelledError extends Error {
 export async function ignoreProgress() {}
 
 /**
- * Creates a reporter that, once per time slice, calls `onProgress` and yields to the event loop so
- * that the screen can draw and take touches. It rejects with CancelledError once `signal` aborts.
+ * Creates a reporter that, once per time slice, yields to the event loop so that the screen can draw
+ * and take touches. It calls `onProgress` at intervals, and rejects with CancelledError once
+ * `signal` aborts.
  * @returns {ProgressReporter}
  */
 export function createProgressReporter(onProgress, signal) {
   let sliceStart = Date.now();
+  let lastProgressTime = sliceStart;
   return async (fraction) => {
-    if (Date.now() - sliceStart >= TIME_SLICE_MS) {
+    if (Date.now() - lastProgressTime >= PROGRESS_INTERVAL_MS) {
       onProgress(fraction);
+      lastProgressTime = Date.now();
+    }
+    if (Date.now() - sliceStart >= TIME_SLICE_MS) {
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStart = Date.now();
     }
