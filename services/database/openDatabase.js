@@ -72,6 +72,8 @@ export async function openDatabase(sqlite, name, migrations) {
   const database = serializeConnection(await sqlite.openDatabase(name));
   try {
     await database.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    // A bulk write touches every index, which the default cache of 2 MB cannot hold.
+    await database.execute('PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY');
     await applyMigrations(database, migrations);
   } catch (error) {
     await database.close();
