@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../../config/theme';
 import { useFontScale } from '../../../context/useFontScale';
@@ -11,16 +11,19 @@ import CoursePanel from './CoursePanel';
 import useLineWarnings from './useLineWarnings';
 
 const MAX_OVERLAY_FONT_SCALE = 1.4;
+const MIN_OVERLAY_WINDOW_HEIGHT = 660;
 const STACKED_MAP_HEIGHT = 360;
 
 /**
- * The notices over the map, and the figures below it. Large text would cover the map, so the
- * three then follow one another in a scroll view.
+ * The notices over the map, and the figures below it. With large text or on a very small phone
+ * they would cover the map, so the three then follow one another in a scroll view.
  */
 export default function ActiveCourse({ course, onEnd }) {
   const gps = useLivePosition({ shouldPrompt: !course.manOverboard });
   const warnings = useLineWarnings(gps.position, course.target);
-  const isStacked = useFontScale() > MAX_OVERLAY_FONT_SCALE;
+  const isTextLarge = useFontScale() > MAX_OVERLAY_FONT_SCALE;
+  const isWindowShort = useWindowDimensions().height < MIN_OVERLAY_WINDOW_HEIGHT;
+  const isStacked = isTextLarge || isWindowShort;
   useKeepAwake(useIsFocused());
 
   const notices = <CourseNotices course={course} gps={gps} warnings={warnings} />;
@@ -30,7 +33,13 @@ export default function ActiveCourse({ course, onEnd }) {
     </CourseMap>
   );
   const panel = (
-    <CoursePanel course={course} position={gps.position} isStacked={isStacked} onEnd={onEnd} />
+    <CoursePanel
+      course={course}
+      position={gps.position}
+      isStacked={isStacked}
+      isTextLarge={isTextLarge}
+      onEnd={onEnd}
+    />
   );
 
   return isStacked ? (

@@ -22,7 +22,7 @@ function describeDirection({ bearingDegrees, steeringDegrees }) {
 }
 
 /** The figures to steer by, and End Course. */
-export default function CoursePanel({ course, position, isStacked, onEnd }) {
+export default function CoursePanel({ course, position, isStacked, isTextLarge, onEnd }) {
   const styles = useStyles(createStyles);
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const figures = useCourseFigures(position, course.target);
@@ -36,14 +36,14 @@ export default function CoursePanel({ course, position, isStacked, onEnd }) {
   return (
     <View style={[styles.panel, !isStacked && styles.panelUnderMap]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.figures}>
-        <View style={isStacked ? styles.stackedSummary : styles.summary}>
+        <View style={isTextLarge ? styles.columnSummary : styles.summary}>
           <SteeringDial
             bearingDegrees={bearingDegrees}
             headingDegrees={headingDegrees}
             color={accentColor}
             size={isCompact ? 84 : 120}
           />
-          <View style={!isStacked && styles.distance}>
+          <View style={!isTextLarge && styles.distance}>
             <View
               accessible
               aria-label={`Distance, ${distanceText} nm`}
@@ -109,7 +109,7 @@ const createStyles = (colors) =>
     panelUnderMap: { maxHeight: '62%' },
     figures: { gap: spacing.sm },
     summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-    stackedSummary: { flexDirection: 'column-reverse', gap: spacing.md },
+    columnSummary: { flexDirection: 'column-reverse', gap: spacing.md },
     distance: { flex: 1 },
     compactDistance: { fontSize: 40, lineHeight: 44 },
     unit: { fontWeight: '400' },

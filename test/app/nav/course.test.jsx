@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_POSITION } from '../../../dev/simulator';
 import { getDestination } from '../../../domain/geo';
 import { createFakePlatform } from '../../fakes/createFakePlatform';
+import { createCatch } from '../../support/createCatch';
 import { createMark, getCoordinatesAt } from '../../support/createMark';
 import { createArea, storeReferenceRecords } from '../../support/createReferenceRecords';
 import { openTab, relaunchApp, runAndSettle, tap } from '../../support/launchApp';
@@ -172,6 +173,16 @@ describe('an active course', () => {
     await runAndSettle(() => services.locations.save({ id, ...getCoordinatesAt(3.704) }));
     expect(await screen.findByLabelText('Distance, 2.00 nm')).toBeOnTheScreen();
   });
+});
+
+test('Navigate Here on a catch steers to where it was caught', async () => {
+  const { services } = await launchNavTab();
+  const values = createCatch({ speciesName: 'Snapper', ...getCoordinatesAt(1.852) });
+  await runAndSettle(() => services.records.save('catch', values));
+  await openTab('Fish');
+  await tap(/^Snapper/);
+  await tap('Navigate Here');
+  expect(screen.getByLabelText('Distance, 1.00 nm')).toBeOnTheScreen();
 });
 
 describe('man overboard', () => {
