@@ -46,7 +46,7 @@ export default function MarkSummary({ mark, marksAround, position, onSelect }) {
         />
       </ButtonRow>
       {sameSpotMarks.length > 0 && (
-        <View>
+        <View style={styles.sameSpot}>
           <SectionHeader
             title={`${sameSpotMarks.length} more at this spot`}
             actionLabel="See all"
@@ -64,6 +64,7 @@ export default function MarkSummary({ mark, marksAround, position, onSelect }) {
 }
 
 const styles = StyleSheet.create({
+  sameSpot: { gap: spacing.sm },
   // A row has its own padding, which the sheet's would double.
   rows: { marginHorizontal: -spacing.md, marginVertical: -spacing.sm },
 });

@@ -1,8 +1,9 @@
 import { Portal } from '@gorhom/portal';
 import { createContext, useContext, useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../context/ThemeContext';
+import { useBackButton } from '../../context/useBackButton';
 
 /** Holds a function that adds to the number of open overlays. */
 export const OverlayCountContext = createContext(() => {});
@@ -22,14 +23,7 @@ export default function Overlay({ onClose, style, children }) {
     return () => addToOverlayCount(-1);
   }, [addToOverlayCount]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <Portal hostName="overlays">

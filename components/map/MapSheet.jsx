@@ -9,10 +9,11 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, shadows, spacing } from '../../config/theme';
 import { useStyles } from '../../context/ThemeContext';
+import { useBackButton } from '../../context/useBackButton';
 
 const HANDLE_HEIGHT = 20;
 const MAX_WINDOW_FRACTION = 0.45;
@@ -24,15 +25,7 @@ function OpenSheet({ onClose, onHeightChange, children }) {
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
 
-  const close = useEffectEvent(() => onClose());
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useBackButton(onClose);
 
   const clearHeight = useEffectEvent(() => onHeightChange?.(0));
   useEffect(() => () => clearHeight(), []);

@@ -28,6 +28,15 @@ function getWorldRings(polygon) {
   return worldRingsByPolygon.get(polygon);
 }
 
+/** Returns the Manhattan length of the edge that starts at `index`, or 0 at the last vertex. */
+function getEdgeLength(vertices, index) {
+  if (index + 2 === vertices.length) return 0;
+  return (
+    Math.abs(vertices[index + 2] - vertices[index]) +
+    Math.abs(vertices[index + 3] - vertices[index + 1])
+  );
+}
+
 /** Returns the Cohen-Sutherland outcode: one bit for each edge that the point lies beyond. */
 function getOutcode(x, y, { width, height }) {
   return (
@@ -54,7 +63,12 @@ function listVisiblePoints(vertices, { origin, worldSize, size }) {
   for (let index = 0; index < vertices.length; index += 2) {
     const x = vertices[index] * worldSize + offsetX;
     const y = vertices[index + 1] * worldSize + offsetY;
-    if (Math.abs(x - lastX) + Math.abs(y - lastY) < MIN_VERTEX_SPACING) {
+    const stepFromLast = Math.abs(x - lastX) + Math.abs(y - lastY);
+    // The start of a long edge is kept, or a seam would open between two land tiles.
+    if (
+      stepFromLast < MIN_VERTEX_SPACING &&
+      getEdgeLength(vertices, index) * worldSize < MIN_VERTEX_SPACING
+    ) {
       continue;
     }
     const outcode = getOutcode(x, y, size);

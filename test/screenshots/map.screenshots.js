@@ -88,9 +88,10 @@ test('Mark forms', async ({ phone }) => {
   await phone.tap('Use This Position');
   await phone.typeText('Name', 'Weekend buoy');
   await phone.typeText('Depth', '5.5');
-  await phone.chooseFile('Library', PHOTO_PATH);
-  await phone.chooseFile('Library', PHOTO_PATH);
-  await expect(phone.getControl('Remove photo 2')).toBeVisible();
+  for (const photoNumber of [1, 2]) {
+    await phone.chooseFile('Library', PHOTO_PATH);
+    await expect(phone.getControl(`Remove photo ${photoNumber}`)).toBeVisible();
+  }
   await phone.capture('mark-form-mooring-photos');
   await phone.tap('Save Mooring');
   await phone.tap('Moorings');
