@@ -5,6 +5,8 @@ const LAUNCH_TIMEOUT_MS = 90_000;
 const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
 // A failed request is the browser's message, and React Navigation causes the deprecation notice.
 const IGNORED_MESSAGES = /Failed to load resource|props\.pointerEvents is deprecated/;
+// A line of an ARIA snapshot whose role is a control and is not followed by a quoted name.
+const UNNAMED_CONTROL = /^ *- (button|checkbox|combobox|link|radio|switch|tab|textbox)\b(?! ")/m;
 const SCREENSHOT_VARIANTS = [
   { directory: 'light', colorScheme: 'light', width: 390, height: 844 },
   { directory: 'dark', colorScheme: 'dark', width: 390, height: 844 },
@@ -65,12 +67,16 @@ export function createPhone(page) {
       await (await chooser).setFiles(file);
     },
 
-    /** Saves the screen as screenshots/{light,dark,narrow,large-text}/<name>.png. */
+    /**
+     * Saves the screen as screenshots/{light,dark,narrow,large-text}/<name>.png, and fails the test
+     * if a control on it has no accessible name.
+     */
     async capture(name) {
       await page.waitForFunction(isSettled);
       await page.waitForTimeout(300);
       await expect(page.getByTestId('toast')).toBeHidden();
       await page.waitForFunction(isSettled);
+      expect.soft(await page.locator('body').ariaSnapshot(), name).not.toMatch(UNNAMED_CONTROL);
       for (const { directory, colorScheme, width, height } of SCREENSHOT_VARIANTS) {
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize({ width, height });
