@@ -9,7 +9,7 @@ export default function RegionSheet({ onClose }) {
   const { settings } = useStores();
   return (
     <OptionSheet
-      title="Your region"
+      title="Your Region"
       options={OPTIONS}
       value={useRegionCode()}
       onSelect={(regionCode) => settings.setState({ regionCode })}

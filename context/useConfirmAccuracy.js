@@ -9,7 +9,7 @@ export function useConfirmAccuracy() {
     confirm({
       title: 'Weak GPS signal',
       message: `This position could be out by ${Math.round(position.accuracyM)} m. You can wait for a better fix, or save it as it is.`,
-      confirmLabel: 'Save anyway',
+      confirmLabel: 'Save Anyway',
       cancelLabel: 'Wait',
     });
 }

@@ -11,7 +11,7 @@ const DISCARD_DIALOG = {
   title: 'Discard changes?',
   message: 'What you entered here has not been saved.',
   confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
+  cancelLabel: 'Keep Editing',
   isDestructive: true,
 };
 

@@ -146,7 +146,7 @@ export function getMethodPreset(record) {
   return pickFields(record, ['methodType', 'methodColour', 'methodDetail']);
 }
 
-/** Returns what "Log another" repeats from `record`. */
+/** Returns what "Log Another" repeats from `record`. */
 export function getRepeatPreset(record) {
   return {
     ...getMethodPreset(record),

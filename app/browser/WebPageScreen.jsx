@@ -62,9 +62,9 @@ export default function WebPageScreen({ navigation, route }) {
             <Button label="Retry" icon="refresh-outline" onPress={() => loadPage(page.url)} />
           )}
           {failure === 'notFound' && (
-            <Button label="Open the home page" onPress={() => loadPage(origin)} />
+            <Button label="Open Home Page" onPress={() => loadPage(origin)} />
           )}
-          <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+          <Button label="Go Back" variant="secondary" onPress={navigation.goBack} />
         </EmptyState>
       </Screen>
     );

@@ -26,7 +26,7 @@ export default function TideStationSheet({ coordinates: { lat, lon }, station, o
 
   return (
     <OptionSheet
-      title="Tide station"
+      title="Tide Station"
       options={options}
       value={station.isChosen ? station.id : null}
       onSelect={(stationId) =>

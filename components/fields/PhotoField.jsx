@@ -57,7 +57,7 @@ export default function PhotoField({ maxCount, saveDraft, onOrigin }) {
         <ButtonRow>
           {!picker.isCameraDenied && (
             <Button
-              label="Take photo"
+              label="Take Photo"
               icon="camera-outline"
               variant="secondary"
               isDisabled={picker.isImporting}

@@ -14,7 +14,7 @@ export default function LocateButton({ gps, onLocate, style }) {
         title: 'Location is off',
         message: 'Allow Tidemark to use your location to see where you are on the map.',
         confirmLabel: 'Allow Location',
-        cancelLabel: 'Not now',
+        cancelLabel: 'Not Now',
       });
       if (isConfirmed) gps.requestAccess();
     } else if (gps.position) {

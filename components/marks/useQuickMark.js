@@ -11,7 +11,7 @@ import { waitForFix } from '../../stores/waitForFix';
 const NO_FIX_DIALOG = {
   title: 'Tidemark can’t find you',
   message: 'Location is off or there’s no GPS fix. You can pin the mark on the map or type it in.',
-  confirmLabel: 'Place it myself',
+  confirmLabel: 'Place It Myself',
 };
 
 /** Returns `markPosition`, which saves the current position as a waypoint to be named later. */

@@ -16,8 +16,8 @@ export default function useConfirmZone() {
     return confirm({
       title: `This catch is inside ${ZONE_KINDS[zone.kind].phrase}`,
       message: `${getZoneTitle(zone)}: ${zone.rules}`,
-      confirmLabel: 'Save anyway',
-      cancelLabel: 'Go back',
+      confirmLabel: 'Save Anyway',
+      cancelLabel: 'Go Back',
     });
   };
 }

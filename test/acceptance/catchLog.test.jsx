@@ -36,7 +36,7 @@ test('acceptance 7: latitude 95 blocks the save and says why', async () => {
 test('acceptance 12: Share opens the share sheet with the photo and its caption', async () => {
   const { platform } = await launchApp();
   await tap('Log Catch');
-  await tap('Take photo');
+  await tap('Take Photo');
   await chooseSpecies('Snapper');
   await typeText('Weight', '2.4');
   await tap('Save Catch');

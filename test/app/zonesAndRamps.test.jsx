@@ -134,7 +134,7 @@ describe('a catch inside a zone', () => {
   test('can still be saved', async () => {
     const { catches } = await saveCatchInZone();
 
-    await tap('Save anyway');
+    await tap('Save Anyway');
 
     expect((await catches.search({})).items).toHaveLength(1);
   });

@@ -61,9 +61,9 @@ test('a catch logged while signed out joins the account that returns', async ({ 
   await saveCatch('Bream');
   await signIn(phone, email);
   await phone.tap(/^Account/);
-  await phone.tap('Sign out');
+  await phone.tap('Sign Out');
   await phone.getText('Sign out?').waitFor();
-  await phone.tap('Sign out');
+  await phone.tap('Sign Out');
   await phone.getText('Your log is only on this phone').waitFor();
   await saveCatch('Tailor');
 

@@ -22,7 +22,7 @@ test('signing in', async ({ phone }) => {
   await phone.launch();
   await phone.openTab('More');
   await phone.capture('account-signed-out');
-  await phone.tap('Sign in');
+  await phone.tap('Sign In');
   await phone.capture('account-email');
   await phone.tap('Close');
   await requestCode(phone, email);
@@ -50,9 +50,9 @@ test('backup states', async ({ phone, page }) => {
   await phone.getText('3 catches waiting for signal').waitFor();
   await phone.capture('account-more-offline');
   await phone.tap(/^Account/);
-  await phone.tap('Sign out');
+  await phone.tap('Sign Out');
   await phone.capture('account-sign-out');
-  await phone.tap('Stay signed in');
+  await phone.tap('Stay Signed In');
 
   await refuseSync(page, 503, 'storage_unavailable');
   await phone.simulate({ isOnline: true });
@@ -62,7 +62,7 @@ test('backup states', async ({ phone, page }) => {
   await page.unrouteAll();
   await phone.getText('Everything is backed up').waitFor({ timeout: 120_000 });
   await phone.capture('account');
-  await phone.tap('Delete account');
+  await phone.tap('Delete Account');
   await phone.capture('account-delete');
   await phone.tap('Cancel');
 
@@ -90,9 +90,9 @@ test('an account that was deleted elsewhere', async ({ phone, page }) => {
   await phone.capture('account-more-expired');
   await phone.openTab('Fish');
   await phone.capture('account-fish-expired');
-  await phone.tap('Sign in again');
+  await phone.tap('Sign In Again');
   await phone.capture('account-email-again');
-  await phone.tap('Email me a code');
+  await phone.tap('Email Me a Code');
   await phone.getText('Check your email').waitFor();
   await phone.typeText('6-digit code', await fetchCode(email));
   await phone.getText('Keep your old log?').waitFor();

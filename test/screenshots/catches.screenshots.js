@@ -24,9 +24,9 @@ test('a first catch', async ({ phone }) => {
   await phone.capture('catch-form-photo');
   await phone.tap('Close');
   await phone.capture('catch-form-discard');
-  await phone.tap('Keep editing');
+  await phone.tap('Keep Editing');
   await phone.tap('Save Catch');
-  await phone.getControl('Log another').waitFor();
+  await phone.getControl('Log Another').waitFor();
   await phone.capture('catch-detail-photo');
   await phone.tap('View photo 1');
   await phone.capture('catch-photo-viewer');
@@ -53,7 +53,7 @@ test('the catch form', async ({ phone }) => {
   await phone.typeText('Notes', 'On the edge of the drop-off, just after the tide turned.');
   await phone.capture('catch-form-details');
   await phone.tap('Save Catch');
-  await phone.getControl('Log another').waitFor();
+  await phone.getControl('Log Another').waitFor();
   await phone.capture('catch-detail');
   await phone.tap('Delete Catch');
   await phone.capture('catch-delete');
@@ -82,7 +82,7 @@ test('the catch form with no GPS or camera, in imperial units', async ({ phone, 
   await phone.typeText('Weight', '12');
   await phone.typeText('Ounces', '14');
   await phone.tap('Save Catch');
-  await phone.getControl('Log another').waitFor();
+  await phone.getControl('Log Another').waitFor();
   await phone.capture('catch-detail-own-species');
 });
 

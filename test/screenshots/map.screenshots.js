@@ -38,7 +38,7 @@ test('Map tab with no marks and location denied', async ({ phone }) => {
   await phone.capture('map-empty');
   await phone.tap('Show my position');
   await phone.capture('map-location-denied');
-  await phone.tap('Not now');
+  await phone.tap('Not Now');
   await phone.tap('Save this area for offline');
   await phone.capture('map-area-too-large');
   await phone.tap('Close');

@@ -44,7 +44,7 @@ test('Species warnings with no signal', async ({ phone }) => {
   await phone.capture('species-detail-offline');
   await phone.tap(/Closed seasons/, 'link');
   await phone.capture('species-web-page-offline');
-  await phone.tap('Go back');
+  await phone.tap('Go Back');
   await phone.tap('Back');
   await openSpecies(phone, 'Estuary stonefish');
   await phone.capture('species-detail-venomous');

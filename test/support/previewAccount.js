@@ -9,9 +9,9 @@ export async function fetchCode(email) {
 /** Opens More and asks for a code, ending on the screen that takes it. */
 export async function requestCode(phone, email) {
   await phone.openTab('More');
-  await phone.tap('Sign in');
+  await phone.tap('Sign In');
   await phone.typeText('Email', email);
-  await phone.tap('Email me a code');
+  await phone.tap('Email Me a Code');
   await phone.getText('Check your email').waitFor();
 }
 

@@ -33,7 +33,7 @@ export default function DateSheet({ initialDate, onSelect, onClose }) {
   }
 
   return (
-    <Sheet title="Go to a date" onClose={onClose}>
+    <Sheet title="Go to a Date" onClose={onClose}>
       <DateForm initialDate={initialDate} onSubmit={handleSubmit} />
     </Sheet>
   );

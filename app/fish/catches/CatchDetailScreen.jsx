@@ -50,7 +50,7 @@ function CatchDetail({ record }) {
       <CatchSummaryCard record={record} />
       <ButtonRow>
         <Button
-          label="Log another"
+          label="Log Another"
           icon="add-circle-outline"
           onPress={() => navigation.navigate('CatchForm', getRepeatPreset(record))}
         />

@@ -22,7 +22,7 @@ export default function SpeciesDetailScreen({ navigation, route }) {
         <QueryState query={query}>
           {() => (
             <EmptyState icon="fish-outline" title="This species is no longer in the guide">
-              <Button label="See all species" onPress={() => navigation.replace('SpeciesList')} />
+              <Button label="Show All Species" onPress={() => navigation.replace('SpeciesList')} />
             </EmptyState>
           )}
         </QueryState>

@@ -56,7 +56,7 @@ export default function SpeciesListScreen() {
   const hasMatchInOtherHabitat = searchSpecies(speciesList, { text }).length > 0;
   const emptyState = hasMatchInOtherHabitat ? (
     <EmptyState icon="search-outline" title="No species match." message="Try another habitat.">
-      <Button label="Search all habitats" variant="secondary" onPress={() => setHabitat(null)} />
+      <Button label="Search All Habitats" variant="secondary" onPress={() => setHabitat(null)} />
     </EmptyState>
   ) : (
     <EmptyState
@@ -64,7 +64,7 @@ export default function SpeciesListScreen() {
       title="No species match."
       message="Try another name. You can log a fish that isn’t in the guide by typing its name in Log Catch."
     >
-      <Button label="Show all species" variant="secondary" onPress={clearFilters} />
+      <Button label="Show All Species" variant="secondary" onPress={clearFilters} />
     </EmptyState>
   );
 

@@ -43,7 +43,7 @@ export default function AccountCard() {
           </AppText>
         </View>
       </View>
-      <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+      <Button label="Sign In" onPress={() => navigation.navigate('SignIn')} />
     </Card>
   );
 }

@@ -26,14 +26,14 @@ function createSignOutDialog(email, unsyncedText) {
     ? {
         title: 'Sign out before backing up?',
         message: `Not backed up yet: ${unsyncedText}. Your log stays on this phone, hidden, and backup carries on when you next sign in here as ${email}.`,
-        confirmLabel: 'Sign out anyway',
-        cancelLabel: 'Stay signed in',
+        confirmLabel: 'Sign Out Anyway',
+        cancelLabel: 'Stay Signed In',
         isDestructive: true,
       }
     : {
         title: 'Sign out?',
         message: `Nothing is deleted. Your log will be hidden on this phone until you sign in again as ${email}.`,
-        confirmLabel: 'Sign out',
+        confirmLabel: 'Sign Out',
       };
 }
 
@@ -41,7 +41,7 @@ function createDeletionDialog(email) {
   return {
     title: 'Delete your account?',
     message: `This erases every catch, mark, boat record and photo of ${email} from the backup and from this phone. It can’t be undone. To keep a copy, first save a backup file from More.`,
-    confirmLabel: 'Delete everything',
+    confirmLabel: 'Delete Everything',
     isDestructive: true,
   };
 }
@@ -124,7 +124,7 @@ export default function AccountScreen() {
         />
       </RowGroup>
       <Button
-        label="Sign out"
+        label="Sign Out"
         icon="log-out-outline"
         variant="secondary"
         isLoading={signingOut.isPending}
@@ -132,7 +132,7 @@ export default function AccountScreen() {
         onPress={confirmSignOut}
       />
       <Button
-        label="Delete account"
+        label="Delete Account"
         icon="trash-outline"
         variant="dangerText"
         isLoading={deletion.isPending}

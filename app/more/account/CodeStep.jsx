@@ -79,7 +79,7 @@ export default function CodeStep({ email, isSigningIn, onVerified, onChangeEmail
 
   return (
     <Screen
-      title="Sign in"
+      title="Sign In"
       footer={<Button label="Continue" isLoading={isBusy} onPress={() => submitCode(code)} />}
     >
       <StepIntroduction icon="mail-outline" title="Check your email">
@@ -103,14 +103,14 @@ export default function CodeStep({ email, isSigningIn, onVerified, onChangeEmail
         </AppText>
       ) : (
         <Button
-          label="Send a new code"
+          label="Send a New Code"
           variant="secondary"
           isLoading={resending.isPending}
           onPress={resending.mutate}
         />
       )}
       {onChangeEmail && (
-        <Button label="Use a different email" variant="text" onPress={onChangeEmail} />
+        <Button label="Use a Different Email" variant="text" onPress={onChangeEmail} />
       )}
     </Screen>
   );

@@ -22,9 +22,9 @@ export default function EarlierLogStep({ email, recordsText, isBusy, onChoose })
 
   const footer = (
     <>
-      <Button label="Keep it and back it up" isLoading={isBusy} onPress={() => onChoose(false)} />
+      <Button label="Keep It and Back It Up" isLoading={isBusy} onPress={() => onChoose(false)} />
       <Button
-        label="Erase it from this phone"
+        label="Erase It from This Phone"
         variant="dangerSecondary"
         isDisabled={isBusy}
         onPress={confirmErasure}
@@ -32,7 +32,7 @@ export default function EarlierLogStep({ email, recordsText, isBusy, onChoose })
     </>
   );
   return (
-    <Screen title="Sign in" footer={footer}>
+    <Screen title="Sign In" footer={footer}>
       <StepIntroduction icon="archive-outline" tone="warning" title="Keep your old log?">
         This phone holds {recordsText} from an earlier account for {email}, which is no longer on
         the server.

@@ -39,8 +39,8 @@ export default function EmailStep({ initialEmail, isReauthentication, onCodeSent
   return (
     <FormProvider {...form}>
       <Screen
-        title="Sign in"
-        footer={<Button label="Email me a code" isLoading={isSubmitting} onPress={sendCode} />}
+        title="Sign In"
+        footer={<Button label="Email Me a Code" isLoading={isSubmitting} onPress={sendCode} />}
       >
         {isReauthentication ? (
           <StepIntroduction icon="key-outline" title="Welcome back">

@@ -13,7 +13,7 @@ export default function SessionBanner() {
       tone="warning"
       icon="cloud-offline"
       message="Backup is paused. Your log is safe on this phone."
-      actionLabel="Sign in again"
+      actionLabel="Sign In Again"
       onAction={() => navigation.navigate('SignIn')}
     />
   );

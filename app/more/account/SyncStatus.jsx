@@ -62,11 +62,11 @@ export default function SyncStatus({ hasSyncNow = false }) {
       </View>
       {fraction !== undefined && <ProgressBar fraction={fraction} label={title} />}
       {state === 'expired' && (
-        <Button label="Sign in again" onPress={() => navigation.navigate('SignIn')} />
+        <Button label="Sign In Again" onPress={() => navigation.navigate('SignIn')} />
       )}
       {(canRetry || (hasSyncNow && state === 'synced')) && (
         <Button
-          label={canRetry ? 'Retry' : 'Sync now'}
+          label={canRetry ? 'Retry' : 'Sync Now'}
           icon="refresh-outline"
           variant="secondary"
           isLoading={isRetrying || status.isRetrying}

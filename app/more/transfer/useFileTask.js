@@ -11,7 +11,7 @@ const LEAVE_DIALOG = {
   title: 'Stop and leave?',
   message: 'If you stop before it finishes, nothing is changed.',
   confirmLabel: 'Stop',
-  cancelLabel: 'Keep going',
+  cancelLabel: 'Keep Going',
 };
 
 /**

@@ -163,7 +163,7 @@ describe('position', () => {
     const { services } = await openSnapperForm(createFakePlatform({ position }));
 
     expect(await saveForm(services)).toBeUndefined();
-    await tap('Save anyway');
+    await tap('Save Anyway');
 
     expect(await getCatches(services)).toHaveLength(1);
   });
@@ -187,7 +187,7 @@ describe('photos', () => {
   test('a denied camera leaves the library only', async () => {
     await openSnapperForm(createFakePlatform({ cameraPermission: 'blocked' }));
 
-    expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Take Photo' })).toBeNull();
     expect(screen.getByRole('button', { name: 'Library' })).toBeOnTheScreen();
   });
 
@@ -208,7 +208,7 @@ describe('photos', () => {
 
   test('a photo still loads after the documents directory moves', async () => {
     const { platform } = await openSnapperForm();
-    await tap('Take photo');
+    await tap('Take Photo');
     await tap('Save Catch');
 
     platform.files.documentsUri = 'file:///moved/';
@@ -230,18 +230,18 @@ describe('leaving', () => {
     expect(screen.getByText('No catches yet – tap Log Catch.')).toBeOnTheScreen();
   });
 
-  test('Keep editing returns to the edited form', async () => {
+  test('Keep Editing returns to the edited form', async () => {
     await openSnapperForm();
 
     await tap('Close');
-    await tap('Keep editing');
+    await tap('Keep Editing');
 
     expect(screen.getByRole('button', { name: 'Species, Snapper' })).toBeOnTheScreen();
   });
 
   test('Discard deletes the draft and its photo', async () => {
     const { platform, services } = await openSnapperForm();
-    await tap('Take photo');
+    await tap('Take Photo');
 
     await tap('Close');
     await tap('Discard');
@@ -254,7 +254,7 @@ describe('leaving', () => {
     const { platform } = await openSnapperForm();
     await typeText('Weight', '2.4');
     platform.camera.takePhoto.mockReturnValue(new Promise(() => {}));
-    await tap('Take photo');
+    await tap('Take Photo');
     platform.camera.getPendingPhoto.mockResolvedValueOnce({ uri: 'file:///cache/late.jpg' });
 
     await relaunchApp(platform);

@@ -30,11 +30,11 @@ describe('Catch Detail', () => {
     expect(screen.getByText('Personal best')).toBeOnTheScreen();
   });
 
-  test('Log another repeats species and method with a fresh time and position', async () => {
+  test('Log Another repeats species and method with a fresh time and position', async () => {
     const method = { methodType: 'bait', methodDetail: 'pilchard', technique: 'Floatlining' };
     const { services } = await openCatch({ ...method, weightKg: 3, lat: -20, lon: 149 });
 
-    await tap('Log another');
+    await tap('Log Another');
     await tap('Save Catch');
 
     const [record] = await getCatches(services);
@@ -74,7 +74,7 @@ describe('Edit', () => {
     const { services } = await launchApp();
     await tap('Log Catch');
     await chooseSpecies('Snapper');
-    await tap('Take photo');
+    await tap('Take Photo');
     await tap('Save Catch');
 
     await tap('Edit');

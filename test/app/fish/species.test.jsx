@@ -67,7 +67,7 @@ describe('Species list', () => {
     await openGuide();
     await typeText('Search species', 'tailor');
     await tap('Freshwater');
-    await tap('Search all habitats');
+    await tap('Search All Habitats');
 
     expect(screen.getByText('Tailor')).toBeOnTheScreen();
   });
@@ -258,7 +258,7 @@ describe('In-app browser', () => {
   test('offers the home page when a page has moved', async () => {
     await openLimitsPage();
     await fireWebPageEvent('failure', 'notFound');
-    await tap('Open the home page');
+    await tap('Open Home Page');
 
     expect(getWebPageUrl()).toBe('https://www.qld.gov.au');
   });

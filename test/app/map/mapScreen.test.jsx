@@ -199,7 +199,7 @@ describe('one-tap mark', () => {
     await openMap({ locationPermission: 'denied' });
 
     await tap('Mark my position');
-    await tap('Place it myself');
+    await tap('Place It Myself');
 
     expect(screen.getByRole('heading', { name: 'Add Mark' })).toBeOnTheScreen();
   });

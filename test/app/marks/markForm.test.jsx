@@ -45,9 +45,9 @@ describe('a new mark', () => {
     const { services } = await openNewMarkForm();
     await tap('Mooring');
 
-    for (let count = 0; count < 5; count += 1) await tap('Take photo');
+    for (let count = 0; count < 5; count += 1) await tap('Take Photo');
 
-    expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Take Photo' })).toBeNull();
     await tap('Save Mooring');
     const [{ id }] = await services.locations.search();
     expect((await services.locations.get(id)).photos).toHaveLength(5);
@@ -79,7 +79,7 @@ describe('a new mark', () => {
 
     await tap('Save Waypoint');
     expect(await services.locations.search()).toEqual([]);
-    await tap('Save anyway');
+    await tap('Save Anyway');
 
     expect(await services.locations.search()).toHaveLength(1);
   });

@@ -29,9 +29,9 @@ async function sendRequest(config) {
 }
 
 async function requestCode(email = EMAIL) {
-  await tap('Sign in');
+  await tap('Sign In');
   await typeText('Email', email);
-  await tap('Email me a code');
+  await tap('Email Me a Code');
 }
 
 async function signIn() {
@@ -92,7 +92,7 @@ describe('signing in', () => {
     replies['post /auth/verify'] = refuseWith(400, 'code_expired');
     await signIn();
     expect(screen.getByText(/That code has expired/)).toBeOnTheScreen();
-    await tap('Send a new code');
+    await tap('Send a New Code');
     expect(screen.getByText(/You can ask for a new code in \d+ s/)).toBeOnTheScreen();
   });
 });
@@ -120,7 +120,7 @@ describe('once signed in', () => {
     await expireSession();
     await saveCatch();
     await openTab('Fish');
-    expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Sign In Again' })).toBeOnTheScreen();
     expect(screen.getByTestId('catch-row')).toBeOnTheScreen();
   });
 
@@ -128,7 +128,7 @@ describe('once signed in', () => {
     await setOnline(false);
     await saveCatch();
     await tap(/^Account/);
-    await tap('Sign out');
+    await tap('Sign Out');
     expect(screen.getByText(/Not backed up yet: 1 catch\./)).toBeOnTheScreen();
   });
 
@@ -152,8 +152,8 @@ describe('once signed in', () => {
 
   test('deleting the account asks first, then signs out', async () => {
     await tap(/^Account/);
-    await tap('Delete account');
-    await tap('Delete everything');
+    await tap('Delete Account');
+    await tap('Delete Everything');
     expect(await screen.findByText('Your log is only on this phone')).toBeOnTheScreen();
   });
 
@@ -161,8 +161,8 @@ describe('once signed in', () => {
     await expireSession();
     await saveCatch();
     replies['post /auth/verify'].data.userId = 'second';
-    await tap('Sign in again');
-    await tap('Email me a code');
+    await tap('Sign In Again');
+    await tap('Email Me a Code');
     await typeText('6-digit code', CODE);
     expect(screen.getByText(/This phone holds 1 catch from an earlier account/)).toBeOnTheScreen();
   });
