@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -12,6 +12,8 @@ import { getRateStatistics } from './rateStatistics';
 import SpendingChart from './SpendingChart';
 
 const PLOT_HEIGHT = 52;
+// Below this width the three figures fit one line only without the year in their labels.
+const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * A vessel's average, and its spending in `pickedYear` or else the latest year with entries.
@@ -19,6 +21,7 @@ const PLOT_HEIGHT = 52;
  */
 export default function SpendingCard({ summary, pickedYear, onPickYear, onShowTotals }) {
   const { fuelUnit, currency } = useMaintenanceUnits();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { averages, yearlyTotals } = summary;
   if (yearlyTotals.length === 0) return null;
 
@@ -27,15 +30,18 @@ export default function SpendingCard({ summary, pickedYear, onPickYear, onShowTo
   const { year, fuelCents, serviceCents, monthlyCents } = yearlyTotals[index];
   const [earlierYear, laterYear] = [yearlyTotals[index + 1]?.year, yearlyTotals[index - 1]?.year];
   const [perHour, perNm] = getRateStatistics(averages, fuelUnit);
-  const getMoneyParts = (cents) => [{ value: formatCompactMoney(cents, currency) }];
+  const getMoneyStatistic = (name, cents) => ({
+    label: isNarrow ? name : `${name} ${year}`,
+    parts: [{ value: formatCompactMoney(cents, currency) }],
+  });
 
   return (
     <Card style={styles.card}>
       <StatisticRow
         statistics={[
           { label: 'Average', parts: perHour.parts ?? perNm.parts },
-          { label: `Fuel ${year}`, parts: getMoneyParts(fuelCents) },
-          { label: `Service ${year}`, parts: getMoneyParts(serviceCents) },
+          getMoneyStatistic('Fuel', fuelCents),
+          getMoneyStatistic('Service', serviceCents),
         ]}
       />
       <SpendingChart year={year} monthlyCents={monthlyCents} plotHeight={PLOT_HEIGHT} />

@@ -189,14 +189,14 @@ describe('under way', () => {
 
     await moveBoat(getDestination(START, 0, 3 * KM_PER_NM));
 
-    expect(screen.getByText('1.90 nm')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance, 1.90 nm')).toBeOnTheScreen();
     expect(screen.getByText('Fuel estimate: 30 L there and back')).toBeOnTheScreen();
   });
 
   test('there is no fuel estimate without an average per mile', async () => {
     await startCourse({ engineHours: 4 });
 
-    expect(screen.getByText('4.90 nm')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance, 4.90 nm')).toBeOnTheScreen();
     expect(screen.queryByText(/Fuel estimate/)).toBeNull();
   });
 
