@@ -6,7 +6,7 @@ import { getFieldEntries, RECORD_TYPES } from '../../domain/recordTypes';
 import { convertRow, TABLES } from '../records/tables';
 import { createTombstone, isTombstone } from './mergeRecords';
 
-export const MAX_PAGE_RECORDS = 500;
+const MAX_PAGE_RECORDS = 500;
 // JSON takes at most 6 bytes per UTF-16 unit of text, which keeps a page under the limit of 8 MB.
 const MAX_PAGE_TEXT_LENGTH = 1_000_000;
 
@@ -37,9 +37,9 @@ export function countPushableRecords(queries) {
 
 /**
  * Marks one page of the pushable records of `types` as 'syncing', and returns them by type. It skips
- * those in `unsettledPage`, even if edited since: settling that page would mark the edit as synced.
+ * those in `unsettledPages`, even if edited since: settling their page would mark the edit as synced.
  */
-export async function claimPage(transaction, types, unsettledPage = {}) {
+export async function claimPage(transaction, types, unsettledPages, pageSize = MAX_PAGE_RECORDS) {
   const recordsByType = {};
   let recordCount = 0;
   let textLength = 0;
@@ -48,7 +48,7 @@ export async function claimPage(transaction, types, unsettledPage = {}) {
     const rows = await transaction.getAll(
       `SELECT ${columns.join(', ')} FROM ${TABLES[type].name}
        WHERE ${IS_PUSHABLE} AND NOT ${IS_IN_ID_LIST} LIMIT ?`,
-      [createIdList(unsettledPage[type] ?? []), MAX_PAGE_RECORDS - recordCount],
+      [createIdList(unsettledPages.flatMap((page) => page[type] ?? [])), pageSize - recordCount],
     );
     const records = [];
     for (const row of rows) {

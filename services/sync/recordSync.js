@@ -8,12 +8,26 @@ import { describeRejection } from './rejections';
 const countRecords = (recordsByType) => Object.values(recordsByType).flat().length;
 const sumValues = (counts) => Object.values(counts).reduce((sum, count) => sum + count, 0);
 
+/** Like `Promise.all`, but a failure leaves no work running after the sync has ended. */
+async function waitForAll(promises) {
+  await Promise.allSettled(promises);
+  return Promise.all(promises);
+}
+
 /**
  * Pushes the pending records of `log`, then pulls what is new, one request at a time.
+ * @param {number} [options.pageSize] Records per pushed page, by default the server's limit.
  * @param {(progress: import('./syncEngine').Progress) => void} options.onProgress Called after each
  *   page that changed the log.
  */
-export async function syncRecords({ log, syncApi, appVersion, onProgress, onTokenRenewed }) {
+export async function syncRecords({
+  log,
+  syncApi,
+  appVersion,
+  pageSize,
+  onProgress,
+  onTokenRenewed,
+}) {
   const { database, clock } = log;
 
   async function storeServerRecords(transaction, recordsByType) {
@@ -64,7 +78,7 @@ export async function syncRecords({ log, syncApi, appVersion, onProgress, onToke
 
   /**
    * Commits each page while the next one is in flight. Returns false if the epoch changed.
-   * `requestPage(cursor, previousExchange)` resolves to an exchange, `{ reply, page? }`, or to null
+   * `requestPage(cursor, previousExchange)` resolves to an exchange, `{ reply, ... }`, or to null
    * after the last page.
    */
   async function exchangePages(requestPage, storePage, onCommit) {
@@ -88,13 +102,20 @@ export async function syncRecords({ log, syncApi, appVersion, onProgress, onToke
     const totalCount = sumValues(counts);
     let completedCount = 0;
 
-    async function pushPage(cursor, previousExchange) {
-      const page = await database.runTransaction((transaction) =>
-        claimPage(transaction, types, previousExchange?.page),
+    const claimNextPage = (unsettledPages) =>
+      database.runTransaction((transaction) =>
+        claimPage(transaction, types, unsettledPages, pageSize),
       );
-      return countRecords(page) > 0
-        ? { page, reply: await syncApi.pushRecords(cursor, page) }
-        : null;
+
+    // The next page is read from the database while this one is in flight.
+    async function pushPage(cursor, previousExchange) {
+      const page = previousExchange?.nextPage ?? (await claimNextPage([]));
+      if (countRecords(page) === 0) return null;
+      const [reply, nextPage] = await waitForAll([
+        syncApi.pushRecords(cursor, page),
+        claimNextPage([previousExchange?.page ?? {}, page]),
+      ]);
+      return { reply, page, nextPage };
     }
 
     return exchangePages(pushPage, storePushResults, ({ page }) => {

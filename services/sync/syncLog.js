@@ -7,13 +7,14 @@ export async function syncLog({
   platform,
   log,
   syncApi,
+  pageSize,
   onProgress = () => {},
   onTokenRenewed = () => {},
   shouldYield = () => false,
 }) {
   const { files, system } = platform;
   const { appVersion } = system;
-  await syncRecords({ log, syncApi, appVersion, onProgress, onTokenRenewed });
+  await syncRecords({ log, syncApi, appVersion, pageSize, onProgress, onTokenRenewed });
   await deletePurgedPhotoFiles(log.database, files);
   await syncPhotos({ log, syncApi, files, onProgress, shouldYield });
 }

@@ -16,6 +16,8 @@ import {
 } from '../../support/syncPhone';
 
 const STEP_COUNT = 60;
+// Small, so that most pushes span pages that overlap in time.
+const PUSH_PAGE_SIZE = 2;
 const TYPES = ['catch', 'photo'];
 const CLOCK_SKEWS_MS = [0, 0, 1, -HOUR_MS, HOUR_MS, -400 * 24 * HOUR_MS];
 
@@ -124,7 +126,7 @@ export async function runSimulation(server, seed, clock) {
     const isKilled = hasFaults && isChosen(0.2);
     if (isKilled) device.processState.remainingCalls = Math.floor(random.getBetween(0, 40));
     try {
-      await device.phone.sync();
+      await device.phone.sync({ pageSize: PUSH_PAGE_SIZE });
     } catch (error) {
       const isExpected = error instanceof InjectedFault || getErrorCode(error) === 'invalid_token';
       if (!hasFaults || !isExpected) throw error;

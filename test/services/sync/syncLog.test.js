@@ -116,12 +116,15 @@ describe('records', () => {
     expect((await getCatch(phoneB, id)).notes).toBe('In flight');
   });
 
-  test('an edit made during the first page survives the loss of the second', async () => {
+  test('an edit made during the first page survives the loss of a later one', async () => {
     const [{ id }] = await phoneA.log.records.write((writer) =>
-      writer.saveMany('catch', Array(501).fill(createCatch())),
+      writer.saveMany('catch', Array(1001).fill(createCatch())),
     );
     interceptReplies(phoneA, async (response) => {
-      phoneA.sendRequest = () => Promise.reject(new Error('Dropped'));
+      phoneA.sendRequest = async (config) => {
+        phoneA.sendRequest = () => Promise.reject(new Error('Dropped'));
+        return server.sendRequest(config);
+      };
       await editCatch(phoneA, id, { notes: 'In flight' });
       return response;
     });
