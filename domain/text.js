@@ -13,6 +13,11 @@ export function normalizeText(text) {
     .toLowerCase();
 }
 
+/** Returns the normalised words of a search `text`. */
+export function splitSearchWords(text) {
+  return normalizeText(text).split(' ').filter(Boolean);
+}
+
 /** Upper-cases the first character of `text`. */
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,8 +1,7 @@
 import { RECORD_TYPES } from '../../domain/recordTypes';
-import { convertRow, TABLES } from '../records/tables';
+import { forEachPage } from '../database/pages';
+import { TABLES } from '../records/tables';
 import { mergeNewerRecords } from '../sync/mergeRecords';
-
-const COPY_BATCH_SIZE = 500;
 
 // Photos and moorings stay live when their owner is deleted.
 const OWNER_CONDITIONS = {
@@ -20,18 +19,13 @@ export function countLiveRecords(database) {
   return database.getFirst(`SELECT ${columns.join(', ')}`);
 }
 
-async function copyRecords(source, destination, type) {
-  let rows = [];
-  do {
-    rows = await source.database.getAll(
-      `SELECT * FROM ${TABLES[type].name} WHERE id > ? ORDER BY id LIMIT ${COPY_BATCH_SIZE}`,
-      [rows[rows.length - 1]?.id ?? ''],
-    );
-    const records = rows.map((row) => convertRow(type, row));
-    await destination.database.runTransaction((transaction) =>
+function copyRecords(source, destination, type) {
+  const select = (sql, parameters) => source.records.select(type, sql, parameters);
+  return forEachPage(select, `SELECT * FROM ${TABLES[type].name}`, ['id'], (records) =>
+    destination.database.runTransaction((transaction) =>
       mergeNewerRecords(transaction, type, records),
-    );
-  } while (rows.length === COPY_BATCH_SIZE);
+    ),
+  );
 }
 
 async function copyPhotoFiles(source, destination, files) {

@@ -1,4 +1,4 @@
-import { assertExpectedReply } from './errors';
+import { assertExpectedReply, assertReplyField } from './errors';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -17,7 +17,7 @@ export async function requestCode(api, email) {
 /** @returns {Promise<Schemas['SignIn']>} */
 export async function verifyCode(api, email, code) {
   const response = await api.post('/auth/verify', { email, code });
-  assertExpectedReply(response, typeof response.data?.token === 'string');
+  assertReplyField(response, 'token');
   return response.data;
 }
 

@@ -1,4 +1,5 @@
 import { roundToForecastGrid } from '../../domain/forecast';
+import { assertReplyField } from './errors';
 
 const TIMEOUT_MS = 12_000;
 
@@ -7,13 +8,10 @@ const TIMEOUT_MS = 12_000;
  * @returns {Promise<import('./schema').components['schemas']['ConditionsResponse']>}
  */
 export async function fetchConditions(api, coordinates) {
-  const { data } = await api.get('/conditions', {
+  const response = await api.get('/conditions', {
     params: roundToForecastGrid(coordinates),
     timeout: TIMEOUT_MS,
   });
-  // A captive portal answers 200 with its own page.
-  if (typeof data?.serverTime !== 'string') {
-    throw new Error('Response of GET /conditions has no serverTime');
-  }
-  return data;
+  assertReplyField(response, 'serverTime');
+  return response.data;
 }

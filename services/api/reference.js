@@ -1,3 +1,5 @@
+import { assertReplyField } from './errors';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /**
@@ -16,10 +18,7 @@ export async function fetchReferenceRecords(api, type, regionCode, etag) {
       validateStatus: (status) => status === 200 || status === 304,
     });
     if (response.status === 304) return null;
-    // A captive portal answers 200 with its own page.
-    if (!Array.isArray(response.data?.records)) {
-      throw new Error(`Response for reference type ${type} has no records array`);
-    }
+    assertReplyField(response, 'records');
     firstResponse ??= response;
     if (response.headers.etag !== firstResponse.headers.etag) {
       throw new Error(`Reference type ${type} changed between pages`);

@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 
 import { createAuthorizationHeaders } from './auth';
-import { assertExpectedReply } from './errors';
+import { assertExpectedReply, assertReplyField } from './errors';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -26,7 +26,7 @@ export function createSyncApi(api, getToken, signal) {
 
   async function sendSyncRequest(config) {
     const response = await sendRequest({ url: '/sync', ...config });
-    assertExpectedReply(response, typeof response.data?.epoch === 'string');
+    assertReplyField(response, 'epoch');
     return response.data;
   }
 
@@ -44,7 +44,7 @@ export function createSyncApi(api, getToken, signal) {
       data.append('file', file);
       const headers = { 'Content-Type': 'multipart/form-data' };
       const response = await sendRequest({ method: 'post', url: '/photos', data, headers });
-      assertExpectedReply(response, typeof response.data?.url === 'string');
+      assertReplyField(response, 'url');
     },
 
     /** @returns {Promise<Uint8Array>} */

@@ -3,6 +3,7 @@ import { getBoundsAround, getDistanceKm } from '../../domain/geo';
 import { AROUND_MARK_RADIUS_KM } from '../../domain/marks';
 import { normalizeText } from '../../domain/text';
 import { CATCH_COLUMNS, SIZE_ORDER } from '../catches/catchSearch';
+import { readPage } from '../database/pages';
 import { createBoundsCondition } from '../database/sql';
 
 /**
@@ -18,7 +19,6 @@ import { createBoundsCondition } from '../database/sql';
  * @property {{ lat: number, lon: number }} [spot]
  */
 
-const PAGE_SIZE = 30;
 const RANKING_LENGTH = 3;
 const SPOT_CANDIDATE_COUNT = 10;
 const SPOT_CELLS_PER_DEGREE = 150;
@@ -150,17 +150,15 @@ export function createInsightsRepository({ database, records, locations }) {
     },
 
     /** Returns one page of the catches behind a bar or a ranking, newest first. */
-    async searchCatches(filter, offset = 0) {
+    searchCatches(filter, offset = 0) {
       const { sql, parameters } = createCondition(filter);
-      const catches = await records.select(
-        'catch',
-        `SELECT ${CATCH_COLUMNS} FROM catches WHERE ${sql} ORDER BY caughtAt DESC LIMIT ? OFFSET ?`,
-        [...parameters, PAGE_SIZE + 1, offset],
+      return readPage(offset, (limit) =>
+        records.select(
+          'catch',
+          `SELECT ${CATCH_COLUMNS} FROM catches WHERE ${sql} ORDER BY caughtAt DESC LIMIT ? OFFSET ?`,
+          [...parameters, limit, offset],
+        ),
       );
-      return {
-        items: catches.slice(0, PAGE_SIZE),
-        nextOffset: catches.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
-      };
     },
   };
 }

@@ -1,7 +1,6 @@
 import { calculateRate } from '../../domain/maintenance/consumption';
+import { readPage } from '../database/pages';
 import { createRange } from '../database/sql';
-
-const PAGE_SIZE = 30;
 
 // A fill-up keeps the id of a deleted trip, so that restoring the trip links it again.
 const SELECT_FUEL_ENTRIES = `
@@ -29,10 +28,10 @@ const SELECT_REMINDERS = `
 
 /** Reads vessels, their logs and their totals. A page is `{ items, nextOffset }`, newest first. */
 export function createMaintenanceQueries({ database, records }) {
-  async function selectPage(type, sql, vesselId, offset = 0) {
-    const parameters = [vesselId, PAGE_SIZE, offset];
-    const items = await records.select(type, `${sql} LIMIT ? OFFSET ?`, parameters);
-    return { items, nextOffset: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
+  function selectPage(type, sql, vesselId, offset = 0) {
+    return readPage(offset, (limit) =>
+      records.select(type, `${sql} LIMIT ? OFFSET ?`, [vesselId, limit, offset]),
+    );
   }
 
   /** Returns `{ litresPerHour, litresPerNm }` over completed trips; each may be null. */

@@ -1,18 +1,14 @@
 import { LOCATION_KINDS } from '../../domain/marks';
-import { normalizeText } from '../../domain/text';
+import { splitSearchWords } from '../../domain/text';
+import { readPage } from '../database/pages';
 import { createPlaceholders } from '../database/sql';
-import {
-  createMarkQueries,
-  LOCATION_COLUMNS,
-  LOCATION_TABLES,
-  PAGE_SIZE,
-  toLocation,
-  toPage,
-} from './markQueries';
+import { createMarkQueries, LOCATION_COLUMNS, LOCATION_TABLES, toLocation } from './markQueries';
+
+const NO_LIMIT = -1;
 
 /** Returns the SQL condition for locations whose name or notes contain every word of `text`. */
 function createSearchCondition({ text = '', kinds = LOCATION_KINDS }) {
-  const words = normalizeText(text).split(' ').filter(Boolean);
+  const words = splitSearchWords(text);
   // One kind is read in order from the index on kind; several, from the index on name.
   const kindColumn = kinds.length === 1 ? 'kind' : '+kind';
   const conditions = [
@@ -31,7 +27,7 @@ export function createLocationRepository({ database, records, photos }) {
   );
 
   /** Returns the locations that match `text` and `kinds`, in name order. */
-  async function search({ limit = PAGE_SIZE, offset = 0, ...filter } = {}) {
+  async function search({ limit = NO_LIMIT, offset = 0, ...filter } = {}) {
     const { sql, parameters } = createSearchCondition(filter);
     const rows = await database.getAll(
       `SELECT ${LOCATION_COLUMNS} FROM ${LOCATION_TABLES} WHERE ${sql}
@@ -48,8 +44,9 @@ export function createLocationRepository({ database, records, photos }) {
     findNearestPage,
     search,
 
-    /** Returns one page of `search` as `{ items, nextOffset }`. */
-    searchPage: async (filter, offset) => toPage(await search({ ...filter, offset }), offset),
+    /** Returns one page of `search`. */
+    searchPage: (filter, offset) =>
+      readPage(offset, (limit) => search({ ...filter, limit, offset })),
 
     /** Returns the id of every match of `search`. */
     async searchIds(filter) {

@@ -3,29 +3,20 @@ import {
   getBoundsAround,
   getLongitudeSpan,
   sortByDistance,
-  toRadians,
 } from '../../domain/geo';
 import { ALL_MARK_KINDS } from '../../domain/marks';
+import { findNearestRows } from '../database/nearest';
+import { readPage } from '../database/pages';
 import { createBoundsCondition, createPlaceholders } from '../database/sql';
 
 const MAX_VIEWPORT_MARKER_COUNT = 1000;
 const MERGE_CELLS_PER_SIDE = 64;
-const FIRST_SEARCH_RADIUS_KM = 0.25;
-const SEARCH_RADIUS_FACTOR = 4;
+const SEARCH_RADII_KM = [0.25, 1, 4, 16, 64, 256, 1024, 4096];
 const MAX_DISTANCE_KM = Math.PI * EARTH_RADIUS_KM;
-// SQL ranks by flat-earth distance, so it returns extra candidates for the exact sort.
-const CANDIDATE_FACTOR = 4;
 
 export const LOCATION_COLUMNS = 'locations.id, kind, name, lat, lon, notes, type, depthM';
 export const LOCATION_TABLES = `locations LEFT JOIN moorings
   ON kind = 'mooring' AND moorings.id = locations.id AND moorings.deleted = 0`;
-
-export const PAGE_SIZE = 50;
-
-/** Returns the `items` read at `offset` as a page for `usePagedLogQuery`. */
-export function toPage(items, offset) {
-  return { items, nextOffset: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
-}
 
 /** Converts a row of LOCATION_COLUMNS to a location with `mooring`, which may be null. */
 export function toLocation({ type, depthM, ...location }) {
@@ -90,30 +81,21 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
   }
 
   /** Returns the `limit` nearest marks within `maxRadiusKm`, nearest first, with `distanceKm`. */
-  async function findNearest(center, options) {
-    const { kinds = defaultKinds, limit, maxRadiusKm = MAX_DISTANCE_KM } = options;
-    const orderSql = `ORDER BY (lat - ?) * (lat - ?) +
-      min(abs(lon - ?), 360 - abs(lon - ?)) * min(abs(lon - ?), 360 - abs(lon - ?)) * ? LIMIT ?`;
-    const orderParameters = [
-      ...Array(2).fill(center.lat),
-      ...Array(4).fill(center.lon),
-      Math.cos(toRadians(center.lat)) ** 2,
-      limit * CANDIDATE_FACTOR,
-    ];
-    // The circle widens until it is full, so the cost depends on the marks nearby only.
-    for (let stepKm = FIRST_SEARCH_RADIUS_KM; ; stepKm *= SEARCH_RADIUS_FACTOR) {
-      const radiusKm = Math.min(stepKm, maxRadiusKm);
-      const bounds = getBoundsAround(center, radiusKm);
-      const candidates = await selectMarks(bounds, kinds, orderSql, orderParameters);
-      const marks = sortByDistance(candidates, center, radiusKm);
-      if (marks.length >= limit || radiusKm === maxRadiusKm) return marks.slice(0, limit);
-    }
+  function findNearest(center, { kinds = defaultKinds, limit, maxRadiusKm = MAX_DISTANCE_KM }) {
+    const radiiKm = [...SEARCH_RADII_KM.filter((radiusKm) => radiusKm < maxRadiusKm), maxRadiusKm];
+    return findNearestRows(center, radiiKm, limit, (bounds, order, candidateCount) =>
+      selectMarks(bounds, kinds, `ORDER BY ${order.sql} LIMIT ?`, [
+        ...order.parameters,
+        candidateCount,
+      ]),
+    );
   }
 
-  /** Returns one page of `findNearest` as `{ items, nextOffset }`. */
-  async function findNearestPage(center, options, offset) {
-    const nearest = await findNearest(center, { ...options, limit: offset + PAGE_SIZE });
-    return toPage(nearest.slice(offset), offset);
+  /** Returns one page of `findNearest`. */
+  function findNearestPage(center, options, offset) {
+    return readPage(offset, async (limit) =>
+      (await findNearest(center, { ...options, limit: offset + limit })).slice(offset),
+    );
   }
 
   /**

@@ -2,16 +2,16 @@ import { isValidFieldValue } from '../../domain/recordFields';
 import {
   COMMON_FIELDS,
   getFieldEntries,
+  isValidRecord,
   RECORD_TYPES,
-  validateRecord,
 } from '../../domain/recordTypes';
 import { createBackupWriter, openBackup } from '../../domain/transfer/backupArchive';
 import { InvalidFileError } from '../../domain/transfer/errors';
+import { forEachPage } from '../database/pages';
 import { readRecordsById, TABLES } from '../records/tables';
 import { createTombstone, isTombstone, mergeNewerRecords } from '../sync/mergeRecords';
 import { createDatedFileName, writeDocument } from './documentFiles';
 import { forEachBatch, ignoreProgress, scaleProgress } from './progress';
-import { forEachPage } from './recordPages';
 
 const INVALID_RECORD_MESSAGE =
   'This backup holds a record that Tidemark cannot read, so it is damaged or has been edited.';
@@ -22,15 +22,10 @@ function toBackupRecord(type, row) {
   return Object.fromEntries(getFieldEntries(type).map(([name]) => [name, row[name]]));
 }
 
-function isValidRecord(type, record) {
-  try {
-    if (!isTombstone(record)) validateRecord(type, record);
-    return ['id', 'updatedAt'].every((name) =>
-      isValidFieldValue(COMMON_FIELDS[name], record[name]),
-    );
-  } catch {
-    return false;
-  }
+function isRestorable(type, record) {
+  if (record === null) return false;
+  if (!isTombstone(record)) return isValidRecord(type, record);
+  return ['id', 'updatedAt'].every((name) => isValidFieldValue(COMMON_FIELDS[name], record[name]));
 }
 
 function countLive(records) {
@@ -41,7 +36,7 @@ function readValidRecords(backup, page) {
   const pageRecords = backup.readRecords(page);
   const isValid =
     RECORD_TYPES.includes(page.type) &&
-    pageRecords.every((record) => isValidRecord(page.type, record));
+    pageRecords.every((record) => isRestorable(page.type, record));
   if (!isValid) throw new InvalidFileError(INVALID_RECORD_MESSAGE);
   return pageRecords.map((record) => toBackupRecord(page.type, record));
 }

@@ -4,9 +4,9 @@ import { hasRecordedTime } from '../../domain/catchTime';
 import { normalizeText } from '../../domain/text';
 import { predictTideState } from '../../domain/tides';
 import { getDeviceTimeZone, MINUTE_MS } from '../../domain/time';
+import { forEachPage } from '../database/pages';
 import { forEachBatch, ignoreProgress, scaleProgress } from './progress';
 import { readTextChunks } from './readText';
-import { forEachPage } from './recordPages';
 
 /**
  * @typedef {object} CatchPreview

@@ -1,9 +1,8 @@
 import { VESSEL_CHILD_TYPES } from '../../domain/recordTypes';
 import { DAY_MS } from '../../domain/time';
+import { readPage } from '../database/pages';
 import { readRecordsById, TABLES } from '../records/tables';
 import { RETENTION_DAYS } from '../sync/purge';
-
-const PAGE_SIZE = 50;
 
 /** The record types of each filter of Recently Deleted. */
 export const DELETED_TYPE_GROUPS = {
@@ -50,9 +49,11 @@ export function createDeletedRecords({ database, records }) {
     async search(group, offset = 0) {
       const types = DELETED_TYPE_GROUPS[group];
       const cutoffMs = Date.now() - RETENTION_DAYS * DAY_MS;
-      const rows = await database.getAll(
-        `${types.map(createSelect).join(' UNION ALL ')} ORDER BY updatedAt DESC, id LIMIT ? OFFSET ?`,
-        [...types.map(() => new Date(cutoffMs).toISOString()), PAGE_SIZE, offset],
+      const { items: rows, nextOffset } = await readPage(offset, (limit) =>
+        database.getAll(
+          `${types.map(createSelect).join(' UNION ALL ')} ORDER BY updatedAt DESC, id LIMIT ? OFFSET ?`,
+          [...types.map(() => new Date(cutoffMs).toISOString()), limit, offset],
+        ),
       );
       const recordsByType = {};
       for (const type of types) {
@@ -68,7 +69,7 @@ export function createDeletedRecords({ database, records }) {
           RETENTION_DAYS,
         ),
       }));
-      return { items, nextOffset: rows.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
+      return { items, nextOffset };
     },
 
     /** Restores a record, and with a vessel the entries that were deleted along with it. */

@@ -3,10 +3,10 @@ import { strToU8 } from 'fflate';
 import { formatCsvHeader, formatCsvRecords } from '../../domain/transfer/csv';
 import { FUEL_COLUMNS, getCatchColumns, SERVICE_COLUMNS } from '../../domain/transfer/csvExports';
 import { formatGpxWaypoint, GPX_FOOTER, GPX_HEADER } from '../../domain/transfer/gpxWriter';
+import { forEachPage } from '../database/pages';
 import { readRecordsById } from '../records/tables';
 import { createDatedFileName, writeDocument } from './documentFiles';
 import { forEachBatch, ignoreProgress } from './progress';
-import { forEachPage } from './recordPages';
 
 const GPX_TYPE = { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' };
 const CSV_TYPE = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };

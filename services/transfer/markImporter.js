@@ -2,9 +2,9 @@ import { createGpxParser } from '../../domain/gpx';
 import { formatCount } from '../../domain/text';
 import { InvalidFileError } from '../../domain/transfer/errors';
 import { convertGpxPoint, createMarkIndex } from '../../domain/transfer/markImport';
+import { forEachPage } from '../database/pages';
 import { forEachBatch, ignoreProgress, scaleProgress } from './progress';
 import { readTextChunks } from './readText';
-import { forEachPage } from './recordPages';
 
 /**
  * @typedef {object} PointPreview What importing the waypoints, or the route points, would do.

@@ -1,4 +1,19 @@
-const PAGE_SIZE = 500;
+const LIST_PAGE_SIZE = 30;
+const SCAN_PAGE_SIZE = 500;
+
+/**
+ * Returns one page of a list, for `usePagedLogQuery`.
+ * @param {(limit: number) => Promise<object[]>} selectRows Reads up to `limit` rows from `offset`.
+ * @returns {Promise<{ items: object[], nextOffset: number | null }>}
+ */
+export async function readPage(offset, selectRows, pageSize = LIST_PAGE_SIZE) {
+  // The extra row tells whether another page follows.
+  const rows = await selectRows(pageSize + 1);
+  return {
+    items: rows.slice(0, pageSize),
+    nextOffset: rows.length > pageSize ? offset + pageSize : null,
+  };
+}
 
 /**
  * Reads a whole query a page at a time, and awaits `processPage(rows)` for each.
@@ -14,11 +29,11 @@ export async function forEachPage(select, sql, keyColumns, processPage) {
     const condition =
       lastKey.length === 0 ? 'TRUE' : `(${keyColumns}) > (${keyColumns.map(() => '?')})`;
     const rows = await select(
-      `SELECT * FROM (${sql}) WHERE ${condition} ORDER BY ${keyColumns} LIMIT ${PAGE_SIZE}`,
+      `SELECT * FROM (${sql}) WHERE ${condition} ORDER BY ${keyColumns} LIMIT ${SCAN_PAGE_SIZE}`,
       lastKey,
     );
     if (rows.length > 0) await processPage(rows);
-    if (rows.length < PAGE_SIZE) return;
+    if (rows.length < SCAN_PAGE_SIZE) return;
     lastKey = keyColumns.map((column) => rows[rows.length - 1][column]);
   }
 }
