@@ -9,6 +9,8 @@ import { createPhotoUriColumn } from '../photos/photoStore';
 export const SIZE_ORDER = 'weightKg DESC, lengthCm DESC, caughtAt';
 const ORDERS = { recent: 'caughtAt DESC', largest: SIZE_ORDER };
 const RADIUS_FRACTIONS = [1 / 64, 1 / 32, 1 / 16, 1 / 8, 1 / 4, 1 / 2, 1];
+// A rare word never fills the page, and each step reads again every catch in its circle.
+const TEXT_RADIUS_FRACTIONS = [1 / 64, 1];
 
 /** The columns of a catch with `photoUri` and `isPersonalBest`. */
 export const CATCH_COLUMNS = `catches.*, ${createPhotoUriColumn('catches.id')},
@@ -63,7 +65,8 @@ async function selectNearest(records, filter, offset, limit) {
     );
   }
 
-  const radiiKm = RADIUS_FRACTIONS.map((fraction) => fraction * radiusKm);
+  const fractions = filter.text ? TEXT_RADIUS_FRACTIONS : RADIUS_FRACTIONS;
+  const radiiKm = fractions.map((fraction) => fraction * radiusKm);
   const rows = await findNearestRows(center, radiiKm, offset + limit, selectCandidates);
   const catches = await records.select(
     'catch',

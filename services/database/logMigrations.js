@@ -37,8 +37,10 @@ CREATE TABLE catches (${RECORD_COLUMNS_V1},
   moonPhase TEXT, moonIllum REAL, moonIsManual INTEGER, notes TEXT,
   speciesKey TEXT, searchText TEXT, latBand INTEGER,
   localDate TEXT, localHour INTEGER, lureKey TEXT);
-CREATE INDEX catchesByTime ON catches (caughtAt) WHERE deleted = 0;
-CREATE INDEX catchesBySize ON catches (weightKg, lengthCm, caughtAt DESC) WHERE deleted = 0;
+-- An index that ends in searchText lets a text search reject a row without reading the table.
+CREATE INDEX catchesByTime ON catches (caughtAt, searchText) WHERE deleted = 0;
+CREATE INDEX catchesBySize ON catches (weightKg, lengthCm, caughtAt DESC, searchText)
+  WHERE deleted = 0;
 CREATE INDEX catchesBySpeciesTime ON catches (speciesKey, caughtAt) WHERE deleted = 0;
 CREATE INDEX catchesBySpeciesSize ON catches (speciesKey, weightKg, lengthCm, caughtAt DESC)
   WHERE deleted = 0;
@@ -74,7 +76,7 @@ END;
 CREATE TABLE locations (${RECORD_COLUMNS_V1},
   kind TEXT, name TEXT, lat REAL, lon REAL, notes TEXT, searchText TEXT, latBand INTEGER);
 CREATE INDEX locationsByPosition ON locations (latBand, lon, lat, kind) WHERE deleted = 0;
-CREATE INDEX locationsByName ON locations (name COLLATE NOCASE) WHERE deleted = 0;
+CREATE INDEX locationsByName ON locations (name COLLATE NOCASE, kind, searchText) WHERE deleted = 0;
 CREATE INDEX locationsByKind ON locations (kind, name COLLATE NOCASE) WHERE deleted = 0;
 
 CREATE TABLE moorings (${RECORD_COLUMNS_V1}, locationId TEXT, type TEXT, depthM REAL);
