@@ -16,6 +16,24 @@ const CHOICES_KEY = 'tideStationChoices';
 const MAXIMUM_CHOICE_COUNT = 100;
 // The search widens in steps, so that a coast with many stations is as quick as one with few.
 const SEARCH_RADII_KM = [5, 20, MAXIMUM_STATION_DISTANCE_KM];
+// No point of a cell of one degree is more than 79 km from its centre.
+const CELL_SEARCH_RADIUS_KM = MAXIMUM_STATION_DISTANCE_KM + 79;
+
+/** Returns the result of `findStation`, given `listStations(coordinates, radiusKm)`. */
+async function selectStation(coordinates, choices, listStations) {
+  async function findFirstStation(isMatch) {
+    for (const radiusKm of SEARCH_RADII_KM) {
+      const station = (await listStations(coordinates, radiusKm)).find(isMatch);
+      if (station) return station;
+    }
+    return null;
+  }
+
+  const [choice] = sortByDistance(choices, coordinates, STATION_CHOICE_RADIUS_KM);
+  const chosen = choice && (await findFirstStation(({ id }) => id === choice.stationId));
+  const station = chosen ?? (await findFirstStation(() => true));
+  return station && { ...station, isChosen: Boolean(chosen) };
+}
 
 /** Finds the tide station of a position among those on the phone, and remembers the user's choice. */
 export function createTideService({ database, reference }) {
@@ -39,30 +57,35 @@ export function createTideService({ database, reference }) {
     return sortByDistance([...stationsById.values()], coordinates, radiusKm);
   }
 
-  async function findFirstStation(coordinates, isMatch) {
-    for (const radiusKm of SEARCH_RADII_KM) {
-      const station = (await listStations(coordinates, radiusKm)).find(isMatch);
-      if (station) return station;
-    }
-    return null;
-  }
-
   /**
    * Returns the station chosen near `coordinates`, else the nearest, or null if none is within
    * 100 km. The station has `distanceKm` and `isChosen` added.
    */
   async function findStation(coordinates) {
+    return selectStation(coordinates, await readChoices(database), listStations);
+  }
+
+  /** Returns a `findStation` for many positions, which reads each area of the database once. */
+  async function createStationFinder() {
     const choices = await readChoices(database);
-    const [choice] = sortByDistance(choices, coordinates, STATION_CHOICE_RADIUS_KM);
-    const chosen =
-      choice && (await findFirstStation(coordinates, ({ id }) => id === choice.stationId));
-    const station = chosen ?? (await findFirstStation(coordinates, () => true));
-    return station && { ...station, isChosen: Boolean(chosen) };
+    const stationsByCell = new Map();
+    async function listCachedStations(coordinates, radiusKm) {
+      const center = { lat: Math.round(coordinates.lat), lon: Math.round(coordinates.lon) };
+      const cell = `${center.lat} ${center.lon}`;
+      if (!stationsByCell.has(cell)) {
+        stationsByCell.set(cell, await listStations(center, CELL_SEARCH_RADIUS_KM));
+      }
+      const bounds = getBoundsAround(coordinates, radiusKm);
+      const stations = stationsByCell.get(cell).filter((station) => isInBounds(station, bounds));
+      return sortByDistance(stations, coordinates, radiusKm);
+    }
+    return (coordinates) => selectStation(coordinates, choices, listCachedStations);
   }
 
   return {
     listStations,
     findStation,
+    createStationFinder,
 
     /** Uses the station `stationId` around `coordinates`; null returns to the nearest station. */
     async chooseStation(coordinates, stationId) {

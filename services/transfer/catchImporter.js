@@ -37,17 +37,11 @@ function chooseTide(values, predicted) {
   return isSameState && isSameTime ? { ...predicted, tideIsManual: false } : {};
 }
 
-/** Returns `fillTide(values)`. It looks a station up once for each cell of about 1 km. */
-function createTideFiller(tides) {
-  const stationsByCell = new Map();
-  return async (values) => {
-    if (values.lat === null || !hasRecordedTime(values)) return values;
-    const cell = `${values.lat.toFixed(2)} ${values.lon.toFixed(2)}`;
-    if (!stationsByCell.has(cell)) stationsByCell.set(cell, await tides.findStation(values));
-    const station = stationsByCell.get(cell);
-    if (!station) return values;
-    return { ...values, ...chooseTide(values, predictTideState(station, values.caughtAt)) };
-  };
+async function fillTide(values, findStation) {
+  if (values.lat === null || !hasRecordedTime(values)) return values;
+  const station = await findStation(values);
+  if (!station) return values;
+  return { ...values, ...chooseTide(values, predictTideState(station, values.caughtAt)) };
 }
 
 /** Imports the rows of a CSV file as catches. */
@@ -94,7 +88,7 @@ export function createCatchImporter({ documents, database, importHistory }) {
           { speciesId: id, speciesName: commonName },
         ]),
       );
-      const fillTide = createTideFiller(tides);
+      const findStation = await tides.createStationFinder();
       const options = { ...conventions, defaultTimeZone: getDeviceTimeZone(), now: Date.now() };
       const preview = { catches: [], duplicateCount: 0, dateOnlyCount: 0, skipped: [] };
 
@@ -113,7 +107,7 @@ export function createCatchImporter({ documents, database, importHistory }) {
           }
           if (!hasRecordedTime(values)) preview.dateOnlyCount += 1;
           const species = speciesByName.get(normalizeText(values.speciesName));
-          preview.catches.push({ ...(await fillTide(values)), ...species });
+          preview.catches.push({ ...(await fillTide(values, findStation)), ...species });
         }
       });
       return preview;

@@ -94,3 +94,28 @@ describe('a chosen station', () => {
     expect(station).toMatchObject({ name: 'Brisbane Bar', isChosen: false });
   });
 });
+
+describe('a station finder', () => {
+  test.each([0, 8, 40, 95, 150, 400])(
+    'agrees with findStation %i km to the east',
+    async (distanceKm) => {
+      const { tides } = await openServices();
+      await tides.chooseStation(MUD_ISLAND, SOUTHPORT_ID);
+      const coordinates = getDestination(MUD_ISLAND, 90, distanceKm);
+      const findStation = await tides.createStationFinder();
+
+      expect(await findStation(coordinates)).toEqual(await tides.findStation(coordinates));
+    },
+  );
+
+  test('reads the database once for positions in one area', async () => {
+    const { tides, cacheDatabase } = await openServices();
+    const findStation = await tides.createStationFinder();
+    await findStation(MUD_ISLAND);
+    const getAll = jest.spyOn(cacheDatabase, 'getAll');
+
+    await findStation(getDestination(MUD_ISLAND, 0, 10));
+
+    expect(getAll).not.toHaveBeenCalled();
+  });
+});
