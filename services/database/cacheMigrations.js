@@ -1,19 +1,20 @@
 const CREATE_CACHE = `
 CREATE TABLE keyValues (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
 
+-- recordSet names the rows of referenceRecords and referenceCells that are the type's current copy.
 CREATE TABLE referenceCopies (
-  type TEXT PRIMARY KEY NOT NULL, regionCode TEXT, etag TEXT,
+  type TEXT PRIMARY KEY NOT NULL, recordSet TEXT NOT NULL, regionCode TEXT, etag TEXT,
   checkedAt TEXT NOT NULL, recordCount INTEGER NOT NULL);
 
 CREATE TABLE referenceRecords (
-  type TEXT NOT NULL, id TEXT NOT NULL,
+  recordSet TEXT NOT NULL, id TEXT NOT NULL,
   minLat REAL, maxLat REAL, minLon REAL, maxLon REAL, body TEXT NOT NULL,
-  PRIMARY KEY (type, id));
+  PRIMARY KEY (recordSet, id));
 
 -- One row for each grid cell that a record's bounds touch.
 CREATE TABLE referenceCells (
-  type TEXT NOT NULL, latIndex INTEGER NOT NULL, lonIndex INTEGER NOT NULL, id TEXT NOT NULL,
-  PRIMARY KEY (type, latIndex, lonIndex, id)) WITHOUT ROWID;
+  recordSet TEXT NOT NULL, latIndex INTEGER NOT NULL, lonIndex INTEGER NOT NULL, id TEXT NOT NULL,
+  PRIMARY KEY (recordSet, latIndex, lonIndex, id)) WITHOUT ROWID;
 
 CREATE TABLE conditionsSnapshots (
   placeKey TEXT PRIMARY KEY NOT NULL, lat REAL NOT NULL, lon REAL NOT NULL,

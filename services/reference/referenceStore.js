@@ -1,7 +1,12 @@
 import { isWithinRegion } from '../../domain/regions';
 import { fetchReferenceRecords } from '../api/reference';
 import { createEmitter } from '../createEmitter';
-import { readRecords, readRecordsInBounds, replaceRecords } from './referenceTables';
+import {
+  deleteRecordSet,
+  readRecords,
+  readRecordsInBounds,
+  writeRecordSet,
+} from './referenceTables';
 import { DOWNLOAD_GROUPS, REFERENCE_TYPES } from './referenceTypes';
 
 /** Returns whether `record` applies to `regionCode`, directly or through its country. */
@@ -14,6 +19,7 @@ export function isForRegion(record, regionCode) {
 /** Keeps one downloaded copy of each reference type, and falls back to the bundled seed. */
 export function createReferenceStore({ database, api }) {
   const changeEmitter = createEmitter();
+  let pendingReplacement = Promise.resolve();
 
   const getBundled = (type, regionCode = null) =>
     (REFERENCE_TYPES[type].loadBundled?.() ?? []).filter((record) =>
@@ -22,21 +28,41 @@ export function createReferenceStore({ database, api }) {
   const getCopy = (type) =>
     database.getFirst('SELECT * FROM referenceCopies WHERE type = ?', [type]);
 
-  /** Replaces the copy of each download's `type` with its `records`, in one transaction. */
+  /** Returns which of the two record sets of `type` its copy does not use. */
+  async function getSpareRecordSet(type) {
+    const copy = await getCopy(type);
+    return copy?.recordSet === `${type}/1` ? `${type}/2` : `${type}/1`;
+  }
+
+  /**
+   * Replaces the copy of each download's `type` with its `records`. They are written to the spare
+   * record sets while other queries go on, and one short transaction then switches every copy.
+   */
   async function replaceCopies(regionCode, downloads) {
+    const copyRows = [];
+    for (const { type, records, etag } of downloads) {
+      const recordSet = await getSpareRecordSet(type);
+      await writeRecordSet(database, recordSet, records);
+      copyRows.push([type, recordSet, regionCode, etag, new Date().toISOString(), records.length]);
+    }
     await database.runTransaction(async (transaction) => {
-      for (const { type, records, etag } of downloads) {
-        await replaceRecords(transaction, type, records);
-        await transaction.run('INSERT OR REPLACE INTO referenceCopies VALUES (?, ?, ?, ?, ?)', [
-          type,
-          regionCode,
-          etag,
-          new Date().toISOString(),
-          records.length,
-        ]);
+      for (const row of copyRows) {
+        await transaction.run(
+          'INSERT OR REPLACE INTO referenceCopies VALUES (?, ?, ?, ?, ?, ?)',
+          row,
+        );
       }
     });
     for (const { type } of downloads) changeEmitter.emit(type);
+    for (const { type } of downloads)
+      await deleteRecordSet(database, await getSpareRecordSet(type));
+  }
+
+  // Two replacements at once would write to the same spare record set.
+  function enqueueReplacement(regionCode, downloads) {
+    const result = pendingReplacement.then(() => replaceCopies(regionCode, downloads));
+    pendingReplacement = result.catch(() => {});
+    return result;
   }
 
   /** Returns the server's records of `type`, or null if the copy is up to date. */
@@ -55,13 +81,14 @@ export function createReferenceStore({ database, api }) {
   async function refreshGroup(types, regionCode) {
     const downloads = [];
     for (const type of types) downloads.push(await downloadChanges(type, regionCode));
-    await replaceCopies(regionCode, downloads.filter(Boolean));
+    await enqueueReplacement(regionCode, downloads.filter(Boolean));
   }
 
   return {
     getBundled,
     getCopy,
-    replaceCopy: (type, regionCode, download) => replaceCopies(regionCode, [{ type, ...download }]),
+    replaceCopy: (type, regionCode, download) =>
+      enqueueReplacement(regionCode, [{ type, ...download }]),
 
     /** Returns every record of `type` for the region. Use it for the small types only. */
     async getAll(type, regionCode) {

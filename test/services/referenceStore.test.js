@@ -71,3 +71,43 @@ test('another region’s download is not used', async () => {
 
   expect(await getSpeciesIds('AU-NSW')).toContain('snapper');
 });
+
+describe('storing a large download', () => {
+  const BOUNDS = { minLat: -28, maxLat: -27, minLon: 153, maxLon: 154 };
+  const createRamps = (prefix, count) =>
+    Array.from({ length: count }, (_, index) => ({ id: prefix + index, lat: -27.5, lon: 153.5 }));
+  let reference;
+  let cacheDatabase;
+  const storeRamps = (records) => reference.replaceCopy('ramps', 'AU-QLD', { records, etag: null });
+  const readRamps = () => reference.getInBounds('ramps', BOUNDS);
+
+  beforeEach(async () => {
+    ({ reference, cacheDatabase } = await openDeviceServices(createServicePlatform()));
+    await storeRamps(createRamps('old', 250));
+  });
+
+  test('answers queries meanwhile, each from one whole copy', async () => {
+    const replacement = storeRamps(createRamps('new', 1000));
+    const rampCounts = [];
+    while (rampCounts.at(-1) !== 1000) rampCounts.push((await readRamps()).length);
+    await replacement;
+
+    expect(rampCounts.length).toBeGreaterThan(10);
+    expect(new Set(rampCounts)).toEqual(new Set([250, 1000]));
+  });
+
+  test('leaves the last copy when it fails partway', async () => {
+    const recordsWithDuplicateId = [...createRamps('new', 500), ...createRamps('new', 1)];
+
+    await expect(storeRamps(recordsWithDuplicateId)).rejects.toThrow(/UNIQUE/);
+
+    expect(await readRamps()).toHaveLength(250);
+  });
+
+  test('keeps the later of two that overlap, and no other rows', async () => {
+    await Promise.all([storeRamps(createRamps('first', 300)), storeRamps(createRamps('last', 2))]);
+
+    expect(await readRamps()).toEqual(createRamps('last', 2));
+    expect(await cacheDatabase.getAll('SELECT id FROM referenceRecords')).toHaveLength(2);
+  });
+});
