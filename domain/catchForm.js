@@ -1,5 +1,6 @@
 import { object } from 'yup';
 
+import { getFormChanges } from './formChanges';
 import {
   createNumberSchema,
   createPositionSchema,
@@ -220,14 +221,8 @@ function convertValues(values, initialValues) {
   };
 }
 
-/**
- * Returns the fields to save from valid form values. For an edit these are only the changed ones,
- * so an untouched weight is not rounded, and another phone's edit of another field survives.
- */
+/** Returns the fields to save from valid form values: for an edit, only the changed ones. */
 export function getCatchChanges(values, initialValues) {
-  const fields = convertValues(values, initialValues);
-  if (values.isNew) return { ...fields, id: values.id };
-  const initialFields = convertValues(initialValues, initialValues);
-  const changedNames = Object.keys(fields).filter((name) => fields[name] !== initialFields[name]);
-  return { ...pickFields(fields, changedNames), id: values.id };
+  const toFields = (formValues) => convertValues(formValues, initialValues);
+  return getFormChanges(toFields, values, initialValues);
 }

@@ -1,6 +1,6 @@
 import { hasRecordedTime } from './catchTime';
 import { MOON_PHASE_LABELS } from './moon';
-import { capitalizeText, formatCount } from './text';
+import { capitalizeText, formatCatchCount } from './text';
 import { formatClockTime, formatDate, formatEventTime, formatRelativeDate } from './time';
 import { formatLength, formatWeight } from './units';
 
@@ -49,7 +49,7 @@ export function formatSizes({ weightKg, lengthCm }, units) {
 /** Returns the count and the personal best of one species in the log: '7 catches · best 4.2 kg'. */
 export function formatSpeciesSummary(summary, units) {
   const [bestSize] = formatSizes(summary, units);
-  const count = formatCount(summary.catchCount, 'catch', 'catches');
+  const count = formatCatchCount(summary.catchCount);
   return bestSize ? `${count} · best ${bestSize}` : count;
 }
 

@@ -4,8 +4,6 @@ import { addCalendarDays, formatClockTime, getLocalDate, parseLocalTime } from '
 // spreadsheet without times does not show up in Insights as a midday pattern.
 const MIDDAY = '12:00';
 
-const knownTimeZones = new Set();
-
 /** Returns the `caughtAt` of a catch on `date` ('YYYY-MM-DD') whose time was not recorded. */
 export function getDateOnlyCaughtAt(date, timeZone) {
   return new Date(parseLocalTime(date, MIDDAY, timeZone).getTime() + 1).toISOString();
@@ -16,33 +14,15 @@ export function hasRecordedTime({ caughtAt, timeZone }) {
   return !caughtAt.endsWith(':00.001Z') || formatClockTime(caughtAt, timeZone) !== MIDDAY;
 }
 
-/** Returns whether this phone knows the IANA time zone `timeZone`. */
-export function isKnownTimeZone(timeZone) {
-  if (knownTimeZones.has(timeZone)) return true;
-  try {
-    getLocalDate(0, timeZone);
-    knownTimeZones.add(timeZone);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-// Another phone can know a newer zone than this one, and its catch must still be stored.
-function getKnownTimeZone({ timeZone }) {
-  return isKnownTimeZone(timeZone) ? timeZone : 'UTC';
-}
-
 /** Returns the local date of a catch, 'YYYY-MM-DD'. */
-export function getLocalCatchDate(record) {
-  return getLocalDate(record.caughtAt, getKnownTimeZone(record));
+export function getLocalCatchDate({ caughtAt, timeZone }) {
+  return getLocalDate(caughtAt, timeZone);
 }
 
 /** Returns the local hour of a catch, 0 to 23, or null if its time was not recorded. */
 export function getLocalHour(record) {
-  const time = { caughtAt: record.caughtAt, timeZone: getKnownTimeZone(record) };
-  if (!hasRecordedTime(time)) return null;
-  return Number(formatClockTime(time.caughtAt, time.timeZone).slice(0, 2));
+  if (!hasRecordedTime(record)) return null;
+  return Number(formatClockTime(record.caughtAt, record.timeZone).slice(0, 2));
 }
 
 /** Returns the ISO time nearest to `caughtAt` at which local clocks show `clockTime` ('HH:mm'). */

@@ -2,9 +2,10 @@ import { mixed, string } from 'yup';
 
 import { describeDecimalError, parseDecimal } from './numbers';
 import { resolvePositionInput } from './positionInput';
+import { formatNumber } from './text';
 import { MINUTE_MS } from './time';
 
-const MAX_FUTURE_MS = 5 * MINUTE_MS;
+export const MAX_FUTURE_MS = 5 * MINUTE_MS;
 
 /** Returns a yup schema that fails with the message that `findError(value, formValues)` returns. */
 export function createRuleSchema(findError) {
@@ -21,7 +22,7 @@ export function createRuleSchema(findError) {
 export function createTextSchema(label, { maxLength, isRequired }) {
   const schema = string()
     .trim()
-    .max(maxLength, `${label} can have at most ${maxLength.toLocaleString('en-AU')} characters`);
+    .max(maxLength, `${label} can have at most ${formatNumber(maxLength)} characters`);
   return isRequired ? schema.required(`${label} is required`) : schema;
 }
 
@@ -37,7 +38,7 @@ export function findNumberError(text, { label, min, max, unit, isInteger, isRequ
   if (value === null) return describeDecimalError(text, label);
   if (isInteger && !Number.isInteger(value)) return `${label} must be a whole number`;
   if (value >= min && value <= max) return null;
-  const range = `${min.toLocaleString('en-AU')} and ${max.toLocaleString('en-AU')}`;
+  const range = `${formatNumber(min)} and ${formatNumber(max)}`;
   return `${label} must be between ${range}${unit ? ` ${unit}` : ''}`;
 }
 

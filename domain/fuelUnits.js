@@ -55,19 +55,10 @@ export function parseLitres(text, fuelUnit, { min, max }) {
   return Math.min(Math.max(parseDecimal(text) * fuelUnit.litres, min), max);
 }
 
-/** Returns a volume with one or two decimals, as a value and unit for a `StatisticRow`. */
-export function getVolumePart(litres, fuelUnit) {
-  const digits = { minimumFractionDigits: 1, maximumFractionDigits: 2 };
-  return {
-    value: (litres / fuelUnit.litres).toLocaleString('en-AU', digits),
-    unit: fuelUnit.symbol,
-  };
-}
-
-/** Formats a volume, such as "20.0 L" or "5.28 US gal". */
+/** Formats a volume with one or two decimals, such as "20.0 L" or "5.28 US gal". */
 export function formatVolume(litres, fuelUnit) {
-  const { value, unit } = getVolumePart(litres, fuelUnit);
-  return `${value} ${unit}`;
+  const digits = { minimumFractionDigits: 1, maximumFractionDigits: 2 };
+  return `${(litres / fuelUnit.litres).toLocaleString('en-AU', digits)} ${fuelUnit.symbol}`;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { LUNAR_MONTH_DAYS, MOON_PHASE_LABELS, MOON_PHASES } from './moon';
-import { capitalizeText } from './text';
+import { capitalizeText, formatNumber } from './text';
 
 /**
  * @typedef {object} ConditionCount The number of catches made in one combination of conditions.
@@ -127,7 +127,7 @@ export function findStrongestPattern(counts, dayCount, speciesName) {
   return {
     title: capitalizeText(phrase),
     headline: `${share > 0.5 ? 'Most' : 'Many'} came ${phrase}`,
-    detail: `${matchCount.toLocaleString('en-AU')} of your ${recordedCount.toLocaleString('en-AU')} ${subject}${qualifier}`,
+    detail: `${formatNumber(matchCount)} of your ${formatNumber(recordedCount)} ${subject}${qualifier}`,
     conditions,
   };
 }

@@ -7,7 +7,7 @@ import {
   parseLongitude,
 } from './coordinates';
 
-export const POOR_ACCURACY_M = 100;
+const POOR_ACCURACY_M = 100;
 
 /**
  * The value of a position field.

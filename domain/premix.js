@@ -2,6 +2,7 @@ import { findNumberError } from './formSchemas';
 import { findVolumeError, parseLitres } from './fuelUnits';
 import { parseDecimal } from './numbers';
 import { RECORD_FIELDS } from './recordTypes';
+import { formatNumber } from './text';
 
 const { min: MIN_RATIO, max: MAX_RATIO } = RECORD_FIELDS.fuelEntry.premixRatio;
 const ROUNDING_STEP_ML = 10;
@@ -43,9 +44,7 @@ export function formatOil(litres, ratio, { fluidOunce }) {
     return `${amount} ${fluidOunce.symbol}`;
   }
   const oilMl = roundOilMl(exactMl);
-  return oilMl === 0
-    ? `Less than ${ROUNDING_STEP_ML / 2} ml`
-    : `${oilMl.toLocaleString('en-AU')} ml`;
+  return oilMl === 0 ? `Less than ${ROUNDING_STEP_ML / 2} ml` : `${formatNumber(oilMl)} ml`;
 }
 
 /** Returns the user's message for a typed ratio that is invalid, or null. */

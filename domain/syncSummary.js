@@ -1,5 +1,5 @@
 import { describeError } from './errors';
-import { formatCount } from './text';
+import { formatCount, formatNumber, joinPhrases } from './text';
 import { formatAge } from './time';
 
 // A shorter transfer of records is over before its progress could be read.
@@ -11,8 +11,6 @@ const PROGRESS_TITLES = {
   upload: 'Backing up photos',
   download: 'Downloading photos',
 };
-
-const formatNumber = (count) => count.toLocaleString('en-AU');
 
 function sumValues(counts) {
   return Object.values(counts).reduce((sum, count) => sum + count, 0);
@@ -30,8 +28,7 @@ export function describeRecordCounts(countsByType) {
   ]
     .filter(([count]) => count > 0)
     .map(([count, singular, plural]) => formatCount(count, singular, plural));
-  const lastPhrase = phrases.pop() ?? '';
-  return phrases.length > 0 ? `${phrases.join(', ')} and ${lastPhrase}` : lastPhrase;
+  return joinPhrases(phrases);
 }
 
 function addRejectionCounts(countsByType, rejections) {

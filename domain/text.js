@@ -23,7 +23,23 @@ export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Formats `value` with thousands separators: '1,200'. */
+export function formatNumber(value) {
+  return value.toLocaleString('en-AU');
+}
+
+/** Joins `phrases` as in a sentence: 'a, b and c'. Hermes has no `Intl.ListFormat`. */
+export function joinPhrases(phrases) {
+  if (phrases.length < 2) return phrases.join('');
+  return `${phrases.slice(0, -1).join(', ')} and ${phrases[phrases.length - 1]}`;
+}
+
 /** Formats a count with its noun: '1 catch', '1,200 catches'. */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-AU')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Formats a number of catches: '1 catch', '7 catches'. */
+export function formatCatchCount(count) {
+  return formatCount(count, 'catch', 'catches');
 }

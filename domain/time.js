@@ -1,5 +1,5 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import { addDays, format, formatISO, parseISO } from 'date-fns';
+import { addDays, addMonths, format, formatISO, parseISO } from 'date-fns';
 import { fromZonedTime } from 'date-fns-tz';
 
 /** @typedef {Date | string | number} Time A Date, an ISO 8601 string or epoch milliseconds. */
@@ -10,14 +10,10 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const formattersByTimeZone = new Map();
 
-/**
- * Reads the wall clock of `timeZone`. `formatInTimeZone` of date-fns-tz is unsuitable: it passes
- * through the device's zone, so it is an hour off inside the device's own daylight-saving gap.
- * The options are limited to those that Hermes supports on both platforms.
- */
-function getWallClockFields(time, timeZone) {
-  if (!formattersByTimeZone.has(timeZone)) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
+// The options are limited to those that Hermes supports on both platforms.
+function createFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
       year: 'numeric',
@@ -26,9 +22,30 @@ function getWallClockFields(time, timeZone) {
       hour: '2-digit',
       minute: '2-digit',
     });
-    formattersByTimeZone.set(timeZone, formatter);
+  } catch {
+    return null;
   }
-  const text = formattersByTimeZone.get(timeZone).format(new Date(time));
+}
+
+/** Returns whether this phone knows the IANA time zone `timeZone`. */
+export function isKnownTimeZone(timeZone) {
+  if (!formattersByTimeZone.has(timeZone)) {
+    formattersByTimeZone.set(timeZone, createFormatter(timeZone));
+  }
+  return formattersByTimeZone.get(timeZone) !== null;
+}
+
+// A position's zone, or that of a record from another phone, can be newer than this phone's system.
+function resolveTimeZone(timeZone) {
+  return isKnownTimeZone(timeZone) ? timeZone : [getDeviceTimeZone(), 'UTC'].find(isKnownTimeZone);
+}
+
+/**
+ * Reads the wall clock of `timeZone`. `formatInTimeZone` of date-fns-tz is unsuitable: it passes
+ * through the device's zone, so it is an hour off inside the device's own daylight-saving gap.
+ */
+function getWallClockFields(time, timeZone) {
+  const text = formattersByTimeZone.get(resolveTimeZone(timeZone)).format(new Date(time));
   const [month, day, year, hour, minute] = text.match(/\d+/g);
   // With `hour12: false`, the first hour of a day is formatted as 24.
   return { year, month, day, hour: hour === '24' ? '00' : hour.padStart(2, '0'), minute };
@@ -80,6 +97,11 @@ export function addCalendarDays(date, dayCount) {
   return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
 }
 
+/** Returns the calendar date `monthCount` months after `date`; both are 'YYYY-MM-DD'. */
+export function addCalendarMonths(date, monthCount) {
+  return formatISO(addMonths(parseISO(date), monthCount), { representation: 'date' });
+}
+
 /** Formats `time` in `timeZone` as '14 Mar 2026'. */
 export function formatDate(time, timeZone) {
   return formatCalendarDate(getLocalDate(time, timeZone));
@@ -96,7 +118,7 @@ export function formatRelativeDate(time, timeZone, now = new Date()) {
 
 /** Returns the Date at which clocks in `timeZone` show `date` ('YYYY-MM-DD') and `clockTime` ('HH:mm'). */
 export function parseLocalTime(date, clockTime, timeZone) {
-  return fromZonedTime(`${date}T${clockTime}`, timeZone);
+  return fromZonedTime(`${date}T${clockTime}`, resolveTimeZone(timeZone));
 }
 
 function getStartOfDay(date, timeZone) {

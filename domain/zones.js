@@ -13,7 +13,7 @@ import { getDistanceToBoundaryKm, isPointInMultiPolygon } from './polygon';
 import { formatKilometres } from './units';
 
 export const NEAR_ZONE_RADIUS_KM = 25;
-export const ZONE_WARNING_DISTANCE_KM = 0.2;
+const ZONE_WARNING_DISTANCE_KM = 0.2;
 
 /** The kinds of zone, strictest first. */
 export const ZONE_KINDS = {

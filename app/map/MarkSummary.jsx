@@ -10,7 +10,7 @@ import { openMarkDetail, toCourseTarget } from '../../components/marks/markRoute
 import SectionHeader from '../../components/SectionHeader';
 import { spacing } from '../../config/theme';
 import { useUnits } from '../../context/AppContext';
-import { formatCount } from '../../domain/text';
+import { formatCatchCount } from '../../domain/text';
 
 // Marks this close together share a symbol at the deepest zoom, so the sheet has to list them.
 const SAME_SPOT_KM = 0.025;
@@ -24,7 +24,7 @@ export default function MarkSummary({ mark, marksAround, position, onSelect }) {
   const sameSpotMarks = otherMarks.filter(({ distanceKm }) => distanceKm <= SAME_SPOT_KM);
   const catchCount = otherMarks.filter(({ kind }) => kind === 'catch').length;
   const hasCatchCount = mark.kind !== 'catch' && catchCount > 0;
-  const catchText = hasCatchCount ? ` · ${formatCount(catchCount, 'catch', 'catches')} nearby` : '';
+  const catchText = hasCatchCount ? ` · ${formatCatchCount(catchCount)} nearby` : '';
   const { name, lat, lon } = mark;
 
   return (

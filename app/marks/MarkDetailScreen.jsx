@@ -20,6 +20,7 @@ import { spacing } from '../../config/theme';
 import { useServices, useUnits } from '../../context/AppContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useLogQuery } from '../../context/queries';
+import { useConfirmDeletion } from '../../context/useConfirmDeletion';
 import { useListOrigin } from '../../context/useListOrigin';
 import { formatLatitude, formatLongitude } from '../../domain/coordinates';
 import { capitalizeText } from '../../domain/text';
@@ -61,18 +62,13 @@ function MarkFacts({ location }) {
 function MarkDetail({ location }) {
   const navigation = useNavigation();
   const { locations } = useServices();
-  const { confirm, showError, showSuccess } = useFeedback();
+  const { showError, showSuccess } = useFeedback();
+  const confirmDeletion = useConfirmDeletion();
   const origin = useListOrigin();
   const { label } = MARK_KINDS[location.kind];
 
   async function deleteMark() {
-    const isConfirmed = await confirm({
-      title: `Delete ${location.name}?`,
-      message: 'Catches logged here keep their position. It stays in Recently Deleted for 30 days.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDeletion(location.name, 'Catches logged here keep their position.'))) return;
     try {
       await locations.remove(location.id);
       showSuccess(`${label} deleted`);

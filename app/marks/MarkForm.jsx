@@ -15,16 +15,10 @@ import RowGroup from '../../components/RowGroup';
 import SegmentedControl from '../../components/SegmentedControl';
 import { MARK_KINDS } from '../../config/markKinds';
 import { spacing } from '../../config/theme';
-import { usePlatform, useServices, useUnits } from '../../context/AppContext';
+import { useServices } from '../../context/AppContext';
 import { useConfirmAccuracy } from '../../context/useConfirmAccuracy';
 import { useRecordForm } from '../../context/useRecordForm';
-import {
-  createNewMarkValues,
-  createStoredMarkValues,
-  DEPTH_UNITS,
-  MARK_FORM_SCHEMA,
-  toLocationChanges,
-} from '../../domain/markForm';
+import { DEPTH_UNITS, MARK_FORM_SCHEMA, toLocationChanges } from '../../domain/markForm';
 import { createDefaultName, getMaxPhotoCount, MOORING_TYPES } from '../../domain/marks';
 import { resolvePositionInput } from '../../domain/positionInput';
 import { capitalizeText } from '../../domain/text';
@@ -40,8 +34,8 @@ const MOORING_TYPE_LABELS = Object.fromEntries(
   MOORING_TYPES.map((type) => [type, capitalizeText(type)]),
 );
 
-function getVariant(location, initialKind) {
-  if (location) return { title: `Edit ${MARK_KINDS[location.kind].label}`, kinds: ALL_KINDS };
+function getVariant(isNew, initialKind) {
+  if (!isNew) return { title: `Edit ${MARK_KINDS[initialKind].label}`, kinds: ALL_KINDS };
   return VARIANTS_BY_INITIAL_KIND[initialKind] ?? { title: 'Add Mark', kinds: ALL_KINDS };
 }
 
@@ -63,32 +57,21 @@ function KindField({ kinds, value, onChange }) {
   );
 }
 
-/** The form for every kind of location. Pass `location` to edit one. */
-export default function MarkForm({ location, initialKind = 'location', coordinates }) {
+/** The form for every kind of location. */
+export default function MarkForm({ isNew, createValues }) {
   const { locations } = useServices();
-  const { createId } = usePlatform();
-  const settingsUnits = useUnits();
   const confirmAccuracy = useConfirmAccuracy();
-  const { title, kinds } = getVariant(location, initialKind);
 
   async function saveMark(values, initialValues) {
     if (!(await confirmAccuracy(values.position))) return null;
-    const changes = toLocationChanges(values, location && initialValues, (markCoordinates) =>
+    const changes = toLocationChanges(values, isNew ? null : initialValues, (markCoordinates) =>
       createDefaultName(MARK_KINDS[values.kind].label, markCoordinates, Date.now()),
     );
     return locations.save({ ...changes, id: values.id }, values.photos, initialValues.photos);
   }
 
   const form = useRecordForm({
-    createValues: () =>
-      location
-        ? createStoredMarkValues(location, settingsUnits)
-        : createNewMarkValues({
-            id: createId(),
-            kind: initialKind,
-            coordinates,
-            units: settingsUnits,
-          }),
+    createValues,
     schema: MARK_FORM_SCHEMA,
     onSave: saveMark,
     savedMessage: 'Saved on this phone',
@@ -97,11 +80,12 @@ export default function MarkForm({ location, initialKind = 'location', coordinat
     control: form.control,
     name: ['kind', 'mooringType', 'position', 'units'],
   });
+  const { title, kinds } = getVariant(isNew, form.initialValues.kind);
   const { label } = MARK_KINDS[kind];
   const markCoordinates = resolvePositionInput(position).coordinates;
 
   return (
-    <FormScreen title={title} form={form} saveLabel={location ? 'Save Changes' : `Save ${label}`}>
+    <FormScreen title={title} form={form} saveLabel={isNew ? `Save ${label}` : 'Save Changes'}>
       <PhotoField maxCount={getMaxPhotoCount(kind)} saveDraft={form.saveDraft} />
       <Card style={styles.fields}>
         {kinds.length > 1 && (

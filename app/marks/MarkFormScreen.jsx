@@ -1,31 +1,31 @@
-import { useState } from 'react';
-
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
+import { usePlatform, useUnits } from '../../context/AppContext';
 import { useLogQuery } from '../../context/queries';
+import { createNewMarkValues, createStoredMarkValues } from '../../domain/markForm';
 import MarkForm from './MarkForm';
-
-function EditMarkScreen({ locationId }) {
-  const query = useLogQuery(['location', locationId], ({ locations }) => locations.get(locationId));
-  // The form keeps the record that it opened with, so a sync that deletes it loses no typing.
-  const [location, setLocation] = useState(null);
-  if (!location && query.data) setLocation(query.data);
-  if (location) return <MarkForm location={location} />;
-  return (
-    <Screen title="Edit Mark">
-      <QueryState query={query} missingTitle="This mark has been deleted.">
-        {() => null}
-      </QueryState>
-    </Screen>
-  );
-}
 
 /** Adds a mark of `kind`, at `coordinates` or the GPS position, or edits `locationId`. */
 export default function MarkFormScreen({ route }) {
-  const { locationId, kind, coordinates } = route.params ?? {};
-  return locationId ? (
-    <EditMarkScreen locationId={locationId} />
-  ) : (
-    <MarkForm initialKind={kind} coordinates={coordinates} />
-  );
+  const { locationId, kind = 'location', coordinates, draft } = route.params ?? {};
+  const { createId } = usePlatform();
+  const units = useUnits();
+  // Read once: a sync while the form is open must not replace it.
+  const query = useLogQuery(['markForm', route.key], ({ locations }) => locations.get(locationId), {
+    enabled: Boolean(locationId),
+    staleTime: 'static',
+  });
+
+  if (locationId && !query.data && !draft) {
+    return (
+      <Screen title="Edit Mark">
+        <QueryState query={query} missingTitle="This mark has been deleted." />
+      </Screen>
+    );
+  }
+  const createValues = () =>
+    locationId
+      ? createStoredMarkValues(query.data, units)
+      : createNewMarkValues({ id: createId(), kind, coordinates, units });
+  return <MarkForm isNew={!locationId} createValues={createValues} />;
 }

@@ -10,6 +10,7 @@ import { useReferenceQuery } from '../../context/queries';
 import { useNow } from '../../context/useNow';
 import { useReferenceRefresh } from '../../context/useReferenceRefresh';
 import { getRegionName } from '../../domain/regions';
+import { formatNumber } from '../../domain/text';
 import { formatAge } from '../../domain/time';
 import { REFERENCE_TYPES } from '../../services/reference/referenceTypes';
 
@@ -71,7 +72,7 @@ export default function OfflineDataScreen() {
                 subtitle={describeCopy(copy, regionCode, now)}
                 value={
                   copy.recordCount && !UNCOUNTED_TYPES.includes(copy.type)
-                    ? copy.recordCount.toLocaleString('en-AU')
+                    ? formatNumber(copy.recordCount)
                     : null
                 }
               />

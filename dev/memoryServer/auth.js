@@ -5,7 +5,7 @@ import { ApiError } from './ApiError';
 const CODE_LIFETIME_MS = 10 * 60_000;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
-export const generateRandomId = () => randomBytes(16).toString('hex');
+const generateRandomId = () => randomBytes(16).toString('hex');
 
 function normalizeEmail(email) {
   const normalizedEmail = String(email).trim().toLowerCase();

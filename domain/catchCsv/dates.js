@@ -32,7 +32,7 @@ const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const SERIAL_DATE = /^([2-6]\d{4})([.,]\d+)?$/;
 const SERIAL_TIME = /^0?[.,]\d{3,}$/;
 
-function normalizeText(text) {
+function normalizeCell(text) {
   return text.toLowerCase().replace(/\s+/g, ' ').replace(WEEKDAY_PREFIX, '');
 }
 
@@ -62,7 +62,7 @@ function getMonthNumber(name) {
  * @returns {{ date: string, timeText: string } | null} `date` is 'YYYY-MM-DD'.
  */
 export function parseDateCell(cell, dateOrder) {
-  const text = normalizeText(cell);
+  const text = normalizeCell(cell);
   let match = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
   if (match) return buildDate(match[1], match[2], match[3], match[4]);
 
@@ -89,7 +89,7 @@ export function parseDateCell(cell, dateOrder) {
  * orders give different dates, or null if the order does not matter.
  */
 export function getDateOrderEvidence(cell) {
-  const match = YEAR_LAST.exec(normalizeText(cell));
+  const match = YEAR_LAST.exec(normalizeCell(cell));
   if (!match) return null;
   const [first, second] = [Number(match[1]), Number(match[2])];
   if (first === second || (first > 12 && second > 12)) return null;
@@ -108,7 +108,7 @@ function parseOffsetMinutes(text) {
  * @returns {TimeOfDay | null}
  */
 export function parseTimeCell(cell) {
-  const text = normalizeText(cell);
+  const text = normalizeCell(cell);
   if (SERIAL_TIME.test(text)) {
     const seconds = Math.min(Math.round(text.replace(',', '.') * 86_400), 86_399);
     return { clockTime: new Date(seconds * 1000).toISOString().slice(11, 19), offsetMinutes: null };

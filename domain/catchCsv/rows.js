@@ -1,16 +1,16 @@
-import { getDateOnlyCaughtAt, isKnownTimeZone } from '../catchTime';
+import { getDateOnlyCaughtAt } from '../catchTime';
 import { parseCoordinates, parseLatitude, parseLongitude } from '../coordinates';
+import { MAX_FUTURE_MS } from '../formSchemas';
 import { getMoon, getTypicalIllumination, MOON_PHASES } from '../moon';
 import { parseDecimal } from '../numbers';
 import { RECORD_FIELDS } from '../recordTypes';
 import { collapseWhitespace } from '../text';
-import { getLocalDate, getTimeZone, MINUTE_MS } from '../time';
+import { getLocalDate, getTimeZone, isKnownTimeZone } from '../time';
 import { CSV_FIELDS } from './columns';
 import { parseDateCell, parseTimeCell, resolveTime } from './dates';
 import { parseMeasurement } from './measurements';
 
 const FIELDS = RECORD_FIELDS.catch;
-const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 const BLANK_VALUE = /^([-–—?]+|#?n\/?a|null|none|unknown)?$/i;
 const YES_VALUE = /^(y|yes|true|1|x|✓)$/i;
 const NO_VALUE = /^(n|no|false|0)$/i;
@@ -95,7 +95,7 @@ function readCaughtAt(row, timeZone, { dateOrder, now }) {
     : getDateOnlyCaughtAt(day.date, timeZone);
 
   const isInFuture = timeOfDay
-    ? Date.parse(caughtAt) > now + FUTURE_TOLERANCE_MS
+    ? Date.parse(caughtAt) > now + MAX_FUTURE_MS
     : day.date > getLocalDate(now, timeZone);
   if (isInFuture) throw new InvalidRowError(`“${row.date}” is in the future`);
   return caughtAt;

@@ -1,4 +1,4 @@
-import { formatCount } from '../text';
+import { formatCount, joinPhrases } from '../text';
 
 const RECORD_COUNT_NOUNS = {
   fuelEntry: ['fill-up'],
@@ -13,9 +13,7 @@ export function describeVesselDeletion(counts) {
     .filter(([type]) => counts[type] > 0)
     .map(([type, nouns]) => formatCount(counts[type], ...nouns));
   if (parts.length === 0) return 'It has no entries.';
-  const lastPart = parts.pop();
-  const list = parts.length > 0 ? `${parts.join(', ')} and ${lastPart}` : lastPart;
-  return `Its ${list} will be deleted with it.`;
+  return `Its ${joinPhrases(parts)} will be deleted with it.`;
 }
 
 /** Says what happens to a deleted trip's `fillUpCount` fill-ups. */

@@ -29,22 +29,3 @@ export function createDivisorValues(trip) {
     distanceText: formatNumberInput(trip?.distanceNm ?? null),
   };
 }
-
-/** Returns the entries of `fields` that differ from `initialFields`. */
-export function pickChangedFields(fields, initialFields) {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== initialFields[name]),
-  );
-}
-
-/**
- * Returns what a form saves: every field of a new record, or the edited fields of a stored one, so
- * that an untouched field keeps its value and precision.
- * @param {(values: object) => object} toFields Converts form values to record fields.
- */
-export function getRecordChanges(toFields, values, initialValues) {
-  const fields = toFields(values);
-  const changes = values.isNew ? fields : pickChangedFields(fields, toFields(initialValues));
-  // Saving revives a record that another phone deleted while the form was open.
-  return { ...changes, id: values.id, deleted: false };
-}

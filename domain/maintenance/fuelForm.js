@@ -1,5 +1,6 @@
 import { object } from 'yup';
 
+import { pickChangedFields } from '../formChanges';
 import { createRuleSchema, createTextSchema } from '../formSchemas';
 import { findVolumeError, formatVolumeInput, parseLitres } from '../fuelUnits';
 import { parseDecimal } from '../numbers';
@@ -12,7 +13,6 @@ import {
   DIVISOR_SCHEMAS,
   formatCostInput,
   PAST_DATE_SCHEMA,
-  pickChangedFields,
 } from './formRules';
 import { getTripTitle, PREMIX_ENGINE_TYPE } from './labels';
 import { toDivisorFields, toTripFields } from './tripForm';

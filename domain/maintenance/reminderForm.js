@@ -3,8 +3,7 @@ import { object } from 'yup';
 import { createTextSchema } from '../formSchemas';
 import { RECORD_FIELDS } from '../recordTypes';
 import { collapseWhitespace } from '../text';
-import { getLocalDate } from '../time';
-import { addCalendarMonths } from './reminders';
+import { addCalendarMonths, getLocalDate } from '../time';
 
 const DEFAULT_INTERVAL_MONTHS = 12;
 

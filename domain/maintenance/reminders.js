@@ -1,4 +1,4 @@
-import { addMonths, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import { formatCount } from '../text';
 
@@ -17,11 +17,6 @@ export const REMINDER_KINDS = {
 /** Returns a reminder's label, or the name of its kind if it has none. */
 export function getReminderTitle({ kind, label }) {
   return label || REMINDER_KINDS[kind].label;
-}
-
-/** Returns the calendar date `monthCount` months after `date`; both are 'YYYY-MM-DD'. */
-export function addCalendarMonths(date, monthCount) {
-  return formatISO(addMonths(parseISO(date), monthCount), { representation: 'date' });
 }
 
 /**

@@ -10,7 +10,7 @@ import { MAX_ZOOM, TILE_SIZE } from './projection';
  *   clusterId?: number }} MapSymbol A drawn marker or cluster.
  */
 
-export const MAX_SYMBOL_COUNT = 300;
+const MAX_SYMBOL_COUNT = 300;
 /** Markers nearer to each other than this many screen points form a cluster. */
 export const CLUSTER_RADIUS = 40;
 const MERGED_MARKER_ZOOM_STEP = 2;

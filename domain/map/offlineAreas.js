@@ -4,7 +4,7 @@ import { EARTH_RADIUS_KM, getLongitudeSpan, KM_PER_NM, toRadians } from '../geo'
 export const MAX_AREA_SIDE_NM = 60;
 
 /** Returns the width, at the middle latitude, and the height of `bounds` in nautical miles. */
-export function getAreaSizeNm(bounds) {
+function getAreaSizeNm(bounds) {
   const toNauticalMiles = (degrees) => (toRadians(degrees) * EARTH_RADIUS_KM) / KM_PER_NM;
   const lonScale = Math.cos(toRadians((bounds.minLat + bounds.maxLat) / 2));
   return {

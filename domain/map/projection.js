@@ -12,7 +12,7 @@ import { getLongitudeSpan, normalizeLongitude, toDegrees, toRadians } from '../g
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
-export const DEFAULT_ZOOM = 12;
+const DEFAULT_ZOOM = 12;
 /** The width of the world at zoom 0, in screen points. */
 export const TILE_SIZE = 512;
 
@@ -22,7 +22,7 @@ const FIT_MARGIN = 48;
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
-export const clampZoom = (zoom) => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
+const clampZoom = (zoom) => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 export const getWorldSize = (zoom) => TILE_SIZE * 2 ** zoom;
 
 /** Wraps a difference of world x values into -0.5..0.5: the shorter way around the world. */

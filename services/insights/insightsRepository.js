@@ -74,6 +74,13 @@ export function createInsightsRepository({ database, records, locations }) {
     );
   }
 
+  /** Returns the mean of the recorded weights of one species, or null. A blank is not a 0. */
+  async function getAverageWeightKg(filter) {
+    if (!filter.speciesName) return null;
+    const [row] = await aggregate('catchesBySpeciesSize', filter, 'avg(weightKg) AS weightKg', '');
+    return row.weightKg;
+  }
+
   async function findBestLures(filter) {
     // The bare columns come from one catch of the group, which gives the lure its spelling.
     const rows = await aggregate(
@@ -136,6 +143,7 @@ export function createInsightsRepository({ database, records, locations }) {
         keptCount: sumMonths('keptCount'),
         releasedCount: sumMonths('releasedCount'),
         dayCount: sumMonths('dayCount'),
+        averageWeightKg: await getAverageWeightKg(filter),
         monthCounts,
         conditionCounts: await aggregate(
           'catchesByConditions',

@@ -5,7 +5,7 @@ import { readRecordsById, TABLES } from '../records/tables';
 import { RETENTION_DAYS } from '../sync/purge';
 
 /** The record types of each filter of Recently Deleted. */
-export const DELETED_TYPE_GROUPS = {
+const DELETED_TYPE_GROUPS = {
   all: ['catch', 'location', 'vessel', ...VESSEL_CHILD_TYPES],
   catches: ['catch'],
   marks: ['location'],

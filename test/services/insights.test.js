@@ -38,6 +38,11 @@ test('totals count fish, and leave out deleted catches', async () => {
   ).toMatchObject({ catchCount: 2, keptCount: 2, releasedCount: 3, dayCount: 1 });
 });
 
+test('the average weight of a species leaves out a blank weight', async () => {
+  const catches = [{ weightKg: 2 }, { weightKg: 4 }, { weightKg: null }];
+  expect((await summarizeCatches(catches, { speciesName: 'Snapper' })).averageWeightKg).toBe(3);
+});
+
 test('filters by species, whatever its case', async () => {
   const catches = [{}, { speciesName: 'snapper ' }, { speciesName: 'Tailor' }];
   expect((await summarizeCatches(catches, { speciesName: 'Snapper' })).catchCount).toBe(2);

@@ -1,15 +1,13 @@
 import Button from '../../../components/Button';
 import { useServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
+import { useConfirmDeletion } from '../../../context/useConfirmDeletion';
 import {
   describeTripDeletion,
   describeVesselDeletion,
 } from '../../../domain/maintenance/deletionText';
 import { capitalizeText } from '../../../domain/text';
-import { RETENTION_DAYS } from '../../../services/sync/purge';
 import { RECORD_NOUNS } from './recordNouns';
-
-const RESTORE_NOTE = `You can bring it back from Recently Deleted for ${RETENTION_DAYS} days.`;
 
 async function describeConsequence(maintenance, type, recordId) {
   if (type === 'vessel') return describeVesselDeletion(await maintenance.countRecords(recordId));
@@ -21,18 +19,13 @@ async function describeConsequence(maintenance, type, recordId) {
 /** Deletes a maintenance record, after a dialog that says what happens to its entries. */
 export default function DeleteRecordButton({ type, recordId, onDeleted }) {
   const { maintenance, records } = useServices();
-  const { confirm, showError, showSuccess } = useFeedback();
+  const { showError, showSuccess } = useFeedback();
+  const confirmDeletion = useConfirmDeletion();
   const noun = RECORD_NOUNS[type].toLowerCase();
 
   async function deleteRecord() {
     const consequence = await describeConsequence(maintenance, type, recordId);
-    const isConfirmed = await confirm({
-      title: `Delete this ${noun}?`,
-      message: consequence ? `${consequence} ${RESTORE_NOTE}` : RESTORE_NOTE,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDeletion(`this ${noun}`, consequence))) return;
     await (type === 'vessel' ? maintenance.removeVessel(recordId) : records.remove(type, recordId));
     showSuccess(`${capitalizeText(noun)} deleted`);
     await onDeleted();

@@ -3,7 +3,7 @@ import CatchRow from '../../../components/catches/CatchRow';
 import EmptyState from '../../../components/EmptyState';
 import RowList from '../../../components/RowList';
 import { useLogQuery, usePagedLogQuery } from '../../../context/queries';
-import { formatCount } from '../../../domain/text';
+import { formatCatchCount } from '../../../domain/text';
 
 function NoMatchState({ message = 'Try fewer words, or another tab.' }) {
   return <EmptyState icon="search-outline" title="No catches match." message={message} />;
@@ -11,8 +11,8 @@ function NoMatchState({ message = 'Try fewer words, or another tab.' }) {
 
 // A text or area search is not counted ahead, since that would read the whole log.
 function describeCount(filter, query, totalCount) {
-  if (!filter.text && !filter.area) return formatCount(totalCount, 'catch', 'catches');
-  const loadedCount = formatCount(query.items.length, 'catch', 'catches');
+  if (!filter.text && !filter.area) return formatCatchCount(totalCount);
+  const loadedCount = formatCatchCount(query.items.length);
   const count = query.hasNextPage ? `More than ${loadedCount}` : loadedCount;
   return filter.area ? `${count}, nearest first` : count;
 }

@@ -6,10 +6,9 @@ import MoonDisc from '../../../components/conditions/MoonDisc';
 import { TIDE_STATE_LABELS } from '../../../domain/catchText';
 import { countCatches } from '../../../domain/insights';
 import { getTypicalIllumination, MOON_PHASE_LABELS, MOON_PHASES } from '../../../domain/moon';
-import { formatCount } from '../../../domain/text';
+import { formatCatchCount } from '../../../domain/text';
 import { formatCalendarDate } from '../../../domain/time';
 
-const formatCatchCount = (count) => formatCount(count, 'catch', 'catches');
 const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
 // A column has room for three characters.
 const formatBarValue = (count) => (count < 1000 ? String(count) : `${Math.round(count / 1000)}k`);

@@ -5,7 +5,7 @@ import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import SectionHeader from '../../../components/SectionHeader';
 import { formatCoordinates } from '../../../domain/coordinates';
-import { formatCount } from '../../../domain/text';
+import { formatCatchCount } from '../../../domain/text';
 
 const COLLAPSED_BEST_COUNT = 5;
 
@@ -20,7 +20,7 @@ function Ranking({ title, icon, entries, onOpenCatches }) {
             key={index}
             icon={icon}
             title={name}
-            subtitle={formatCount(catchCount, 'catch', 'catches')}
+            subtitle={formatCatchCount(catchCount)}
             onPress={() => onOpenCatches(name, conditions)}
           />
         ))}

@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
@@ -10,9 +11,12 @@ import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import StatisticRow from '../../../components/StatisticRow';
+import { useUnits } from '../../../context/AppContext';
 import { useLogQuery } from '../../../context/queries';
 import { useNow } from '../../../context/useNow';
+import { formatNumber } from '../../../domain/text';
 import { getDeviceTimeZone, getLocalDate } from '../../../domain/time';
+import { formatWeight } from '../../../domain/units';
 import InsightCharts from './InsightCharts';
 import InsightRankings from './InsightRankings';
 import PatternCard from './PatternCard';
@@ -26,15 +30,21 @@ async function loadSpecies({ catches }) {
 }
 
 function Totals({ summary }) {
+  const units = useUnits();
   const statistics = [
     ['Fish', summary.keptCount + summary.releasedCount],
     ['Kept', summary.keptCount],
     ['Released', summary.releasedCount],
     ['Days', summary.dayCount],
-  ].map(([label, count]) => ({ label, parts: [{ value: count.toLocaleString('en-AU') }] }));
+  ].map(([label, count]) => ({ label, parts: [{ value: formatNumber(count) }] }));
   return (
     <Card>
       <StatisticRow statistics={statistics} />
+      {summary.averageWeightKg !== null && (
+        <AppText variant="secondary" color="textMuted">
+          Average weight {formatWeight(summary.averageWeightKg, units)}, of those you weighed
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -11,10 +11,10 @@ import {
   MIN_PATTERN_CATCH_COUNT,
   MIN_PATTERN_DAY_COUNT,
 } from '../../../domain/insights';
-import { formatCount } from '../../../domain/text';
+import { formatCatchCount, formatCount } from '../../../domain/text';
 
 function describeMissingPattern({ catchCount, dayCount }) {
-  const sample = `${formatCount(catchCount, 'catch', 'catches')} over ${formatCount(dayCount, 'day')}`;
+  const sample = `${formatCatchCount(catchCount)} over ${formatCount(dayCount, 'day')}`;
   if (catchCount >= MIN_PATTERN_CATCH_COUNT && dayCount >= MIN_PATTERN_DAY_COUNT) {
     return {
       headline: 'No clear pattern yet',

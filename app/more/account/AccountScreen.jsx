@@ -14,6 +14,7 @@ import { useFeedback } from '../../../context/FeedbackContext';
 import { useLogQuery } from '../../../context/queries';
 import { UserError } from '../../../domain/errors';
 import { describeRecordCounts, describeUnsyncedRecords } from '../../../domain/syncSummary';
+import { formatNumber } from '../../../domain/text';
 import { describeAccountError } from '../../../services/accounts/accountErrors';
 import { countLiveRecords } from '../../../services/accounts/logs';
 import SyncStatus from './SyncStatus';
@@ -52,7 +53,7 @@ function LogSummary({ email }) {
   );
   const statistics = Object.entries(STATISTIC_LABELS).map(([type, label]) => ({
     label,
-    parts: counts ? [{ value: counts[type].toLocaleString('en-AU') }] : null,
+    parts: counts ? [{ value: formatNumber(counts[type]) }] : null,
   }));
   return (
     <SummaryCard>

@@ -1,6 +1,7 @@
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import StatisticRow from '../../../components/StatisticRow';
+import { formatNumber } from '../../../domain/text';
 
 /** A file's name over how many of its records are new, are saved already and are skipped. */
 export default function ImportCounts({ fileName, newLabel = 'New', counts }) {
@@ -8,7 +9,7 @@ export default function ImportCounts({ fileName, newLabel = 'New', counts }) {
     [newLabel, counts.newCount],
     ['Already saved', counts.duplicateCount],
     ['Can’t import', counts.skipped.length],
-  ].map(([label, count]) => ({ label, parts: [{ value: count.toLocaleString('en-AU') }] }));
+  ].map(([label, count]) => ({ label, parts: [{ value: formatNumber(count) }] }));
   return (
     <Card>
       <AppText variant="strong" numberOfLines={2}>

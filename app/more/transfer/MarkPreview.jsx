@@ -7,19 +7,18 @@ import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import MapView from '../../../components/map/MapView';
+import { LOCATION_KIND_OPTIONS } from '../../../components/marks/kindOptions';
 import MarkIcon from '../../../components/marks/MarkIcon';
 import OptionSheet from '../../../components/OptionSheet';
 import RowGroup from '../../../components/RowGroup';
 import SectionHeader from '../../../components/SectionHeader';
 import { MARK_KINDS } from '../../../config/markKinds';
 import { getBoundsOfPoints } from '../../../domain/geo';
-import { LOCATION_KINDS } from '../../../domain/marks';
 import { formatCount } from '../../../domain/text';
 import { groupCandidates } from '../../../domain/transfer/markImport';
 
 // Clustering more markers than this would stall the screen.
 const MAX_MARKER_COUNT = 2000;
-const KIND_OPTIONS = LOCATION_KINDS.map((kind) => ({ value: kind, label: MARK_KINDS[kind].label }));
 
 function describeSymbol(symbol) {
   return symbol ? `Symbol “${symbol}”` : 'No symbol';
@@ -112,7 +111,7 @@ export default function MarkPreview({ draft, candidates, onChange }) {
       {editedGroup && (
         <OptionSheet
           title={`Save ${formatCount(editedGroup.count, 'mark')} as`}
-          options={KIND_OPTIONS}
+          options={LOCATION_KIND_OPTIONS}
           value={getKind(editedGroup)}
           onSelect={(kind) =>
             onChange({ kindsByGroup: { ...kindsByGroup, [editedGroup.key]: kind } })

@@ -3,8 +3,7 @@ import DetailRow from '../../../components/DetailRow';
 import EmptyState from '../../../components/EmptyState';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
-
-const formatNumber = (count) => count.toLocaleString('en-AU');
+import { formatNumber } from '../../../domain/text';
 
 /** What a restore changed. */
 export default function RestoreDoneStep({ result, onDone }) {

@@ -4,6 +4,7 @@ import DetailRow from '../../../components/DetailRow';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
+import { formatNumber } from '../../../domain/text';
 import { formatClockTime, formatDate, getDeviceTimeZone } from '../../../domain/time';
 
 const COUNT_ROWS = [
@@ -37,7 +38,7 @@ export default function RestorePreviewStep({
             key={row.type}
             icon={row.icon}
             label={row.label}
-            value={counts[row.type].toLocaleString('en-AU')}
+            value={formatNumber(counts[row.type])}
           />
         ))}
       </RowGroup>

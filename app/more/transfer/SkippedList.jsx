@@ -5,6 +5,7 @@ import RowGroup from '../../../components/RowGroup';
 import RowList from '../../../components/RowList';
 import SectionHeader from '../../../components/SectionHeader';
 import Sheet from '../../../components/Sheet';
+import { formatNumber } from '../../../domain/text';
 
 const TITLE = 'Can’t import';
 const INLINE_ROW_COUNT = 3;
@@ -21,7 +22,7 @@ export default function SkippedList({ skipped }) {
     <>
       <SectionHeader
         title={TITLE}
-        actionLabel={`See all ${skipped.length.toLocaleString('en-AU')}`}
+        actionLabel={`See all ${formatNumber(skipped.length)}`}
         onAction={skipped.length > INLINE_ROW_COUNT ? () => setIsSheetOpen(true) : undefined}
       />
       <RowGroup>

@@ -3,17 +3,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import LoadingState from '../../../components/LoadingState';
+import { LOCATION_KIND_OPTIONS } from '../../../components/marks/kindOptions';
 import OptionSheet from '../../../components/OptionSheet';
 import useShareMarks from '../../../components/transfer/useShareMarks';
 import { MARK_KINDS } from '../../../config/markKinds';
 import { spacing } from '../../../config/theme';
 import { useServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
-import { LOCATION_KINDS } from '../../../domain/marks';
+import { useConfirmDeletion } from '../../../context/useConfirmDeletion';
 import { formatCount } from '../../../domain/text';
 import ToolbarButton from './ToolbarButton';
-
-const KIND_OPTIONS = LOCATION_KINDS.map((kind) => ({ value: kind, label: MARK_KINDS[kind].label }));
 
 /**
  * The footer of selection mode: changes the kind of the selected locations, exports or deletes them.
@@ -23,7 +22,8 @@ const KIND_OPTIONS = LOCATION_KINDS.map((kind) => ({ value: kind, label: MARK_KI
  */
 export default function SelectionActions({ selectedIds, filter, onChange }) {
   const { locations } = useServices();
-  const { confirm, showError, showSuccess } = useFeedback();
+  const { showError, showSuccess } = useFeedback();
+  const confirmDeletion = useConfirmDeletion();
   const { shareAsGpx, isSharing } = useShareMarks();
   const [isChoosingKind, setIsChoosingKind] = useState(false);
   const { mutate: runAction, isPending } = useMutation({
@@ -51,13 +51,7 @@ export default function SelectionActions({ selectedIds, filter, onChange }) {
   }
 
   async function confirmRemoval() {
-    const isConfirmed = await confirm({
-      title: `Delete ${countText}?`,
-      message:
-        'Your catches keep their positions. Recently Deleted in More can undo this for 30 days.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(countText, 'Your catches keep their positions.');
     if (isConfirmed) runAction(removeSelected);
   }
 
@@ -95,7 +89,7 @@ export default function SelectionActions({ selectedIds, filter, onChange }) {
       {isChoosingKind && (
         <OptionSheet
           title={`Change ${countText} to`}
-          options={KIND_OPTIONS}
+          options={LOCATION_KIND_OPTIONS}
           onSelect={(kind) => runAction(() => changeKind(kind))}
           onClose={() => setIsChoosingKind(false)}
         />

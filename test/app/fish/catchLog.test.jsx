@@ -24,6 +24,12 @@ describe('Catch Detail', () => {
     expect(screen.getByText('15 Dec 2026, 05:30')).toBeOnTheScreen();
   });
 
+  test('a catch from a time zone that this phone does not know still opens', async () => {
+    await openCatch({ caughtAt: '2020-06-15T12:00:00.000Z', timeZone: 'Pacific/Future' });
+
+    expect(screen.getByText(/Jun 2020, /)).toBeOnTheScreen();
+  });
+
   test('the biggest of a species has the personal best badge', async () => {
     await openCatch({ weightKg: 3.5 });
 

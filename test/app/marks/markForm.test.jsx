@@ -4,7 +4,14 @@ import { DEFAULT_POSITION } from '../../../dev/simulator';
 import { createFakePlatform } from '../../fakes/createFakePlatform';
 import { createCatch } from '../../support/createCatch';
 import { createMark, createMooring, getCoordinatesAt } from '../../support/createMark';
-import { launchApp, openTab, runAndSettle, tap, typeText } from '../../support/launchApp';
+import {
+  launchApp,
+  openTab,
+  relaunchApp,
+  runAndSettle,
+  tap,
+  typeText,
+} from '../../support/launchApp';
 
 const POOR_FIX = { ...DEFAULT_POSITION, accuracyM: 240 };
 
@@ -123,6 +130,18 @@ describe('a saved mark', () => {
       lon: location.lon,
       mooring: { depthM: 2.5 },
     });
+  });
+
+  test('the draft of an edit comes back after the mark was deleted, and restores it', async () => {
+    const { platform, services, location } = await openDetail(createMark());
+    await tap('Edit');
+    await typeText('Name', 'Outer ledge');
+    await runAndSettle(() => services.locations.remove(location.id));
+
+    const relaunched = await relaunchApp(platform);
+    await tap('Save Changes');
+
+    expect(await relaunched.services.locations.search()).toMatchObject([{ name: 'Outer ledge' }]);
   });
 
   test('its detail lists the catches and marks within 500 m', async () => {

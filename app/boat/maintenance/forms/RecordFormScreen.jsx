@@ -6,7 +6,7 @@ import Screen from '../../../../components/Screen';
 import { usePlatform, useServices } from '../../../../context/AppContext';
 import { useLogQuery } from '../../../../context/queries';
 import { useRecordForm } from '../../../../context/useRecordForm';
-import { getRecordChanges } from '../../../../domain/maintenance/formRules';
+import { getFormChanges } from '../../../../domain/formChanges';
 import { getDeviceTimeZone } from '../../../../domain/time';
 import DeleteRecordButton from '../DeleteRecordButton';
 import { RECORD_NOUNS } from '../recordNouns';
@@ -48,7 +48,8 @@ function RecordForm({
     }),
     schema,
     onSave(values, initialValues) {
-      const changes = getRecordChanges(toFields, values, initialValues);
+      // Saving revives a record that another phone deleted while the form was open.
+      const changes = { ...getFormChanges(toFields, values, initialValues), deleted: false };
       return onSave ? onSave(changes, values) : records.save(type, changes);
     },
     savedMessage: 'Saved on this phone',

@@ -9,7 +9,8 @@ import {
   REMINDER_SCHEMA,
   toReminderFields,
 } from '../../../../domain/maintenance/reminderForm';
-import { addCalendarMonths, REMINDER_KINDS } from '../../../../domain/maintenance/reminders';
+import { REMINDER_KINDS } from '../../../../domain/maintenance/reminders';
+import { addCalendarMonths } from '../../../../domain/time';
 import BoundField from './BoundField';
 import ChipField from './ChipField';
 import FieldCard from './FieldCard';
