@@ -8,12 +8,21 @@ export const images = {
    */
   async encodeJpeg(uri, maxEdgePixels) {
     const context = ImageManipulator.manipulate(uri);
-    let image = await context.renderAsync();
-    if (Math.max(image.width, image.height) > maxEdgePixels) {
-      const longEdge = image.width >= image.height ? 'width' : 'height';
-      image = await context.resize({ [longEdge]: maxEdgePixels }).renderAsync();
+    let image;
+    try {
+      image = await context.renderAsync();
+      if (Math.max(image.width, image.height) > maxEdgePixels) {
+        context.resize({ [image.width >= image.height ? 'width' : 'height']: maxEdgePixels });
+        const original = image;
+        image = await context.renderAsync();
+        original.release();
+      }
+      return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.82 });
+    } finally {
+      // A decoded 48-megapixel photo holds about 190 MB of native memory until it is released.
+      image?.release();
+      context.release();
     }
-    return image.saveAsync({ format: SaveFormat.JPEG, compress: 0.82 });
   },
 
   /** Draws the view that `viewRef` holds into a JPEG in the cache, and resolves to its URI. */

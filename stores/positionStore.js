@@ -75,8 +75,11 @@ export function createPositionStore({ location, system }) {
 
       /** Asks for the permission, or opens the system settings if the phone will not ask again. */
       async requestAccess() {
-        if ((await location.getPermission()) === 'blocked') await system.openSettings();
-        else await location.requestPermission();
+        const previousPermission = await location.getPermission();
+        // Android also reports a dismissed prompt as blocked, and does ask again after one.
+        const permission = await location.requestPermission();
+        if (previousPermission === 'blocked' && permission === 'blocked')
+          await system.openSettings();
         await get().restart();
       },
     };

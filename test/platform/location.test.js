@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { location } from '../../platform/location';
 
@@ -7,6 +8,8 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
 }));
+
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 async function convertFix(coords) {
   const onPosition = jest.fn();
@@ -23,8 +26,21 @@ test('a moving fix keeps its speed and heading', async () => {
     accuracyM: 5,
     speedMps: 4,
     headingDegrees: 0,
-    timestamp: 1000,
+    timestamp: expect.any(Number),
   });
+});
+
+test('a fix has its own time on iOS, and the phone’s time on Android', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(5000);
+
+  expect((await convertFix({})).timestamp).toBe(Platform.select({ ios: 1000, android: 5000 }));
+});
+
+test('the watch never opens Android’s location settings dialog', async () => {
+  await location.watchPosition(jest.fn(), jest.fn());
+
+  const [options] = Location.watchPositionAsync.mock.lastCall;
+  expect(options.mayShowUserSettingsDialog).toBe(false);
 });
 
 test('the -1 that iOS reports for an unknown value becomes null', async () => {

@@ -18,7 +18,8 @@ jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 function mockImage(size) {
   const context = {
     resize: jest.fn(() => context),
-    renderAsync: async () => ({ ...size, saveAsync: jest.fn() }),
+    release: jest.fn(),
+    renderAsync: jest.fn(async () => ({ ...size, saveAsync: jest.fn(), release: jest.fn() })),
   };
   ImageManipulator.manipulate.mockReturnValue(context);
   return context;
@@ -34,6 +35,20 @@ test.each([
   await images.encodeJpeg('file:///photo.heic', 2048);
 
   expect(context.resize.mock.calls).toEqual(expectedCalls);
+});
+
+test('encoding releases the original and the resized image', async () => {
+  const context = mockImage({ width: 4000, height: 3000 });
+
+  await images.encodeJpeg('file:///photo.heic', 2048);
+
+  const renderedImages = await Promise.all(
+    context.renderAsync.mock.results.map(({ value }) => value),
+  );
+  const releaseCounts = [context, ...renderedImages].map(
+    ({ release }) => release.mock.calls.length,
+  );
+  expect(releaseCounts).toEqual([1, 1, 1]);
 });
 
 test.each(['/tmp/view.jpg', 'file:///tmp/view.jpg'])(

@@ -42,3 +42,28 @@ test('a user that does not prompt leaves the permission unasked', async () => {
 
   expect(store.getState().status).toBe('undetermined');
 });
+
+describe('a request for a permission that reads as blocked', () => {
+  function createBlockedStore() {
+    const platform = createServicePlatform({ locationPermission: 'blocked' });
+    platform.system.openSettings = jest.fn();
+    return { platform, store: createPositionStore(platform) };
+  }
+
+  test('opens the settings if the phone does not ask', async () => {
+    const { platform, store } = createBlockedStore();
+
+    await store.getState().requestAccess();
+
+    expect(platform.system.openSettings).toHaveBeenCalled();
+  });
+
+  test('stays in the app if the phone asks and the user allows it', async () => {
+    const { platform, store } = createBlockedStore();
+    platform.location.requestPermission = async () => 'granted';
+
+    await store.getState().requestAccess();
+
+    expect(platform.system.openSettings).not.toHaveBeenCalled();
+  });
+});
