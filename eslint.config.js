@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const hermesRules = require('./eslint.hermes.config');
+
 // Each layer may import only the layers after it.
 const LAYERS = ['app', 'components', 'context', 'stores', 'services', 'domain'];
 const PRODUCT_PATHS = [...LAYERS, 'config', 'App.jsx'];
@@ -25,6 +27,12 @@ module.exports = defineConfig([
     },
   },
   {
+    files: [...LAYERS, 'config', 'platform']
+      .map((directory) => `${directory}/**`)
+      .concat('App.jsx', 'index.js'),
+    rules: hermesRules,
+  },
+  {
     files: ['domain/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'axios'] }] },
   },
@@ -33,7 +41,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', 'axios', 'expo-sqlite'] },
   },
   {
-    files: ['*.config.js', 'dev/**', 'scripts/**', 'test/**'],
+    files: ['*.config.js', 'dev/**', 'plugins/**', 'scripts/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
