@@ -33,6 +33,7 @@ export async function openLogServices(platform, logName = 'log', getDeviceTime =
     records,
     photoDirectory: getPhotoDirectory(logName),
   });
+  await photos.detachMissingFiles();
   const locations = createLocationRepository({ database, records, photos });
 
   return {

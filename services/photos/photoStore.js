@@ -38,6 +38,22 @@ export function createPhotoStore({ platform, records, photoDirectory }) {
       }
     },
 
+    /**
+     * Clears the `localUri` of photos whose files are gone, so that sync downloads them. Android's
+     * cloud backup restores a log with none of its files, so the first photo tells whether to look.
+     */
+    async detachMissingFiles() {
+      const sql = 'SELECT id, localUri FROM photos WHERE localUri IS NOT NULL';
+      const [firstPhoto] = await records.select('photo', `${sql} LIMIT 1`);
+      if (!firstPhoto || (await platform.files.exists(firstPhoto.localUri))) return;
+      await records.write(async ({ transaction }) => {
+        for (const { id, localUri } of await transaction.getAll(sql)) {
+          if (await platform.files.exists(localUri)) continue;
+          await transaction.run('UPDATE photos SET localUri = NULL WHERE id = ?', [id]);
+        }
+      });
+    },
+
     /** @returns {Promise<Photo[]>} */
     getForOwner: (ownerId) =>
       records.select(

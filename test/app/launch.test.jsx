@@ -33,6 +33,43 @@ describe('failures', () => {
 
     expect(screen.getByText(/saved by a newer Tidemark/)).toBeOnTheScreen();
   });
+
+  test('a failed migration says that the log is safe and what to do', async () => {
+    const { platform, services } = await launchApp();
+    // The first migration then fails, because its tables exist.
+    await services.database.execute('PRAGMA user_version = 0');
+
+    await relaunchApp(platform);
+
+    expect(screen.getByText(/still on this phone.*Don’t uninstall/)).toBeOnTheScreen();
+  });
+
+  test('a log that a full disk keeps from opening asks for space', async () => {
+    const platform = createFakePlatform();
+    const { openDatabase } = platform.sqlite;
+    platform.sqlite.openDatabase = (name) =>
+      name === 'log.db'
+        ? Promise.reject(new Error('Error code 10: disk I/O error'))
+        : openDatabase(name);
+
+    await launchApp(platform);
+
+    expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
+  });
+
+  test('Emergency opens when the downloads database cannot', async () => {
+    const platform = createFakePlatform();
+    const { openDatabase } = platform.sqlite;
+    platform.sqlite.openDatabase = (name) =>
+      name === 'cache.db'
+        ? Promise.reject(new Error('file is not a database'))
+        : openDatabase(name);
+    await launchApp(platform);
+
+    await tap('SOS, emergency help');
+
+    expect(screen.getByText('Call 000')).toBeOnTheScreen();
+  });
 });
 
 describe('More', () => {

@@ -1,7 +1,9 @@
+import { rmSync } from 'node:fs';
+
 import sqlite3 from 'node-sqlite3-wasm';
 
 function createDatabase(directory, name) {
-  if (!directory) return new sqlite3.Database();
+  if (!directory || name === ':memory:') return new sqlite3.Database();
   const database = new sqlite3.Database(`${directory}/${name}`);
   // This build has no shared memory, so it can use a write-ahead log only with an exclusive lock.
   database.exec('PRAGMA locking_mode = EXCLUSIVE');
@@ -33,6 +35,7 @@ export function createFakeSqlite(directory) {
     async deleteDatabase(name) {
       databases.get(name)?.close();
       databases.delete(name);
+      if (directory) rmSync(`${directory}/${name}`);
     },
   };
 }
