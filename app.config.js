@@ -2,6 +2,17 @@ const { version } = require('./package.json');
 
 const BRAND_COLOR = '#06283D';
 
+/** Returns the environment variable `name`, or undefined if it is empty. */
+function readSetting(name, pattern, expectedValue) {
+  const value = process.env[name]?.trim() || undefined;
+  if (value && !pattern.test(value)) throw new Error(`${name} must be ${expectedValue}`);
+  return value;
+}
+
+const serverUrl = readSetting('TIDEMARK_SERVER_URL', /^https?:\/\/\S+$/, 'an http or https URL');
+// Anyone can read the token out of the app, so a secret one (sk.) is refused.
+const mapboxToken = readSetting('TIDEMARK_MAPBOX_TOKEN', /^pk\./, 'a public token (pk.)');
+
 module.exports = {
   name: 'Tidemark',
   slug: 'tidemark',
@@ -10,18 +21,31 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/brand/icon.png',
-  ios: { bundleIdentifier: 'app.tidemark.mobile' },
+  ios: {
+    bundleIdentifier: 'app.tidemark.mobile',
+    infoPlist: {
+      // The share sheet's Save Image needs this text.
+      NSPhotoLibraryAddUsageDescription:
+        'Tidemark saves the catch picture you chose to your photos.',
+      // AsyncStorage names each account's log, so a restored phone could not find a log without it.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
+  },
   android: {
     package: 'app.tidemark.mobile',
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // Android's own backup would copy the secret spots to a third party.
-    allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // The template and the libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
+    './plugins/androidBackup',
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
     'expo-font',
@@ -54,8 +78,5 @@ module.exports = {
       { image: './assets/brand/splash.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
     ],
   ],
-  extra: {
-    serverUrl: process.env.TIDEMARK_SERVER_URL,
-    mapboxToken: process.env.TIDEMARK_MAPBOX_TOKEN,
-  },
+  extra: { serverUrl: serverUrl?.replace(/\/+$/, ''), mapboxToken },
 };
