@@ -26,6 +26,7 @@ const MIN_TRACK_SPACING_M = 20;
 const MAX_TRACK_POINT_COUNT = 500;
 const FAR_TARGET_KM = 500 * KM_PER_NM;
 const MAX_MAN_OVERBOARD_FIX_AGE_MS = 2 * MINUTE_MS;
+const MIN_REPORTED_FIX_GAP_MS = 3000;
 
 /** Returns a course to `target` that has not yet received a fix. */
 export function createCourse(target, manOverboard = null) {
@@ -115,12 +116,13 @@ export function formatFixAge(milliseconds) {
     : formatTimeToGo(milliseconds);
 }
 
-/** Says when the man overboard mark was made, and from how old a fix. */
+/** Says when the man overboard mark was made, and from how old a fix unless that was current. */
 export function describeManOverboard({ reportedAt, fixTime }, timeZone) {
   if (fixTime === null) return 'No position yet. The first GPS fix will be marked.';
-  const gapText = formatFixAge(Math.abs(reportedAt - fixTime));
-  const fixText = `a fix ${gapText} ${fixTime > reportedAt ? 'later' : 'old'}`;
-  return `Marked at ${formatClockTime(reportedAt, timeZone)} from ${fixText}`;
+  const gapMs = Math.abs(reportedAt - fixTime);
+  const gapText = `${formatFixAge(gapMs)} ${fixTime > reportedAt ? 'later' : 'old'}`;
+  const fixText = gapMs < MIN_REPORTED_FIX_GAP_MS ? '' : ` from a fix ${gapText}`;
+  return `Marked at ${formatClockTime(reportedAt, timeZone)}${fixText}. Allow for drift.`;
 }
 
 /** A fast boat can cross the whole arrival circle between two fixes, so the segment counts too. */

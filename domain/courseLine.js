@@ -93,23 +93,23 @@ function findRingCrossing(start, end, ring) {
 }
 
 /**
- * Returns the first point of the line that is on one of the `landTiles`, or null. Null does not
- * mean that the line is clear: the tiles are coarse and cover only some regions.
- * @param {{ polygon: object, bounds: object }[]} landTiles `polygon` is a GeoJSON MultiPolygon
+ * Returns the first point of the line that is in one of the `areas`, or null. Null does not mean
+ * that the line is clear: land tiles are coarse, and they and zones cover only some regions.
+ * @param {{ polygon: object, bounds: object }[]} areas `polygon` is a GeoJSON MultiPolygon
  */
-export function findLandCrossing(origin, destination, landTiles) {
-  const startsOnLand = landTiles.some(
-    (tile) => isInBounds(origin, tile.bounds) && isPointInMultiPolygon(origin, tile.polygon),
+export function findAreaCrossing(origin, destination, areas) {
+  const startsInside = areas.some(
+    (area) => isInBounds(origin, area.bounds) && isPointInMultiPolygon(origin, area.polygon),
   );
-  if (startsOnLand) return origin;
+  if (startsInside) return origin;
 
   const points = sampleLine(origin, destination);
   for (let index = 1; index < points.length; index += 1) {
     const [start, end] = [points[index - 1], points[index]];
     const segmentBounds = getBoundsOfPoints([start, end]);
-    const fraction = landTiles
-      .filter((tile) => doBoundsIntersect(tile.bounds, segmentBounds))
-      .flatMap((tile) => tile.polygon.coordinates.flat())
+    const fraction = areas
+      .filter((area) => doBoundsIntersect(area.bounds, segmentBounds))
+      .flatMap((area) => area.polygon.coordinates.flat())
       .reduce((minimum, ring) => Math.min(minimum, findRingCrossing(start, end, ring)), Infinity);
     if (fraction <= 1) {
       return getDestination(
@@ -133,10 +133,15 @@ export function describeHazardsAhead([{ hazard, offsetKm, alongKm }, ...laterHaz
   return `Saved ${hazard.kind} ${offsetText}, ${formatDistanceAhead(alongKm)}${moreText}`;
 }
 
-/** Returns the warning for a `crossing` that `findLandCrossing` found. */
+/** Returns the warning for a `crossing` that `findAreaCrossing` found. */
 export function describeLandCrossing(position, crossing) {
   const distanceKm = getDistanceKm(position, crossing);
   return distanceKm < LAND_AT_BOAT_KM
     ? 'Your line crosses land from where you are'
     : `Your line crosses land ${formatDistanceAhead(distanceKm)}`;
+}
+
+/** Returns the warning for a `crossing` of a no-entry zone. */
+export function describeNoEntryCrossing(position, crossing) {
+  return `Your line enters a no-entry zone ${formatDistanceAhead(getDistanceKm(position, crossing))}`;
 }

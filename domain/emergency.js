@@ -1,4 +1,6 @@
 import { formatSpokenCoordinates } from './coordinates';
+import { formatFixAge } from './course';
+import { formatClockTime } from './time';
 
 // Mobile networks route 112 to the local emergency service in most countries.
 const UNKNOWN_REGION_CONTACT = {
@@ -32,25 +34,45 @@ export function getTelephoneUrl(phone) {
   return `tel:${phone.replace(/[^\d+]/g, '')}`;
 }
 
+function describePosition(position, staleAgeMs) {
+  if (!position) {
+    return 'My position is [read it from your plotter, or give a distance and direction from a landmark]';
+  }
+  const coordinatesText = formatSpokenCoordinates(position);
+  return staleAgeMs === null
+    ? `My position is ${coordinatesText}`
+    : `My position ${formatFixAge(staleAgeMs)} ago was ${coordinatesText}`;
+}
+
+function describeDistress(course, timeZone) {
+  if (!course?.manOverboard) return 'We are [sinking, on fire, or what is wrong]';
+  if (!course.target) return 'We have a person overboard';
+  const time = formatClockTime(course.manOverboard.reportedAt, timeZone);
+  return `We have a person overboard, marked at ${time} near ${formatSpokenCoordinates(course.target)}`;
+}
+
 /**
  * Returns the lines of a VHF distress call and message, in the standard order. Text in square
  * brackets is for the speaker to fill in.
- * @param {{ coordinates?: object | null, vesselName?: string | null, isManOverboard?: boolean }} details
+ * @param {object} details
+ * @param {object | null} [details.position]
+ * @param {number | null} [details.staleAgeMs] The age of `position`, if it is stale.
+ * @param {string | null} [details.vesselName]
+ * @param {import('./course').Course | null} [details.course] Supplies a man overboard's mark.
+ * @param {string} [details.timeZone]
  * @returns {string[]}
  */
-export function buildMaydayScript({ coordinates, vesselName, isManOverboard = false }) {
+export function buildMaydayScript({ position, staleAgeMs = null, vesselName, course, timeZone }) {
   const name = vesselName || '[boat name]';
-  const positionText = coordinates
-    ? formatSpokenCoordinates(coordinates)
-    : '[read it from your plotter, or give a distance and direction from a landmark]';
   return [
     'MAYDAY, MAYDAY, MAYDAY',
     `This is ${name}, ${name}, ${name}, [call sign or registration]`,
     `MAYDAY ${name}`,
-    `My position is ${positionText}`,
-    isManOverboard ? 'We have a person overboard' : 'We are [sinking, on fire, or what is wrong]',
+    describePosition(position, staleAgeMs),
+    describeDistress(course, timeZone),
     'We need immediate assistance',
     'There are [number] people on board',
+    'We are a [length, colour and type of boat]',
     'OVER',
   ];
 }

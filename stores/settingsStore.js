@@ -8,6 +8,7 @@ export function createSettingsStore(platform) {
     units: locale.countryCode === 'US' ? 'imperial' : 'metric',
     regionCode: detectRegionCode(locale),
     theme: 'system',
+    launchTabName: 'Fish',
     prefersGridMap: false,
     vesselId: null,
   }));

@@ -45,6 +45,12 @@ export default function BoatHomeScreen({ navigation }) {
       />
       <RowGroup>
         <ListRow
+          icon="flag-outline"
+          title="Saved Waypoints"
+          subtitle="Obstacles, snags and other marks"
+          onPress={openPage('SavedWaypoints')}
+        />
+        <ListRow
           aria-label="Knots"
           icon="infinite-outline"
           title="Knots"

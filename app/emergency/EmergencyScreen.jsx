@@ -36,7 +36,7 @@ export default function EmergencyScreen({ navigation }) {
   const openMayday = () => navigation.navigate('Mayday');
 
   return (
-    <Screen title="Emergency">
+    <Screen title="Emergency" footer={<ManOverboardButton />}>
       {!isOnline && <NoSignalCard onOpenMayday={openMayday} />}
       <EmergencyCallButton contact={emergencyContact} onCall={callContact} />
       <PositionCard />
@@ -51,7 +51,6 @@ export default function EmergencyScreen({ navigation }) {
           />
         </RowGroup>
       )}
-      <ManOverboardButton />
       {regionCode ? (
         <SectionHeader
           title={getRegionName(regionCode)}

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
@@ -11,9 +10,21 @@ import Screen from '../../components/Screen';
 import { useAppStore } from '../../context/AppContext';
 import { useKeepAwake } from '../../context/useKeepAwake';
 import { useLivePosition } from '../../context/usePosition';
+import { useStaleFixAge } from '../../context/useStaleFixAge';
 import { buildMaydayScript } from '../../domain/emergency';
+import { getDeviceTimeZone } from '../../domain/time';
+import NumberedSteps from './NumberedSteps';
 
 const PLACEHOLDER = /(\[.*?\])/;
+const STEPS_BEFORE = [
+  'If the radio has a red DISTRESS button, hold it until it sends.',
+  'Select channel 16, high power.',
+  'Hold the talk button and say, slowly:',
+];
+const STEPS_AFTER = [
+  'Let go of the button and listen.',
+  'No answer? Say it again, and try other channels. If you can’t reach anyone, set off your EPIRB.',
+];
 
 function ScriptLine({ text }) {
   return (
@@ -34,22 +45,20 @@ function ScriptLine({ text }) {
 /** The words of a distress call on VHF channel 16, with the vessel's name and live position. */
 export default function MaydayScreen() {
   const gps = useLivePosition({ shouldPrompt: false });
-  const isManOverboard = useAppStore('course', ({ course }) => Boolean(course?.manOverboard));
+  const staleAgeMs = useStaleFixAge(gps.position);
+  const course = useAppStore('course', (state) => state.course);
   useKeepAwake(useIsFocused());
   const { vessels, vessel, selectVessel } = useVessels();
   const lines = buildMaydayScript({
-    coordinates: gps.position,
+    position: gps.position,
+    staleAgeMs,
     vesselName: vessel?.name,
-    isManOverboard,
+    course,
+    timeZone: getDeviceTimeZone(),
   });
 
   return (
     <Screen title="Mayday on VHF 16">
-      <Banner
-        tone="danger"
-        icon="radio"
-        message="Set the radio to channel 16, high power. If it has a red DISTRESS button, hold that first. Then hold the talk button and read this slowly."
-      />
       <GpsBanner gps={gps} />
       {vessels.length > 1 && (
         <ChipRow>
@@ -64,14 +73,16 @@ export default function MaydayScreen() {
           ))}
         </ChipRow>
       )}
+      <NumberedSteps steps={STEPS_BEFORE} />
       <Card>
         {lines.map((line) => (
           <ScriptLine key={line} text={line} />
         ))}
       </Card>
-      <AppText color="textMuted">
-        Let go of the button and listen. If no one answers, say it again and set off your EPIRB.
-        Mayday is only for grave and imminent danger.
+      <NumberedSteps steps={STEPS_AFTER} firstNumber={STEPS_BEFORE.length + 1} />
+      <AppText variant="secondary" color="textMuted">
+        Mayday is for grave and imminent danger. If it’s urgent but no life is at risk, say PAN-PAN
+        in its place.
       </AppText>
     </Screen>
   );

@@ -7,11 +7,7 @@ import RowGroup from '../../components/RowGroup';
 export default function NoSignalCard({ onOpenMayday }) {
   return (
     <>
-      <Banner
-        tone="warning"
-        icon="cloud-offline"
-        message="No signal. Use your radio or EPIRB first."
-      />
+      <Banner tone="warning" icon="cloud-offline" message="No signal. Use your radio first." />
       <RowGroup>
         <ListRow
           icon="radio-outline"
@@ -24,7 +20,7 @@ export default function NoSignalCard({ onOpenMayday }) {
           icon="flash-outline"
           tone="danger"
           title="No answer? Set off your EPIRB"
-          subtitle="If life is in danger: aerial up, clear view of the sky, and leave it on"
+          subtitle="If life is in danger: tie it on, aerial straight up, uncovered, and leave it on"
         />
       </RowGroup>
       <AppText variant="secondary" color="textMuted">

@@ -17,11 +17,15 @@ const UNIT_OPTIONS = [
   { value: 'imperial', label: 'Imperial (lb, inches, gallons)' },
 ];
 const THEME_LABELS = { system: 'Automatic', light: 'Light', dark: 'Dark' };
+const LAUNCH_TAB_LABELS = { Fish: 'Fish', Boat: 'Boat', Nav: 'Nav', Map: 'Map' };
 
-/** The region, units and theme settings. */
+/** The region, units, theme and launch tab settings. */
 export default function PreferencesCard() {
   const { setState: changeSettings } = useStores().settings;
-  const { regionCode, units, theme } = useAppStore('settings', (settings) => settings);
+  const { regionCode, units, theme, launchTabName } = useAppStore(
+    'settings',
+    (settings) => settings,
+  );
   const [isRegionSheetOpen, setIsRegionSheetOpen] = useState(false);
   const regionName = regionCode ? getRegionName(regionCode) : 'Choose your region';
   return (
@@ -45,6 +49,15 @@ export default function PreferencesCard() {
           options={THEME_LABELS}
           value={theme}
           onChange={(value) => changeSettings({ theme: value })}
+        />
+      </Field>
+      <Field label="Open Tidemark on">
+        <SegmentedControl
+          role="radio"
+          label="Open Tidemark on"
+          options={LAUNCH_TAB_LABELS}
+          value={launchTabName}
+          onChange={(value) => changeSettings({ launchTabName: value })}
         />
       </Field>
       {isRegionSheetOpen && <RegionSheet onClose={() => setIsRegionSheetOpen(false)} />}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import GpsBanner from '../../components/course/GpsBanner';
@@ -7,10 +7,13 @@ import StatisticRow from '../../components/StatisticRow';
 import SummaryCard from '../../components/SummaryCard';
 import { spacing } from '../../config/theme';
 import { useAppStore } from '../../context/AppContext';
+import { useFontScale } from '../../context/useFontScale';
 import { useLivePosition } from '../../context/usePosition';
 import { formatLatitude, formatLongitude } from '../../domain/coordinates';
 import useCourseFigures from './course/useCourseFigures';
 import { getBearingStatistic, getDistanceStatistic, getEtaStatistic } from './course/statistics';
+
+const MIN_WIDTH_FOR_COMPASS = 340;
 
 function describeCourse({ target, arrivedAt, manOverboard }) {
   if (manOverboard) return 'Man overboard';
@@ -39,6 +42,7 @@ function CourseCard({ course, position, onPress }) {
 }
 
 function PositionCard({ position }) {
+  const hasCompass = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_COMPASS;
   const accuracyText = position.accuracyM === null ? '' : ` · ±${Math.round(position.accuracyM)} m`;
   return (
     <SummaryCard style={styles.positionCard}>
@@ -50,7 +54,7 @@ function PositionCard({ position }) {
           {`${formatLatitude(position.lat)}\n${formatLongitude(position.lon)}`}
         </AppText>
       </View>
-      <Icon name="compass-outline" color="aqua" size={64} />
+      {hasCompass && <Icon name="compass-outline" color="aqua" size={64} />}
     </SummaryCard>
   );
 }

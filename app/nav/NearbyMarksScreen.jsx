@@ -11,11 +11,14 @@ import Screen from '../../components/Screen';
 import { MARK_KINDS } from '../../config/markKinds';
 import { usePagedLogQuery } from '../../context/queries';
 import { ALL_MARK_KINDS } from '../../domain/marks';
-import NavigableMarkRow from './NavigableMarkRow';
+import NavigableMarkRow from '../../components/marks/NavigableMarkRow';
 
-/** Every mark and catch, nearest first, from the user's position or a chosen area. */
-export default function NearbyMarksScreen({ navigation }) {
-  const areaState = useArea();
+/**
+ * Every mark and catch, nearest first, from the user's position or a chosen area. The route may
+ * supply the `area`.
+ */
+export default function NearbyMarksScreen({ navigation, route }) {
+  const areaState = useArea({ initialArea: route.params?.area });
   const { center } = areaState;
   const [kind, setKind] = useState(null);
   const query = usePagedLogQuery(

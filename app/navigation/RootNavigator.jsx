@@ -4,12 +4,13 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import FeedbackProvider from '../../components/feedback/FeedbackProvider';
-import { useServices } from '../../context/AppContext';
+import { useServices, useStores } from '../../context/AppContext';
 import { useTheme } from '../../context/ThemeContext';
 import BackgroundTasks from './BackgroundTasks';
+import { getLaunchState } from './getLaunchState';
 import { MODALS } from './routes';
 import TabNavigator from './TabNavigator';
 
@@ -28,6 +29,8 @@ function createNavigationTheme({ colors, isDark }) {
 export default function RootNavigator() {
   const theme = useTheme();
   const { drafts } = useServices();
+  const stores = useStores();
+  const [launchState] = useState(() => getLaunchState(stores));
   const navigationRef = useNavigationContainerRef();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
@@ -40,6 +43,7 @@ export default function RootNavigator() {
   return (
     <NavigationContainer
       ref={navigationRef}
+      initialState={launchState}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onReady={reopenDrafts}

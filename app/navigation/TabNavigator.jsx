@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../../components/Icon';
@@ -26,17 +25,16 @@ function TabStack({ route }) {
   );
 }
 
-/** The bottom tabs, each with its own stack of pages. Nav opens first, with a dot, during a course. */
+/** The bottom tabs, each with its own stack of pages. Nav has a dot during a course. */
 export default function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  // Changing account remounts the tabs, and the user was in More.
-  const hasSwitchedLog = useAppStore('account', (account) => account.hasSwitchedLog);
   const isUnderway = useAppStore('course', ({ course }) => isCourseUnderway(course));
-  const [launchTabName] = useState(isUnderway ? 'Nav' : 'Fish');
+  const launchTabName = useAppStore('settings', (settings) => settings.launchTabName);
   return (
     <Tabs.Navigator
-      initialRouteName={hasSwitchedLog ? 'More' : launchTabName}
+      initialRouteName={launchTabName}
+      backBehavior="initialRoute"
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,

@@ -8,14 +8,15 @@ import Button from '../Button';
 /**
  * Marks the latest fix and starts a course back to it. It keeps the GPS on while it is in view,
  * so that the fix is recent. A second press returns to that course and never moves its mark.
+ * @param {boolean} [isCompact] Omits the icon and the age of the fix, to share a row.
  */
-export default function ManOverboardButton() {
+export default function ManOverboardButton({ isCompact = false }) {
   const store = useStores().course;
   const openPage = useOpenPage();
   const isActive = useAppStore('course', ({ course }) => Boolean(course?.manOverboard));
   const { position } = useLivePosition({ shouldPrompt: false });
   const staleAgeMs = useStaleFixAge(position);
-  const ageText = staleAgeMs === null ? '' : ` · fix ${formatFixAge(staleAgeMs)} old`;
+  const ageText = staleAgeMs === null || isCompact ? '' : ` · fix ${formatFixAge(staleAgeMs)} old`;
 
   function handlePress() {
     if (!store.getState().course?.manOverboard) store.getState().startManOverboard();
@@ -25,7 +26,7 @@ export default function ManOverboardButton() {
   return (
     <Button
       label={isActive ? 'Return to Man Overboard' : `Man Overboard${ageText}`}
-      icon="help-buoy-outline"
+      icon={isCompact ? undefined : 'help-buoy-outline'}
       variant={isActive ? 'danger' : 'dangerSecondary'}
       onPress={handlePress}
     />

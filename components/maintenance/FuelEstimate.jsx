@@ -1,17 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useFeedback } from '../../context/FeedbackContext';
 import { useLogQuery } from '../../context/queries';
 import { getDistanceKm } from '../../domain/geo';
 import { estimateRoundTripLitres } from '../../domain/maintenance/consumption';
 import { formatNauticalMiles } from '../../domain/units';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import Touchable from '../Touchable';
 import useMaintenanceUnits from './useMaintenanceUnits';
 import useVessels from './useVessels';
 
 /** The fuel to carry from `origin` to `target` and back. Empty without an average L/nm. */
 export default function FuelEstimate({ origin, target }) {
+  const { confirm } = useFeedback();
   const { vessel } = useVessels();
   const { fuelUnit } = useMaintenanceUnits();
   const { data: averages } = useLogQuery(
@@ -24,20 +27,26 @@ export default function FuelEstimate({ origin, target }) {
 
   const litres = estimateRoundTripLitres(distanceKm, averages.litresPerNm);
   const volume = Math.ceil(litres / fuelUnit.litres).toLocaleString('en-AU');
+  const showMethod = () =>
+    confirm({
+      title: `About ${volume} ${fuelUnit.symbol} there and back`,
+      message: `That is ${formatNauticalMiles(2 * distanceKm)} in a straight line at ${vessel.name}’s average, with a third kept in reserve. Wind, chop and detours burn more.`,
+      confirmLabel: 'OK',
+      cancelLabel: null,
+    });
+
   return (
-    <View accessible style={styles.row}>
-      <Icon name="water-outline" size={20} />
-      <View style={styles.texts}>
-        <AppText variant="label">{`Fuel estimate: ${volume} ${fuelUnit.symbol} there and back`}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {`${formatNauticalMiles(2 * distanceKm)} in a straight line at ${vessel.name}’s average, with a third in reserve.`}
-        </AppText>
-      </View>
-    </View>
+    <Touchable onPress={showMethod} hitSlop={spacing.sm} style={styles.row}>
+      <Icon name="water-outline" size={18} />
+      <AppText variant="label" style={styles.text}>
+        {`Fuel estimate: ${volume} ${fuelUnit.symbol} there and back`}
+      </AppText>
+      <Icon name="information-circle-outline" color="textMuted" size={18} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 32 },
+  text: { flex: 1 },
 });

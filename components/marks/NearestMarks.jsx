@@ -6,7 +6,7 @@ import ListRow from '../ListRow';
 import QueryState from '../QueryState';
 import RowGroup from '../RowGroup';
 import SectionHeader from '../SectionHeader';
-import MarkRow from './MarkRow';
+import NavigableMarkRow from './NavigableMarkRow';
 
 const ROW_COUNT = 3;
 
@@ -34,7 +34,7 @@ export default function NearestMarks({ kinds, pluralNoun, emptyMessage, onShowAl
         {(marks) => (
           <RowGroup>
             {marks.map((mark) => (
-              <MarkRow key={mark.id} mark={mark} origin={origin} />
+              <NavigableMarkRow key={mark.id} mark={mark} origin={origin} />
             ))}
             {marks.length === 0 && (
               <ListRow

@@ -8,7 +8,7 @@ const MARKS = [
   ['hotspot', 'Coffee rock', -27.352, 153.281, 'Anchor up-current and drift baits back.'],
   ['fish', 'Whiting bank', -27.425, 153.355, ''],
   ['fish', 'Bait school', -27.29, 153.31, ''],
-  ['snag', 'Lost anchor', -27.413, 153.3154, 'Took two lures and an anchor.'],
+  ['snag', 'Lost anchor', -27.446, 153.3334, 'Took two lures and an anchor.'],
   ['snag', 'Sunken log', -27.354, 153.283, ''],
   ['obstacle', 'Oyster racks', -27.4, 153.235, 'Covered at high tide.'],
   ['location', 'Channel turn', -27.315, 153.225, ''],

@@ -73,6 +73,16 @@ describe('failures', () => {
 });
 
 describe('More', () => {
+  test('the app opens on the preferred tab', async () => {
+    const { platform } = await launchApp();
+    await openTab('More');
+    await tap('Boat', 'radio');
+
+    await relaunchApp(platform);
+
+    expect(screen.getByRole('button', { name: 'Save Mooring' })).toBeOnTheScreen();
+  });
+
   test('the theme is kept across a restart', async () => {
     const { platform } = await launchApp();
     await openTab('More');

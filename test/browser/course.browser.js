@@ -15,7 +15,6 @@ test('a simulated boat follows a typed course to its arrival, across a restart',
   await expect(phone.getText('1.85 km to go')).toBeVisible();
 
   await phone.relaunch();
-  await phone.tap(/^Course to 27°21/);
   await runBoat('Real time');
   await expect(phone.getText(/^Steer \d+° right$/)).toBeVisible();
   await runBoat('10 times faster');

@@ -1,4 +1,4 @@
-import { findHazardsAhead, findLandCrossing, getLineBounds } from '../../domain/courseLine';
+import { findHazardsAhead, findAreaCrossing, getLineBounds } from '../../domain/courseLine';
 import { getDestination, getDistanceKm, isInBounds } from '../../domain/geo';
 import { createArea } from '../support/createReferenceRecords';
 
@@ -52,36 +52,36 @@ describe('getLineBounds', () => {
   });
 });
 
-describe('findLandCrossing', () => {
+describe('findAreaCrossing', () => {
   const island = createArea({ minLat: -27.36, maxLat: -27.35, minLon: 153.19, maxLon: 153.21 });
 
   test('returns the near shore of an island on the line', () => {
-    const crossing = findLandCrossing(ORIGIN, DESTINATION, [island]);
+    const crossing = findAreaCrossing(ORIGIN, DESTINATION, [island]);
     expect(getDistanceKm(crossing, { lat: -27.36, lon: 153.2 })).toBeLessThan(0.001);
   });
 
   test('finds nothing when the line passes beside the island', () => {
-    expect(findLandCrossing(ORIGIN, getDestination(ORIGIN, 45, 10), [island])).toBeNull();
+    expect(findAreaCrossing(ORIGIN, getDestination(ORIGIN, 45, 10), [island])).toBeNull();
   });
 
   test('finds nothing when the line ends before the island', () => {
-    expect(findLandCrossing(ORIGIN, getDestination(ORIGIN, 0, 2), [island])).toBeNull();
+    expect(findAreaCrossing(ORIGIN, getDestination(ORIGIN, 0, 2), [island])).toBeNull();
   });
 
   test('returns the origin when the whole line is on land', () => {
     const mainland = createArea({ minLat: -27.5, maxLat: -27, minLon: 153, maxLon: 153.5 });
-    expect(findLandCrossing(ORIGIN, DESTINATION, [mainland])).toEqual(ORIGIN);
+    expect(findAreaCrossing(ORIGIN, DESTINATION, [mainland])).toEqual(ORIGIN);
   });
 
   test('treats a lake as water', () => {
     const lake = { minLat: -27.45, maxLat: -27.2, minLon: 153.1, maxLon: 153.3 };
     const mainland = createArea({ minLat: -27.5, maxLat: -27, minLon: 153, maxLon: 153.5 }, [lake]);
-    expect(findLandCrossing(ORIGIN, DESTINATION, [mainland])).toBeNull();
+    expect(findAreaCrossing(ORIGIN, DESTINATION, [mainland])).toBeNull();
   });
 
   test('finds land beyond the antimeridian', () => {
     const tile = createArea({ minLat: -17, maxLat: -16.5, minLon: -179.99, maxLon: -179.95 });
-    const crossing = findLandCrossing({ lat: -16.8, lon: 179.92 }, { lat: -16.8, lon: -179.9 }, [
+    const crossing = findAreaCrossing({ lat: -16.8, lon: 179.92 }, { lat: -16.8, lon: -179.9 }, [
       tile,
     ]);
     expect(crossing.lon).toBeCloseTo(-179.99, 4);

@@ -47,13 +47,13 @@ test('a telephone URL holds only the digits', () => {
 
 describe('buildMaydayScript', () => {
   test('spells out the position', () => {
-    expect(buildMaydayScript({ coordinates: { lat: -27.358, lon: 153.285 } })).toContain(
+    expect(buildMaydayScript({ position: { lat: -27.358, lon: 153.285 } })).toContain(
       'My position is 27 degrees 21.480 minutes South, 153 degrees 17.100 minutes East',
     );
   });
 
   test('says how to give a position when there is no fix', () => {
-    expect(buildMaydayScript({ coordinates: null }).join('\n')).toContain('from a landmark');
+    expect(buildMaydayScript({ position: null }).join('\n')).toContain('from a landmark');
   });
 
   test("repeats the vessel's name three times", () => {
@@ -63,6 +63,20 @@ describe('buildMaydayScript', () => {
   });
 
   test('states a man overboard as the nature of the distress', () => {
-    expect(buildMaydayScript({ isManOverboard: true })).toContain('We have a person overboard');
+    const course = { target: null, manOverboard: {} };
+    expect(buildMaydayScript({ course })).toContain('We have a person overboard');
+  });
+
+  test('gives the time and position of the man overboard mark', () => {
+    const manOverboard = { reportedAt: Date.parse('2027-01-10T09:42:00Z') };
+    const course = { target: { lat: -27.5, lon: 153.25 }, manOverboard };
+    expect(buildMaydayScript({ course, timeZone: 'Australia/Brisbane' })).toContain(
+      'We have a person overboard, marked at 19:42 near 27 degrees 30.000 minutes South, 153 degrees 15.000 minutes East',
+    );
+  });
+
+  test('says how old a stale position is', () => {
+    const lines = buildMaydayScript({ position: { lat: -27.5, lon: 153.25 }, staleAgeMs: 300_000 });
+    expect(lines[3]).toMatch(/^My position 5 min ago was 27 degrees/);
   });
 });

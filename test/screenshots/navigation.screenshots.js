@@ -73,7 +73,10 @@ test('Course', async ({ phone }) => {
   await phone.simulate(createUnderwayFix(2));
   await phone.simulate(createUnderwayFix(4));
   await phone.capture('course-underway');
+  await phone.openTab('Map');
+  await phone.capture('map-course');
   await phone.openTab('Nav');
+  await phone.tap('Back');
   await phone.capture('nav-home-course');
   await phone.tap(/^Course to/);
   await phone.simulate(createUnderwayFix(4, { timestamp: Date.now() - 20_000 }));
@@ -100,6 +103,8 @@ test('Emergency and man overboard', async ({ phone }) => {
   await phone.tap('Man Overboard');
   await phone.simulate(createUnderwayFix(0.18, { headingDegrees: 250, speedMps: 3 }));
   await phone.capture('course-man-overboard');
+  await phone.tap('Mayday Call');
+  await phone.capture('emergency-mayday-man-overboard');
 });
 
 test('Location denied and an unknown region', async ({ phone }) => {

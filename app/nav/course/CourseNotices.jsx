@@ -4,7 +4,11 @@ import useZoneStatus from '../../../components/zones/useZoneStatus';
 import ZoneWarnings from '../../../components/zones/ZoneWarnings';
 import { useAppStore, useStores } from '../../../context/AppContext';
 import { describeManOverboard } from '../../../domain/course';
-import { describeHazardsAhead, describeLandCrossing } from '../../../domain/courseLine';
+import {
+  describeHazardsAhead,
+  describeLandCrossing,
+  describeNoEntryCrossing,
+} from '../../../domain/courseLine';
 import { getDeviceTimeZone } from '../../../domain/time';
 
 function HazardNotice() {
@@ -26,8 +30,9 @@ function HazardNotice() {
  */
 export default function CourseNotices({ course, gps, warnings }) {
   const { manOverboard, arrivedAt, target } = course;
-  const { hazardsAhead, landCrossing, hasFailed } = warnings;
+  const { hazardsAhead, landCrossing, noEntryCrossing, hasFailed } = warnings;
   const zoneStatus = useZoneStatus(gps.position).data;
+  const isInNoEntryZone = zoneStatus?.currentZone?.kind === 'no-entry';
   return (
     <>
       {manOverboard && (
@@ -42,10 +47,13 @@ export default function CourseNotices({ course, gps, warnings }) {
       {landCrossing && (
         <Banner tone="danger" message={describeLandCrossing(gps.position, landCrossing)} />
       )}
+      {noEntryCrossing && !isInNoEntryZone && !manOverboard && (
+        <Banner tone="danger" message={describeNoEntryCrossing(gps.position, noEntryCrossing)} />
+      )}
       {hazardsAhead.length > 0 && (
         <Banner tone="warning" message={describeHazardsAhead(hazardsAhead)} />
       )}
-      {hasFailed && <Banner tone="warning" message="Saved hazards and land couldn’t be checked" />}
+      {hasFailed && <Banner tone="warning" message="Your line couldn’t be checked for hazards" />}
       {!manOverboard && <ZoneWarnings status={zoneStatus} />}
       {!manOverboard && <HazardNotice />}
     </>

@@ -2,13 +2,14 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
-import Button from '../../../components/Button';
 import FuelEstimate from '../../../components/maintenance/FuelEstimate';
 import StatisticRow from '../../../components/StatisticRow';
 import { radius, shadows, spacing } from '../../../config/theme';
+import { useAppStore } from '../../../context/AppContext';
 import { useStyles } from '../../../context/ThemeContext';
 import { formatSteering } from '../../../domain/course';
 import { formatBearing, formatKilometres, getNauticalMileParts } from '../../../domain/units';
+import CourseActions from './CourseActions';
 import { getBearingStatistic, getEtaStatistic, getSpeedStatistic } from './statistics';
 import SteeringDial from './SteeringDial';
 import useCourseFigures from './useCourseFigures';
@@ -21,7 +22,7 @@ function describeDirection({ bearingDegrees, steeringDegrees }) {
   return formatSteering(steeringDegrees);
 }
 
-/** The figures to steer by, and End Course. */
+/** The figures to steer by, and the course's buttons. */
 export default function CoursePanel({ course, position, isStacked, isTextLarge, onEnd }) {
   const styles = useStyles(createStyles);
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
@@ -31,6 +32,8 @@ export default function CoursePanel({ course, position, isStacked, isTextLarge, 
   const distanceText = distanceKm === null ? '–' : getNauticalMileParts(distanceKm)[0].value;
   // From the start of the course, since the way back does not shorten as the target nears.
   const origin = course.track[0] ?? position;
+  const hasFuelEstimate = Boolean(origin) && !course.manOverboard && course.arrivedAt === null;
+  const hasSeenNotice = useAppStore('session', (state) => state.hasSeenHazardNotice);
   const accentColor = isLive ? 'primary' : 'textMuted';
 
   return (
@@ -81,16 +84,14 @@ export default function CoursePanel({ course, position, isStacked, isTextLarge, 
             ]}
           />
         </View>
-        {!course.manOverboard && origin && <FuelEstimate origin={origin} target={course.target} />}
-        <AppText variant="caption" color="textMuted">
-          Alerts stop while the phone is locked or in another app.
-        </AppText>
+        {hasFuelEstimate && <FuelEstimate origin={origin} target={course.target} />}
+        {!course.manOverboard && !hasSeenNotice && (
+          <AppText variant="caption" color="textMuted">
+            Alerts stop while the phone is locked or in another app.
+          </AppText>
+        )}
       </ScrollView>
-      <Button
-        label="End Course"
-        variant={course.arrivedAt === null ? 'secondary' : 'primary'}
-        onPress={onEnd}
-      />
+      <CourseActions course={course} onEnd={onEnd} />
     </View>
   );
 }

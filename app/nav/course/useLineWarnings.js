@@ -5,7 +5,7 @@ import { useLogQuery, useReferenceQuery } from '../../../context/queries';
 import { useAnchorPoint } from '../../../context/useAnchorPoint';
 import {
   findHazardsAhead,
-  findLandCrossing,
+  findAreaCrossing,
   getLineBounds,
   HAZARD_KINDS,
 } from '../../../domain/courseLine';
@@ -13,17 +13,18 @@ import {
 const RELOAD_DISTANCE_KM = 0.5;
 // Wider than the reload distance plus the hazard corridor, so no hazard is missed between reloads.
 const QUERY_MARGIN_KM = 1;
-const LAND_CHECK_DISTANCE_KM = 0.05;
+const CROSSING_CHECK_DISTANCE_KM = 0.05;
 const NO_ITEMS = [];
 
 /**
  * Finds what lies on the line from `position` to `target`; either may be null.
  * @returns {{ nearbyHazards: object[], hazardsAhead: object[], landCrossing: object | null,
- *   hasFailed: boolean }} `nearbyHazards` are those to draw, and `hazardsAhead` those to warn of.
+ *   noEntryCrossing: object | null, hasFailed: boolean }} `nearbyHazards` are those to draw, and
+ *   `hazardsAhead` those to warn of.
  */
 export default function useLineWarnings(position, target) {
   const queryOrigin = useAnchorPoint(position, RELOAD_DISTANCE_KM);
-  const landOrigin = useAnchorPoint(position, LAND_CHECK_DISTANCE_KM);
+  const crossingOrigin = useAnchorPoint(position, CROSSING_CHECK_DISTANCE_KM);
   const bounds = useMemo(
     () => queryOrigin && target && getLineBounds(queryOrigin, target, QUERY_MARGIN_KM),
     [queryOrigin, target],
@@ -41,7 +42,14 @@ export default function useLineWarnings(position, target) {
     // Structural sharing would compare every vertex.
     { ...options, structuralSharing: false },
   );
+  const zoneQuery = useReferenceQuery(
+    ['noEntryZones', bounds],
+    async ({ reference }) =>
+      (await reference.getInBounds('zones', bounds)).filter(({ kind }) => kind === 'no-entry'),
+    { ...options, structuralSharing: false },
+  );
 
+  const noEntryZones = zoneQuery.data ?? NO_ITEMS;
   const hazards = hazardQuery.data ?? NO_ITEMS;
   const landTiles = landQuery.data ?? NO_ITEMS;
   const nearbyHazards = useMemo(
@@ -49,14 +57,19 @@ export default function useLineWarnings(position, target) {
     [hazards, target],
   );
   const landCrossing = useMemo(
-    () => landOrigin && target && findLandCrossing(landOrigin, target, landTiles),
-    [landOrigin, target, landTiles],
+    () => crossingOrigin && target && findAreaCrossing(crossingOrigin, target, landTiles),
+    [crossingOrigin, target, landTiles],
+  );
+  const noEntryCrossing = useMemo(
+    () => crossingOrigin && target && findAreaCrossing(crossingOrigin, target, noEntryZones),
+    [crossingOrigin, target, noEntryZones],
   );
 
   return {
     nearbyHazards,
     hazardsAhead: position && target ? findHazardsAhead(position, target, nearbyHazards) : NO_ITEMS,
     landCrossing,
-    hasFailed: hazardQuery.isError || landQuery.isError,
+    noEntryCrossing,
+    hasFailed: hazardQuery.isError || landQuery.isError || zoneQuery.isError,
   };
 }

@@ -13,7 +13,7 @@ import Screen from '../../../components/Screen';
 import { usePagedLogQuery } from '../../../context/queries';
 import { useListOrigin } from '../../../context/useListOrigin';
 import { LOCATION_KINDS } from '../../../domain/marks';
-import NavigableMarkRow from '../NavigableMarkRow';
+import NavigableMarkRow from '../../../components/marks/NavigableMarkRow';
 import SelectionActions from './SelectionActions';
 
 function toggleId(ids, id) {

@@ -180,8 +180,7 @@ describe('under way', () => {
     await runAndSettle(() =>
       app.services.locations.save({ kind: 'mooring', name: 'Tangalooma', lat, lon }),
     );
-    await tap(/Tangalooma/);
-    await tap('Navigate Here');
+    await tap('Navigate to Tangalooma');
   }
 
   test('the fuel estimate is for the whole course, also after part of it is run', async () => {

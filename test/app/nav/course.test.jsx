@@ -111,6 +111,18 @@ describe('warnings', () => {
     expect(await screen.findByText('Your line crosses land 0.50 nm ahead')).toBeOnTheScreen();
   });
 
+  test('say where the line enters a no-entry zone', async () => {
+    const { services } = await launchCourse();
+    const { lon } = getCoordinatesAt(0.926);
+    const area = createArea({ minLat: -27.37, maxLat: -27.35, minLon: lon, maxLon: lon + 0.002 });
+    await runAndSettle(() =>
+      storeReferenceRecords(services, 'zones', [{ ...area, kind: 'no-entry', source: 'Test' }]),
+    );
+    expect(
+      await screen.findByText('Your line enters a no-entry zone 0.50 nm ahead'),
+    ).toBeOnTheScreen();
+  });
+
   test('include the hazard notice on the first course of a session only', async () => {
     await launchCourse();
     expect(screen.getByText(HAZARD_NOTICE)).toBeOnTheScreen();
@@ -153,11 +165,10 @@ describe('an active course', () => {
     expect([platform.location.getWatchCount(), countKeepAwakeTags(platform)]).toEqual([0, 0]);
   });
 
-  test('survives a restart with its track', async () => {
+  test('reopens after a restart, with its track', async () => {
     const { platform } = await launchCourse();
     await reportFix(platform, getCoordinatesAt(0.5));
     await relaunchApp(platform);
-    await tap(/^Course to Eastern ledge/);
     expect(getMapProps().track).toHaveLength(2);
   });
 
@@ -206,6 +217,19 @@ describe('man overboard', () => {
     await tap('Man Overboard');
     expect(screen.getByRole('button', { name: 'End Course' })).toBeOnTheScreen();
     expect(screen.queryByText(HAZARD_NOTICE)).toBeNull();
+  });
+
+  test('starts from another course with one tap', async () => {
+    const { stores } = await launchCourse();
+    await tap('Man Overboard');
+    expect(stores.course.getState().course.target.name).toBe('Man overboard');
+  });
+
+  test('leads to a Mayday script that gives its mark', async () => {
+    const { platform } = await launchManOverboard();
+    await reportFix(platform, getCoordinatesAt(0.2));
+    await tap('Mayday Call');
+    expect(screen.getByText(/person overboard.*153 degrees 17.100 minutes East/)).toBeOnTheScreen();
   });
 
   test('shows the age of the fix that it marked', async () => {

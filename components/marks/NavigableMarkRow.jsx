@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import useStartCourse from '../../components/course/useStartCourse';
-import IconButton from '../../components/IconButton';
-import { toCourseTarget } from '../../components/marks/markRoutes';
-import MarkRow from '../../components/marks/MarkRow';
+import useStartCourse from '../course/useStartCourse';
+import IconButton from '../IconButton';
+import { toCourseTarget } from './markRoutes';
+import MarkRow from './MarkRow';
 import { spacing } from '../../config/theme';
 
 /** A `MarkRow` with a button beside it that starts a course to `mark`. */
