@@ -1,15 +1,19 @@
 import { FormProvider, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../config/theme';
 import Button from './Button';
 import FieldError from './fields/FieldError';
+import { ErrorViewsContext, useScrollToError } from './fields/useScrollToError';
 import Screen from './Screen';
 
 /**
- * A screen for a `useRecordForm` form, with its Save button. A line above the button says when
- * a field blocks the save, since that field may be scrolled out of view.
+ * A screen for a `useRecordForm` form, with its Save button. When fields block the save, it scrolls
+ * to the first of them, and a line above the button counts them.
  */
 export default function FormScreen({ title, form, saveLabel, children }) {
-  const { errors } = useFormState({ control: form.control });
+  const { errors, submitCount } = useFormState({ control: form.control });
+  const { scrollRef, contentRef, errorViews } = useScrollToError(submitCount);
   const errorCount = Object.keys(errors).length;
   const fieldText =
     errorCount === 1 ? 'the highlighted field' : `the ${errorCount} highlighted fields`;
@@ -21,9 +25,15 @@ export default function FormScreen({ title, form, saveLabel, children }) {
   );
   return (
     <FormProvider {...form}>
-      <Screen title={title} footer={footer}>
-        {children}
+      <Screen title={title} footer={footer} scrollRef={scrollRef}>
+        <View ref={contentRef} style={styles.fields}>
+          <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+        </View>
       </Screen>
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+});

@@ -42,6 +42,8 @@ export function useRecordForm({ createValues, schema, onSave, onSaved, savedMess
   const form = useForm({
     defaultValues: draft?.values ?? initialValues,
     resolver: yupResolver(schema),
+    // FormScreen scrolls to the first error, which may not be in a text field.
+    shouldFocusError: false,
   });
   const { getValues, setValue, subscribe } = form;
   const [isEdited, setIsEdited] = useState(Boolean(draft));

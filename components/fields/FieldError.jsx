@@ -1,14 +1,26 @@
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import { ErrorViewsContext } from './useScrollToError';
 
 /** A validation message; nothing when `message` is empty. */
 export default function FieldError({ message }) {
+  const errorViews = useContext(ErrorViewsContext);
+  const viewRef = useRef(null);
+
+  useEffect(() => {
+    if (!message) return undefined;
+    const view = viewRef.current;
+    errorViews?.add(view);
+    return () => errorViews?.delete(view);
+  }, [errorViews, message]);
+
   if (!message) return null;
   return (
-    <View role="alert" style={styles.row}>
+    <View ref={viewRef} role="alert" style={styles.row}>
       <Icon name="alert-circle" color="danger" size={16} style={styles.icon} />
       <AppText variant="secondary" color="danger" style={styles.message}>
         {message}

@@ -47,3 +47,16 @@ test('a photo tagged with a position is stored and shared with no EXIF', async (
   expect((await sharp(sharedBytes).metadata()).exif).toBeUndefined();
   expect((await sharp(Buffer.from(storedBytes)).metadata()).exif).toBeUndefined();
 });
+
+test('a blocked save scrolls to the first error', async ({ phone }) => {
+  await phone.launch();
+  await phone.tap('Log Catch');
+  await phone.tap(/^Technique/);
+  await phone.typeText('Notes', 'Off the point');
+  await phone.getControl(/^Moon/).click();
+  await phone.page.getByLabel('Notes', { exact: true }).scrollIntoViewIfNeeded();
+
+  await phone.tap('Save Catch');
+
+  await expect(phone.getText('Species is required')).toBeInViewport();
+});
