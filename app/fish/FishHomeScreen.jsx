@@ -1,25 +1,19 @@
-import { StyleSheet, View } from 'react-native';
-
 import Button from '../../components/Button';
 import CatchRow from '../../components/catches/CatchRow';
-import EmptyState from '../../components/EmptyState';
 import QueryState from '../../components/QueryState';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
-import SpeciesPicture from '../../components/species/SpeciesPicture';
 import TileGrid from '../../components/TileGrid';
-import { radius, spacing } from '../../config/theme';
 import { useLogQuery } from '../../context/queries';
-import { useStyles } from '../../context/ThemeContext';
 import SessionBanner from '../more/account/SessionBanner';
 import AlmanacSummaryCard from './almanac/AlmanacSummaryCard';
+import EmptyLog from './EmptyLog';
 
 const RECENT_CATCH_COUNT = 5;
 
 /** The Fish tab's home: Log Catch, the shortcuts and the latest catches. */
 export default function FishHomeScreen({ navigation }) {
-  const styles = useStyles(createStyles);
   const query = useLogQuery(['recentCatches'], ({ catches }) =>
     catches.search({ order: 'recent' }, 0, RECENT_CATCH_COUNT),
   );
@@ -44,21 +38,7 @@ export default function FishHomeScreen({ navigation }) {
       {recentCatches.length > 0 && summaryCard}
       <QueryState query={query}>
         {() =>
-          recentCatches.length > 0 ? (
-            logCatchButton
-          ) : (
-            <EmptyState
-              picture={
-                <View style={styles.picture}>
-                  <SpeciesPicture speciesId="coral-trout" width={176} />
-                </View>
-              }
-              title="No catches yet – tap Log Catch."
-              message="Time, place and moon fill themselves in, with or without signal."
-            >
-              {logCatchButton}
-            </EmptyState>
-          )
+          recentCatches.length > 0 ? logCatchButton : <EmptyLog logCatchButton={logCatchButton} />
         }
       </QueryState>
       <TileGrid tiles={tiles} />
@@ -74,13 +54,3 @@ export default function FishHomeScreen({ navigation }) {
     </Screen>
   );
 }
-
-const createStyles = (colors) =>
-  StyleSheet.create({
-    picture: {
-      paddingVertical: spacing.lg,
-      paddingHorizontal: spacing.xl,
-      borderRadius: radius.full,
-      backgroundColor: colors.primaryTint,
-    },
-  });

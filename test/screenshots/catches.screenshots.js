@@ -4,6 +4,9 @@ import { test } from '../support/preview';
 test('a first catch', async ({ phone }) => {
   await phone.launch();
   await phone.capture('fish-home-empty');
+  await phone.tap('I Already Have a Log');
+  await phone.capture('fish-existing-log');
+  await phone.tap('Close');
   await phone.tap('My Catches');
   await phone.capture('catches-empty');
   await phone.tap('Log Catch');
@@ -76,7 +79,6 @@ test('the catch form with no GPS or camera, in imperial units', async ({ phone, 
   await phone.tap('Wait');
   await phone.typeText('Latitude', '95');
   await phone.tap('Save Catch');
-  await phone.page.getByLabel('Longitude').scrollIntoViewIfNeeded();
   await phone.capture('catch-form-bad-latitude');
   await phone.tap('Clear');
   await phone.typeText('Weight', '12');
@@ -94,6 +96,9 @@ test('My Catches', async ({ phone }) => {
     await phone.tap(tab, 'tab');
     await phone.capture(`catches-${tab.toLowerCase()}`);
   }
+  await phone.page.getByTestId('catch-row').filter({ visible: true }).first().click();
+  await phone.capture('catch-detail-earlier');
+  await phone.tap('Back');
   await phone.typeText('Search catches', 'marlin');
   await phone.capture('catches-no-match');
   await phone.tap('Clear search');

@@ -4,6 +4,7 @@ import SunAndMoonPanels from '../../../components/conditions/SunAndMoonPanels';
 import TidePanel from '../../../components/conditions/TidePanel';
 import TimeZoneNote from '../../../components/conditions/TimeZoneNote';
 import { getAlmanacWeek, getWeekStartDate } from '../../../domain/almanac';
+import DayCatches from './DayCatches';
 import RatingCard from './RatingCard';
 import RatingExplanation from './RatingExplanation';
 import SolunarPeriodRows from './SolunarPeriodRows';
@@ -23,6 +24,7 @@ export default function AlmanacWeek({ coordinates, date, today, now, onSelectDat
       <TidePanel coordinates={coordinates} day={day} now={now} />
       <SolunarPeriodRows day={day} />
       <SunAndMoonPanels day={day} lat={lat} />
+      <DayCatches date={date} />
       <RatingExplanation rating={day.rating} />
       <TimeZoneNote timeZone={day.timeZone} now={now} />
     </>

@@ -15,18 +15,36 @@ import SpeciesGuideLink from '../../../components/species/SpeciesGuideLink';
 import { useServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useLogQuery } from '../../../context/queries';
+import { useNow } from '../../../context/useNow';
 import { getRepeatPreset } from '../../../domain/catchForm';
+import { HOUR_MS } from '../../../domain/time';
 import CatchFacts from './CatchFacts';
 import CatchSummaryCard from './CatchSummaryCard';
 import ShareSheet from './ShareSheet';
+
+const TRIP_DURATION_MS = 12 * HOUR_MS;
 
 function CatchDetail({ record }) {
   const navigation = useNavigation();
   const { catches } = useServices();
   const { confirm, showError, showSuccess } = useFeedback();
+  const now = useNow();
   const [isShareOpen, setIsShareOpen] = useState(false);
   const { id, lat, lon, speciesName } = record;
   const marker = lat !== null && { id, kind: 'catch', name: speciesName, lat, lon };
+  // Soon after a catch the user is still fishing there; later the likely action is going back.
+  const isNavigationPrimary = marker && now - Date.parse(record.caughtAt) > TRIP_DURATION_MS;
+
+  const renderNavigateButton = (variant) =>
+    marker && <NavigateHereButton target={toCourseTarget(marker)} variant={variant} />;
+  const renderRepeatButton = (variant) => (
+    <Button
+      label="Log Another"
+      icon="add-circle-outline"
+      variant={variant}
+      onPress={() => navigation.navigate('CatchForm', getRepeatPreset(record))}
+    />
+  );
 
   async function deleteCatch() {
     const isConfirmed = await confirm({
@@ -49,11 +67,7 @@ function CatchDetail({ record }) {
     <>
       <CatchSummaryCard record={record} />
       <ButtonRow>
-        <Button
-          label="Log Another"
-          icon="add-circle-outline"
-          onPress={() => navigation.navigate('CatchForm', getRepeatPreset(record))}
-        />
+        {isNavigationPrimary ? renderNavigateButton('primary') : renderRepeatButton('primary')}
         <Button
           label="Share"
           icon="share-outline"
@@ -69,7 +83,7 @@ function CatchDetail({ record }) {
       )}
       <SpeciesGuideLink speciesId={record.speciesId} speciesName={speciesName} />
       {marker && <MiniMap marker={marker} />}
-      {marker && <NavigateHereButton target={toCourseTarget(marker)} />}
+      {isNavigationPrimary ? renderRepeatButton('secondary') : renderNavigateButton('secondary')}
       <Button
         label="Delete Catch"
         icon="trash-outline"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import SearchField from '../../../components/fields/SearchField';
+import IconButton from '../../../components/IconButton';
 import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
@@ -57,7 +58,7 @@ export default function MyCatchesScreen({ navigation, route }) {
                 onPress={() => navigation.navigate('CatchForm')}
               />
               <Button
-                label="Import from a Spreadsheet"
+                label="Import Catches"
                 icon="download-outline"
                 variant="secondary"
                 onPress={() => navigation.navigate('ImportCatches')}
@@ -69,8 +70,15 @@ export default function MyCatchesScreen({ navigation, route }) {
     );
   }
 
+  const insightsButton = (
+    <IconButton
+      icon="stats-chart-outline"
+      label="Insights"
+      onPress={() => navigation.push('Insights')}
+    />
+  );
   return (
-    <Screen title={title} isScrollable={false}>
+    <Screen title={title} isScrollable={false} actions={insightsButton}>
       <View style={styles.controls}>
         <SearchField
           label="Search catches"

@@ -36,7 +36,7 @@ export default function SpeciesListScreen() {
         value={text}
         onChangeText={setText}
       />
-      <ChipRow isWrapped>
+      <ChipRow>
         <Chip label="All" isSelected={habitat === null} onPress={() => setHabitat(null)} />
         {Object.entries(HABITAT_LABELS).map(([value, label]) => (
           <Chip

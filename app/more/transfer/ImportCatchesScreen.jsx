@@ -12,8 +12,8 @@ const CONTENT = {
   type: 'catch',
   formatRecords: (count) => formatCount(count, 'catch', 'catches'),
   chooseLabel: 'Choose CSV File',
-  viewLabel: 'See Your Insights',
-  viewRouteName: 'Insights',
+  viewLabel: 'View My Catches',
+  viewRouteName: 'MyCatches',
   intro: {
     icon: 'fish-outline',
     title: 'Bring your catch log',
@@ -28,7 +28,7 @@ const CONTENT = {
     {
       icon: 'download-outline',
       title: 'Save it as CSV',
-      subtitle: 'In Excel choose “CSV UTF-8”, up to 25 MB',
+      subtitle: 'In Excel choose “CSV UTF-8”, up to 25\u00a0MB',
     },
     {
       icon: 'moon-outline',

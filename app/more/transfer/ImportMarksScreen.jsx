@@ -28,7 +28,7 @@ const CONTENT = {
     {
       icon: 'phone-portrait-outline',
       title: 'Get the file onto this phone',
-      subtitle: 'By email, cloud drive or card reader, up to 25 MB',
+      subtitle: 'By email, cloud drive or card reader, up to 25\u00a0MB',
     },
     {
       icon: 'map-outline',

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../fakes/createFakePlatform';
+import { saveCatches } from '../../support/catchSteps';
 import { launchApp, tap, typeText } from '../../support/launchApp';
 import { setSystemTime } from '../../support/setSystemTime';
 
@@ -8,8 +9,11 @@ const BRISBANE = { lat: -27.47, lon: 153.03 };
 const getPanel = (title) => within(screen.getByTestId(`${title} panel`));
 
 async function openAlmanac(coordinates = BRISBANE) {
-  await launchApp(createFakePlatform({ position: { ...coordinates, accuracyM: 5 } }));
+  const application = await launchApp(
+    createFakePlatform({ position: { ...coordinates, accuracyM: 5 } }),
+  );
   await tap('Almanac');
+  return application;
 }
 
 async function pickDate(date) {
@@ -111,4 +115,16 @@ test('the summary card on Fish home shows the rating and the tide', async () => 
 
   expect(screen.getByLabelText(/^Rated \d of 5$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^(High|Low) \d\d:\d\d \d\.\d m, /)).toBeOnTheScreen();
+});
+
+test('lists the catches of the chosen day only', async () => {
+  const { services } = await openAlmanac();
+  await saveCatches(services, [
+    { speciesName: 'Tailor', caughtAt: '2026-12-09T19:30:00.000Z' },
+    { speciesName: 'Cobia', caughtAt: '2026-12-10T19:30:00.000Z' },
+  ]);
+
+  await pickDate('2026-12-10');
+
+  expect(screen.getByTestId('catch-row')).toHaveTextContent(/Tailor/);
 });

@@ -55,6 +55,16 @@ describe('Catch Detail', () => {
     );
   });
 
+  test.each([
+    ['a new catch', 'Log Another', new Date().toISOString()],
+    ['an old catch', 'Navigate Here', '2020-01-01T00:00:00.000Z'],
+  ])('%s leads with %s', async (_, expectedLabel, caughtAt) => {
+    await openCatch({ caughtAt, lat: -20, lon: 149 });
+
+    const [firstButton] = screen.getAllByRole('button', { name: /Log Another|Navigate Here/ });
+    expect(firstButton).toHaveAccessibleName(expectedLabel);
+  });
+
   test('Delete removes the catch after a confirmation', async () => {
     await openCatch({});
 

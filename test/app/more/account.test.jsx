@@ -66,6 +66,21 @@ describe('signing in', () => {
     expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
   });
 
+  test('an empty Fish home offers to sign in', async () => {
+    await openTab('Fish');
+    await tap('I Already Have a Log');
+    await tap(/^Sign in/);
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  });
+
+  test('Fish home shows the first download instead of an empty log', async () => {
+    replies['get /sync'] = refuseWith(503, 'storage_unavailable');
+    await signIn();
+    await openTab('Fish');
+    expect(await screen.findByText('Couldn’t check your backup')).toBeOnTheScreen();
+    expect(screen.queryByText(/No catches yet/)).toBeNull();
+  });
+
   test('a mistyped email is explained', async () => {
     await requestCode('angler@');
     expect(screen.getByText(/Enter your email address/)).toBeOnTheScreen();

@@ -110,6 +110,14 @@ describe('importing catches', () => {
     expect(await readCatches()).toMatchObject([{ localDate: '2025-03-04', weightKg: 0.907185 }]);
   });
 
+  test('the last step leads to the imported catches', async () => {
+    await chooseFile('Choose CSV File', 'Species,Date\nBream,2025-03-04\n');
+    await tap('Continue');
+    await tap('Import 1 catch');
+    await tap('View My Catches');
+    expect(await screen.findByTestId('catch-row')).toHaveTextContent(/4 Mar 2025/);
+  });
+
   test('a column can be corrected', async () => {
     await chooseFile('Choose CSV File', 'Poisson,Date\nBar,2025-03-04\n');
     await tap('Poisson column, Not imported');
