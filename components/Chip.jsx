@@ -38,7 +38,12 @@ export default function Chip({
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    target: { minHeight: sizes.touchTarget, maxWidth: 260, justifyContent: 'center' },
+    target: {
+      minHeight: sizes.touchTarget,
+      maxWidth: 260,
+      justifyContent: 'center',
+      paddingVertical: spacing.xs,
+    },
     pill: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -25,7 +25,7 @@ export default function Header({ title, leaveButton, onLeave, children }) {
         <AppText
           variant={leaveButton ? 'title' : 'tabTitle'}
           role="heading"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.3}
           style={styles.title}
         >
@@ -40,7 +40,12 @@ export default function Header({ title, leaveButton, onLeave, children }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
-    bar: { flexDirection: 'row', alignItems: 'center', height: 56, paddingHorizontal: spacing.lg },
+    bar: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: 56,
+      paddingHorizontal: spacing.lg,
+    },
     barWithLeaveButton: { paddingLeft: spacing.xs },
     title: { flex: 1 },
   });

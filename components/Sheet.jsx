@@ -28,7 +28,12 @@ export default function Sheet({ title, isFullScreen = false, onClose, children }
         ) : (
           <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
             <View style={styles.titleBar}>
-              <AppText variant="title" role="heading" style={styles.title}>
+              <AppText
+                variant="title"
+                role="heading"
+                maxFontSizeMultiplier={1.3}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" color="textMuted" onPress={onClose} />

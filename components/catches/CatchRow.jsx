@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useUnits } from '../../context/AppContext';
-import { formatCatchTime, formatSizes } from '../../domain/catchText';
-import { formatNauticalMiles } from '../../domain/units';
+import { formatCatchTime, formatMethodDetail, formatSizes } from '../../domain/catchText';
+import { formatKilometres } from '../../domain/units';
 import Badge from '../Badge';
 import ListRow from '../ListRow';
 import SpeciesThumbnail from '../species/SpeciesThumbnail';
 
-/** A catch from a search, as a row that opens its detail. */
-export default function CatchRow({ record }) {
+/**
+ * A catch from a search, as a row that opens its detail.
+ * @param {boolean} [isMethodShown] Adds a line that names the lure, bait or fly.
+ */
+export default function CatchRow({ record, isMethodShown = false }) {
   const navigation = useNavigation();
   const [primarySize, secondarySize] = formatSizes(record, useUnits());
-  const distance = record.distanceKm !== undefined && formatNauticalMiles(record.distanceKm);
+  const distance = record.distanceKm !== undefined && formatKilometres(record.distanceKm);
+  const subtitleLines = [formatCatchTime(record), isMethodShown && formatMethodDetail(record)];
   return (
     <ListRow
       testID="catch-row"
@@ -22,7 +26,7 @@ export default function CatchRow({ record }) {
           <Badge label="PB" tone="warning" accessibilityLabel="Personal best" />
         ) : null
       }
-      subtitle={formatCatchTime(record)}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
       value={primarySize}
       valueCaption={distance || secondarySize}
       onPress={() => navigation.push('CatchDetail', { catchId: record.id })}

@@ -100,7 +100,7 @@ export default function PositionField({ name = 'position', isRequired = false })
           onPin={(pinCoordinates) => onChange(createPositionInput('pin', pinCoordinates))}
         />
         {!isRequired && input.source !== 'none' && (
-          <Chip label="Clear" icon="close" onPress={() => onChange(createPositionInput('none'))} />
+          <Chip label="Clear" onPress={() => onChange(createPositionInput('none'))} />
         )}
       </ChipRow>
       <CoordinateInputs

@@ -40,7 +40,7 @@ export default function CatchResults({ filter, header }) {
           )}
         </>
       }
-      renderRow={(record) => <CatchRow record={record} />}
+      renderRow={(record) => <CatchRow record={record} isMethodShown={Boolean(methodType)} />}
       emptyState={<NoMatchState message={filter.area && 'Try a wider circle, or another area.'} />}
     />
   );

@@ -38,11 +38,13 @@ export default function CatchSummaryCard({ record }) {
           <AppText variant="secondary" color="textMuted" style={styles.time}>
             {formatCatchTime(record)}
           </AppText>
-          <Badge
-            label={record.released ? 'Released' : 'Kept'}
-            tone={record.released ? 'success' : 'primary'}
-          />
-          {record.isPersonalBest ? <Badge label="Personal best" tone="warning" /> : null}
+          <View style={styles.badges}>
+            <Badge
+              label={record.released ? 'Released' : 'Kept'}
+              tone={record.released ? 'success' : 'primary'}
+            />
+            {record.isPersonalBest ? <Badge label="Personal best" tone="warning" /> : null}
+          </View>
         </View>
         <StatisticRow statistics={statistics} />
       </View>
@@ -54,5 +56,6 @@ const styles = StyleSheet.create({
   drawing: { alignItems: 'center', paddingVertical: spacing.sm },
   summary: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   timeLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
   time: { flexGrow: 1 },
 });

@@ -85,6 +85,14 @@ describe('Catch Detail', () => {
   });
 });
 
+test('the Method tab names the lure of each catch', async () => {
+  await openMyCatches([{ methodType: 'lure', methodColour: 'White', methodDetail: 'popper' }]);
+
+  await tap('Method', 'tab');
+
+  expect(screen.getByTestId('catch-row')).toHaveTextContent(/White popper/);
+});
+
 describe('Edit', () => {
   test('editing only the notes keeps the photo', async () => {
     const { services } = await launchApp();
