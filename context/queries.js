@@ -1,7 +1,10 @@
 import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 
 import { useRegionCode, useServices } from './AppContext';
+
+/** False in a hidden tab, whose log queries keep their results and reload when it is shown. */
+export const QueriesEnabledContext = createContext(true);
 
 /** Creates the query cache. Queries read the phone's databases, so they run with no network. */
 export function createQueryClient() {
@@ -13,10 +16,15 @@ export function createQueryClient() {
   });
 }
 
+function useLogQueryOptions(key, { enabled = true, ...options } = {}) {
+  const areQueriesEnabled = useContext(QueriesEnabledContext);
+  return { queryKey: ['log', ...key], enabled: enabled && areQueriesEnabled, ...options };
+}
+
 /** Runs `load(services)`, and again after every change to the log. `load` may return null. */
 export function useLogQuery(key, load, options) {
   const services = useServices();
-  return useQuery({ queryKey: ['log', ...key], queryFn: () => load(services), ...options });
+  return useQuery({ queryFn: () => load(services), ...useLogQueryOptions(key, options) });
 }
 
 /**
@@ -26,12 +34,11 @@ export function useLogQuery(key, load, options) {
 export function usePagedLogQuery(key, loadPage, options) {
   const services = useServices();
   const query = useInfiniteQuery({
-    queryKey: ['log', ...key],
     queryFn: ({ pageParam }) => loadPage(services, pageParam),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     placeholderData: keepPreviousData,
-    ...options,
+    ...useLogQueryOptions(key, options),
   });
   const { data, error, isPending, isFetching, hasNextPage, fetchNextPage, refetch } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);

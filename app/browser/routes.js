@@ -1,3 +1,4 @@
-import WebPageScreen from './WebPageScreen';
-
-export const browserRoutes = { pages: {}, modals: { WebPage: WebPageScreen } };
+export const browserRoutes = {
+  pages: {},
+  modals: { WebPage: () => require('./WebPageScreen').default },
+};

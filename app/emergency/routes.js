@@ -1,7 +1,7 @@
-import EmergencyScreen from './EmergencyScreen';
-import MaydayScreen from './MaydayScreen';
-
 export const emergencyRoutes = {
   pages: {},
-  modals: { Emergency: EmergencyScreen, Mayday: MaydayScreen },
+  modals: {
+    Emergency: () => require('./EmergencyScreen').default,
+    Mayday: () => require('./MaydayScreen').default,
+  },
 };

@@ -1,8 +1,7 @@
-import CatchDetailScreen from './catches/CatchDetailScreen';
-import CatchFormScreen from './catches/CatchFormScreen';
-import MyCatchesScreen from './catches/MyCatchesScreen';
-
 export const fishRoutes = {
-  pages: { CatchDetail: CatchDetailScreen, MyCatches: MyCatchesScreen },
-  modals: { CatchForm: CatchFormScreen },
+  pages: {
+    CatchDetail: () => require('./catches/CatchDetailScreen').default,
+    MyCatches: () => require('./catches/MyCatchesScreen').default,
+  },
+  modals: { CatchForm: () => require('./catches/CatchFormScreen').default },
 };

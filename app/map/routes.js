@@ -1,6 +1,6 @@
-import MapScreen from './MapScreen';
-import MapSettingsScreen from './MapSettingsScreen';
-
 export const mapRoutes = {
-  pages: { MarkMap: MapScreen, MapSettings: MapSettingsScreen },
+  pages: {
+    MarkMap: () => require('./MapScreen').default,
+    MapSettings: () => require('./MapSettingsScreen').default,
+  },
 };

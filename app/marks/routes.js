@@ -1,13 +1,8 @@
-import MarkDetailScreen from './MarkDetailScreen';
-import MarkFormScreen from './MarkFormScreen';
-import MarksAroundScreen from './MarksAroundScreen';
-import MooringsScreen from './MooringsScreen';
-
 export const markRoutes = {
   pages: {
-    MarkDetail: MarkDetailScreen,
-    MarksAround: MarksAroundScreen,
-    Moorings: MooringsScreen,
+    MarkDetail: () => require('./MarkDetailScreen').default,
+    MarksAround: () => require('./MarksAroundScreen').default,
+    Moorings: () => require('./MooringsScreen').default,
   },
-  modals: { MarkForm: MarkFormScreen },
+  modals: { MarkForm: () => require('./MarkFormScreen').default },
 };

@@ -1,8 +1,8 @@
-import CreditsScreen from './CreditsScreen';
-import OfflineDataScreen from './OfflineDataScreen';
-import PermissionsScreen from './PermissionsScreen';
-
 export const moreRoutes = {
-  pages: { Credits: CreditsScreen, OfflineData: OfflineDataScreen, Permissions: PermissionsScreen },
+  pages: {
+    Credits: () => require('./CreditsScreen').default,
+    OfflineData: () => require('./OfflineDataScreen').default,
+    Permissions: () => require('./PermissionsScreen').default,
+  },
   modals: {},
 };

@@ -1,14 +1,9 @@
-import CourseScreen from './course/CourseScreen';
-import GoToCoordinatesScreen from './GoToCoordinatesScreen';
-import NearbyMarksScreen from './NearbyMarksScreen';
-import SavedWaypointsScreen from './waypoints/SavedWaypointsScreen';
-
 export const navRoutes = {
   pages: {
-    Course: CourseScreen,
-    GoToCoordinates: GoToCoordinatesScreen,
-    NearbyMarks: NearbyMarksScreen,
-    SavedWaypoints: SavedWaypointsScreen,
+    Course: () => require('./course/CourseScreen').default,
+    GoToCoordinates: () => require('./GoToCoordinatesScreen').default,
+    NearbyMarks: () => require('./NearbyMarksScreen').default,
+    SavedWaypoints: () => require('./waypoints/SavedWaypointsScreen').default,
   },
   modals: {},
 };

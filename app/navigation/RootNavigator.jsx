@@ -54,8 +54,8 @@ export default function RootNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {/* Cards, not native modals: on iOS those would cover the app's dialogs and sheets. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
-            {Object.entries(MODALS).map(([name, Modal]) => (
-              <Stack.Screen key={name} name={name} component={Modal} />
+            {Object.entries(MODALS).map(([name, loadScreen]) => (
+              <Stack.Screen key={name} name={name} getComponent={loadScreen} />
             ))}
           </Stack.Group>
         </Stack.Navigator>

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../../components/Icon';
 import { useAppStore } from '../../context/AppContext';
+import { QueriesEnabledContext } from '../../context/queries';
 import { useTheme } from '../../context/ThemeContext';
 import { isCourseUnderway } from '../../domain/course';
 import { PAGES, TABS } from './routes';
@@ -14,14 +16,18 @@ const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 function TabStack({ route }) {
-  const { name, HomeScreen } = TABS.find((tab) => tab.name === route.name);
+  const { name, loadHomeScreen } = TABS.find((tab) => tab.name === route.name);
+  const isCurrentTab = useNavigationState(({ routes, index }) => routes[index].key === route.key);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name={`${name}Home`} component={HomeScreen} />
-      {Object.entries(PAGES).map(([pageName, Page]) => (
-        <Stack.Screen key={pageName} name={pageName} component={Page} />
-      ))}
-    </Stack.Navigator>
+    <QueriesEnabledContext value={isCurrentTab}>
+      {' '}
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name={`${name}Home`} getComponent={loadHomeScreen} />
+        {Object.entries(PAGES).map(([pageName, loadScreen]) => (
+          <Stack.Screen key={pageName} name={pageName} getComponent={loadScreen} />
+        ))}
+      </Stack.Navigator>
+    </QueriesEnabledContext>
   );
 }
 

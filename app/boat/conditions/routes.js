@@ -1,8 +1,8 @@
-import AlmanacScreen from '../../fish/almanac/AlmanacScreen';
-import ConditionsScreen from './ConditionsScreen';
-
 /** Both screens take the optional parameter `area`: `{ name, lat, lon }`. */
 export const conditionsRoutes = {
-  pages: { Almanac: AlmanacScreen, Conditions: ConditionsScreen },
+  pages: {
+    Almanac: () => require('../../fish/almanac/AlmanacScreen').default,
+    Conditions: () => require('./ConditionsScreen').default,
+  },
   modals: {},
 };

@@ -1,7 +1,7 @@
-import BoatRampsScreen from './BoatRampsScreen';
-import RampDetailScreen from './RampDetailScreen';
-
 export const rampRoutes = {
-  pages: { BoatRamps: BoatRampsScreen, RampDetail: RampDetailScreen },
+  pages: {
+    BoatRamps: () => require('./BoatRampsScreen').default,
+    RampDetail: () => require('./RampDetailScreen').default,
+  },
   modals: {},
 };

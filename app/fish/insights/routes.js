@@ -1,6 +1,6 @@
-import InsightCatchesScreen from './InsightCatchesScreen';
-import InsightsScreen from './InsightsScreen';
-
 export const insightRoutes = {
-  pages: { Insights: InsightsScreen, InsightCatches: InsightCatchesScreen },
+  pages: {
+    Insights: () => require('./InsightsScreen').default,
+    InsightCatches: () => require('./InsightCatchesScreen').default,
+  },
 };

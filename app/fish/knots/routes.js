@@ -1,7 +1,7 @@
-import KnotDetailScreen from './KnotDetailScreen';
-import KnotsScreen from './KnotsScreen';
-
 export const knotRoutes = {
-  pages: { Knots: KnotsScreen, KnotDetail: KnotDetailScreen },
+  pages: {
+    Knots: () => require('./KnotsScreen').default,
+    KnotDetail: () => require('./KnotDetailScreen').default,
+  },
   modals: {},
 };

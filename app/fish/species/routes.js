@@ -1,7 +1,7 @@
-import SpeciesDetailScreen from './SpeciesDetailScreen';
-import SpeciesListScreen from './SpeciesListScreen';
-
 export const speciesRoutes = {
-  pages: { SpeciesList: SpeciesListScreen, SpeciesDetail: SpeciesDetailScreen },
+  pages: {
+    SpeciesList: () => require('./SpeciesListScreen').default,
+    SpeciesDetail: () => require('./SpeciesDetailScreen').default,
+  },
   modals: {},
 };

@@ -1,3 +1,4 @@
-import GreenZonesScreen from './GreenZonesScreen';
-
-export const zoneRoutes = { pages: { GreenZones: GreenZonesScreen }, modals: {} };
+export const zoneRoutes = {
+  pages: { GreenZones: () => require('./GreenZonesScreen').default },
+  modals: {},
+};

@@ -1,7 +1,4 @@
-import AccountScreen from './AccountScreen';
-import SignInScreen from './SignInScreen';
-
 export const accountRoutes = {
-  pages: { Account: AccountScreen },
-  modals: { SignIn: SignInScreen },
+  pages: { Account: () => require('./AccountScreen').default },
+  modals: { SignIn: () => require('./SignInScreen').default },
 };

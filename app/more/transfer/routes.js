@@ -1,15 +1,9 @@
-import BackupScreen from './BackupScreen';
-import ExportDataScreen from './ExportDataScreen';
-import ImportCatchesScreen from './ImportCatchesScreen';
-import ImportMarksScreen from './ImportMarksScreen';
-import RecentlyDeletedScreen from './RecentlyDeletedScreen';
-
 export const transferRoutes = {
   pages: {
-    ImportMarks: ImportMarksScreen,
-    ImportCatches: ImportCatchesScreen,
-    ExportData: ExportDataScreen,
-    Backup: BackupScreen,
-    RecentlyDeleted: RecentlyDeletedScreen,
+    ImportMarks: () => require('./ImportMarksScreen').default,
+    ImportCatches: () => require('./ImportCatchesScreen').default,
+    ExportData: () => require('./ExportDataScreen').default,
+    Backup: () => require('./BackupScreen').default,
+    RecentlyDeleted: () => require('./RecentlyDeletedScreen').default,
   },
 };
