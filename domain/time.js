@@ -1,6 +1,10 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import { addDays, addMonths, format, formatISO, parseISO } from 'date-fns';
-import { fromZonedTime } from 'date-fns-tz';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 /** @typedef {Date | string | number} Time A Date, an ISO 8601 string or epoch milliseconds. */
 

@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 
 import { DAY_MS, MINUTE_MS, parseLocalTime } from '../time';
 

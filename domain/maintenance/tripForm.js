@@ -1,4 +1,5 @@
-import { max, startOfMinute } from 'date-fns';
+import { max } from 'date-fns/max';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { object } from 'yup';
 
 import { createRuleSchema, createTextSchema, findFutureTimeError } from '../formSchemas';
