@@ -20,7 +20,8 @@ import { InvalidFileError } from './transfer/errors';
  */
 
 const NOT_GPX_MESSAGE =
-  'This is not a GPX file. On your chartplotter or in your app, export your waypoints as GPX.';
+  'This is not a GPX file. On your chartplotter or in your app, export your waypoints as GPX. ' +
+  'A spreadsheet of catches goes in Import Catches.';
 const TRUNCATED_MESSAGE =
   'This GPX file is cut off before its end. Copy or export it again, then choose the new file.';
 

@@ -58,8 +58,8 @@ export default function OfflineDataScreen() {
   return (
     <Screen title="Offline Data">
       <AppText color="textMuted">
-        Your catches, marks and boat records always live on this phone. So does everything below
-        {regionCode ? `, for ${getRegionName(regionCode)}.` : '.'}
+        Your catches, marks and boat records always live on this phone. These guides and maps
+        {regionCode && ` for ${getRegionName(regionCode)}`} work with no signal once they are here.
       </AppText>
       {problem && <Banner tone="warning" message={problem} />}
       <QueryState query={query}>

@@ -12,7 +12,8 @@ import { isUnit, matchColumns } from './columns';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const NOT_CSV_MESSAGE =
-  'This is not a CSV file. In your spreadsheet, save or download your catches as CSV.';
+  'This is not a CSV file. In your spreadsheet, save or download your catches as CSV. ' +
+  'A GPX file goes in Import Marks.';
 
 function countFilledCells(cells) {
   return cells.filter(Boolean).length;

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import DetailRow from '../../../components/DetailRow';
 import RowGroup from '../../../components/RowGroup';
 import {
@@ -9,8 +11,9 @@ import {
 import { formatCoordinates } from '../../../domain/coordinates';
 import { capitalizeText } from '../../../domain/text';
 
-/** The recorded facts of a catch, one to a row. */
+/** The recorded facts of a catch, one to a row. A missing position offers to add one. */
 export default function CatchFacts({ record }) {
+  const navigation = useNavigation();
   const methodLabel = METHOD_LABELS[record.methodType];
   const methodDetail = formatMethodDetail(record);
   const rows = [
@@ -36,6 +39,15 @@ export default function CatchFacts({ record }) {
         .map((row) => (
           <DetailRow key={row.icon} {...row} />
         ))}
+      {record.lat === null && (
+        <DetailRow
+          icon="location-outline"
+          label="No position"
+          value="Add"
+          valueColor="primary"
+          onPress={() => navigation.navigate('CatchForm', { catchId: record.id })}
+        />
+      )}
     </RowGroup>
   );
 }

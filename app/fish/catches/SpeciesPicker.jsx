@@ -52,6 +52,7 @@ export default function SpeciesPicker({ loggedSpecies, onSelect }) {
         <SearchField
           label="Species name"
           placeholder="Search, or type any name"
+          autoFocus
           value={text}
           maxLength={NAME_MAX_LENGTH}
           onChangeText={setText}

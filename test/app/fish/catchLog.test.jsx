@@ -65,6 +65,14 @@ describe('Catch Detail', () => {
     expect(firstButton).toHaveAccessibleName(expectedLabel);
   });
 
+  test('a catch with no position offers to add one', async () => {
+    await openCatch({});
+
+    await tap('No position, Add');
+
+    expect(screen.getByText('Edit Catch')).toBeOnTheScreen();
+  });
+
   test('Delete removes the catch after a confirmation', async () => {
     await openCatch({});
 
