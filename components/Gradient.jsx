@@ -1,10 +1,11 @@
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import useSvgId from './useSvgId';
+
 /** Fills its parent with a gradient between two colour values, from top to bottom. */
 export default function Gradient({ startColor, endColor, isDiagonal = false }) {
-  const id = useId().replace(/\W/g, '');
+  const id = useSvgId();
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">

@@ -3,7 +3,7 @@ import { getMoonCycle, LUNAR_MONTH_DAYS } from './moon';
 import { addCalendarDays, DAY_MS, formatEventTime, HOUR_MS, MINUTE_MS } from './time';
 
 export const WEEK_DAY_COUNT = 7;
-export const MAXIMUM_RATING = 5;
+export const MAX_RATING = 5;
 export const RATING_LABELS = {
   1: 'Poor fishing',
   2: 'Slow fishing',

@@ -17,8 +17,8 @@ import { mpsToKnots } from './units';
  * @property {{ reportedAt: number, fixTime: number | null, locationId: string } | null} manOverboard
  */
 
-export const ARRIVAL_RADIUS_M = 50;
-export const STALE_FIX_MS = 15_000;
+const ARRIVAL_RADIUS_M = 50;
+const STALE_FIX_MS = 15_000;
 // Below about one knot, the GPS heading is noise.
 const MIN_MOVING_SPEED_MPS = 0.5;
 const ON_COURSE_TOLERANCE_DEGREES = 2;
@@ -53,6 +53,11 @@ function getValidReading(value) {
   return Number.isFinite(value) && value >= 0 ? value : null;
 }
 
+/** Returns the direction of travel of a fix, or null when it is too slow for the GPS to give one. */
+export function getTravelHeading({ headingDegrees, speedMps }) {
+  return getValidReading(speedMps) >= MIN_MOVING_SPEED_MPS ? getValidReading(headingDegrees) : null;
+}
+
 /** Returns the shorter turn from a heading to a bearing, from -180 (left) to 180 (right). */
 export function getTurnDegrees(headingDegrees, bearingDegrees) {
   return ((bearingDegrees - headingDegrees + 540) % 360) - 180;
@@ -73,8 +78,7 @@ export function getCourseFigures(position, target) {
   const distanceKm = getDistanceKm(position, target);
   const bearingDegrees = getBearingDegrees(position, target);
   const speedMps = getValidReading(position.speedMps);
-  const headingDegrees =
-    speedMps >= MIN_MOVING_SPEED_MPS ? getValidReading(position.headingDegrees) : null;
+  const headingDegrees = getTravelHeading(position);
   const steeringDegrees =
     headingDegrees === null ? null : getTurnDegrees(headingDegrees, bearingDegrees);
   const declinationDegrees = magvar(position.lat, position.lon, 0, new Date(position.timestamp));

@@ -8,6 +8,7 @@ import {
   getDistanceKm,
   isInBounds,
   normalizeLongitude,
+  sampleGreatCircle,
   toRadians,
 } from './geo';
 import { isPointInMultiPolygon } from './polygon';
@@ -49,18 +50,9 @@ export function findHazardsAhead(origin, destination, hazards) {
     .sort((first, second) => first.alongKm - second.alongKm);
 }
 
-function sampleLine(origin, destination) {
-  const lengthKm = getDistanceKm(origin, destination);
-  const bearingDegrees = getBearingDegrees(origin, destination);
-  const segmentCount = Math.max(1, Math.ceil(lengthKm / MAX_SEGMENT_KM));
-  return Array.from({ length: segmentCount + 1 }, (_, index) =>
-    getDestination(origin, bearingDegrees, (lengthKm * index) / segmentCount),
-  );
-}
-
 /** Returns bounds that contain the great-circle line and `marginKm` all around it. */
 export function getLineBounds(origin, destination, marginKm) {
-  const corners = sampleLine(origin, destination).flatMap((point) => {
+  const corners = sampleGreatCircle(origin, destination, MAX_SEGMENT_KM).flatMap((point) => {
     const { minLat, maxLat, minLon, maxLon } = getBoundsAround(point, marginKm);
     return [
       { lat: minLat, lon: minLon },
@@ -103,7 +95,7 @@ export function findAreaCrossing(origin, destination, areas) {
   );
   if (startsInside) return origin;
 
-  const points = sampleLine(origin, destination);
+  const points = sampleGreatCircle(origin, destination, MAX_SEGMENT_KM);
   for (let index = 1; index < points.length; index += 1) {
     const [start, end] = [points[index - 1], points[index]];
     const segmentBounds = getBoundsOfPoints([start, end]);

@@ -1,7 +1,9 @@
 import { KM_PER_NM } from './geo';
 import { capitalizeText } from './text';
-import { formatEventTime } from './time';
+import { formatEventTime, HOUR_MS } from './time';
 import { formatHeight } from './weather';
+
+const MIN_LABEL_SPACING_MS = 8 * HOUR_MS;
 
 export const TIDE_DISCLAIMER = 'Predictions only, not for bar crossings or navigation.';
 
@@ -28,4 +30,11 @@ export function describeExtremes(extremes, timeZone, units) {
     .map((extreme) => `${extreme.type} ${formatExtreme(extreme, timeZone, units)}`)
     .join(', ');
   return capitalizeText(text) || 'No high or low on this day';
+}
+
+/** Returns the extremes whose labels do not collide with that of the previous one of their type. */
+export function getLabelledExtremes(extremes) {
+  return extremes.filter(
+    ({ time }, index) => index < 2 || time - extremes[index - 2].time >= MIN_LABEL_SPACING_MS,
+  );
 }

@@ -3,7 +3,7 @@ import { normalizeLongitude } from './geo';
 import { formatAge, formatCalendarDate, formatClockTime, getLocalDate, HOUR_MS } from './time';
 
 /** Data older than this is shown as a forecast with its age, never as the present. */
-const CURRENT_MAXIMUM_AGE_MS = HOUR_MS;
+const CURRENT_MAX_AGE_MS = HOUR_MS;
 
 const GRID_CELLS_PER_DEGREE = 20;
 const PRESSURE_TREND_SPAN_MS = 3 * HOUR_MS;
@@ -23,7 +23,7 @@ export function getPlaceKey(coordinates) {
 
 /** Returns whether `part` is recent enough at `now` to be shown as the present. */
 export function isCurrent(part, now) {
-  return Math.abs(now - Date.parse(part.fetchedAt)) <= CURRENT_MAXIMUM_AGE_MS;
+  return Math.abs(now - Date.parse(part.fetchedAt)) <= CURRENT_MAX_AGE_MS;
 }
 
 /** Returns the element of `hours` that is nearest to `time`, or null if none is within 30 minutes. */
@@ -44,7 +44,7 @@ export function getReadingAt(part, now) {
 export function getAccompanyingMarineHours({ weather, marine }) {
   if (!marine) return [];
   const lagMs = weather ? Date.parse(weather.fetchedAt) - Date.parse(marine.fetchedAt) : 0;
-  return lagMs > CURRENT_MAXIMUM_AGE_MS ? [] : marine.hours;
+  return lagMs > CURRENT_MAX_AGE_MS ? [] : marine.hours;
 }
 
 /** Returns the accompanying marine hour of `snapshot` that is nearest to `time`, or null. */

@@ -174,3 +174,14 @@ export function sortByDistance(records, origin, radiusKm = Infinity) {
     .filter((record) => record.distanceKm <= radiusKm)
     .sort((first, second) => first.distanceKm - second.distanceKm);
 }
+
+/** Returns points on the great circle, both ends included, at most `maxSegmentKm` apart. */
+export function sampleGreatCircle(origin, destination, maxSegmentKm) {
+  const distanceKm = getDistanceKm(origin, destination);
+  const bearingDegrees = getBearingDegrees(origin, destination);
+  const segmentCount = Math.max(1, Math.ceil(distanceKm / maxSegmentKm));
+  const points = Array.from({ length: segmentCount }, (_, index) =>
+    getDestination(origin, bearingDegrees, (distanceKm * index) / segmentCount),
+  );
+  return [...points, destination];
+}

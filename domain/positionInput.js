@@ -66,3 +66,13 @@ export function resolvePositionInput({ source, coordinates, latText, lonText }) 
 export function hasPoorAccuracy({ accuracyM }) {
   return accuracyM > POOR_ACCURACY_M;
 }
+
+/** Returns the warning for a position or a position input that `hasPoorAccuracy`. */
+export function describePoorAccuracy({ accuracyM }) {
+  return `Weak GPS signal: this could be out by ${Math.round(accuracyM)} m.`;
+}
+
+/** Returns `label` with the accuracy of `position`, if that is known: 'Your position · ±5 m'. */
+export function appendAccuracy(label, { accuracyM }) {
+  return accuracyM === null ? label : `${label} · ±${Math.round(accuracyM)} m`;
+}

@@ -3,7 +3,7 @@ import { createTidePredictor } from '@neaps/tide-predictor';
 import { HOUR_MS, MINUTE_MS } from './time';
 
 /** A station further away than this says nothing about the tide at a position. */
-export const MAXIMUM_STATION_DISTANCE_KM = 100;
+export const MAX_STATION_DISTANCE_KM = 100;
 
 export const UNKNOWN_TIDE = { tideState: 'unknown', tideTime: null };
 

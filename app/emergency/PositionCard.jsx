@@ -9,6 +9,7 @@ import { usePlatform } from '../../context/AppContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useLivePosition } from '../../context/usePosition';
 import { formatLatitude, formatLongitude } from '../../domain/coordinates';
+import { appendAccuracy } from '../../domain/positionInput';
 
 /** The latest position in large degrees and minutes, to read out. */
 export default function PositionCard() {
@@ -29,7 +30,6 @@ export default function PositionCard() {
   }
 
   const lines = [formatLatitude(position.lat), formatLongitude(position.lon)];
-  const accuracyText = position.accuracyM === null ? '' : ` · ±${Math.round(position.accuracyM)} m`;
 
   async function copyPosition() {
     await clipboard.copyText(lines.join(' '));
@@ -41,7 +41,7 @@ export default function PositionCard() {
       <View>
         <View style={styles.heading}>
           <AppText variant="secondary" color="textMuted" style={styles.label}>
-            {`Read out your position${accuracyText}`}
+            {appendAccuracy('Read out your position', position)}
           </AppText>
           <IconButton
             icon="copy-outline"

@@ -10,6 +10,7 @@ import { useAppStore } from '../../context/AppContext';
 import { useFontScale } from '../../context/useFontScale';
 import { useLivePosition } from '../../context/usePosition';
 import { formatLatitude, formatLongitude } from '../../domain/coordinates';
+import { appendAccuracy } from '../../domain/positionInput';
 import useCourseFigures from './course/useCourseFigures';
 import { getBearingStatistic, getDistanceStatistic, getEtaStatistic } from './course/statistics';
 
@@ -43,12 +44,11 @@ function CourseCard({ course, position, onPress }) {
 
 function PositionCard({ position }) {
   const hasCompass = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_COMPASS;
-  const accuracyText = position.accuracyM === null ? '' : ` · ±${Math.round(position.accuracyM)} m`;
   return (
     <SummaryCard style={styles.positionCard}>
       <View style={styles.title}>
         <AppText variant="secondary" color="onSummaryMuted">
-          {`Your position${accuracyText}`}
+          {appendAccuracy('Your position', position)}
         </AppText>
         <AppText variant="statistic" color="onSummary" maxFontSizeMultiplier={1.2}>
           {`${formatLatitude(position.lat)}\n${formatLongitude(position.lon)}`}

@@ -1,8 +1,8 @@
-import { useId } from 'react';
 import Svg, { Circle, ClipPath, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
 import { getLitSide } from '../../domain/moon';
+import useSvgId from '../useSvgId';
 
 // The larger maria as seen from the northern hemisphere, on a disc of radius 50: [x, y, radius].
 const MARIA = [
@@ -29,7 +29,7 @@ function createLitPath(moonIllum, litSide) {
  */
 export default function MoonDisc({ moon, lat, size }) {
   const { colors } = useTheme();
-  const id = useId().replace(/\W/g, '');
+  const id = useSvgId();
   const litSide = getLitSide(moon.cycleFraction, lat);
   const litPath = createLitPath(moon.moonIllum, litSide);
   const orientation = lat < 0 ? -1 : 1;

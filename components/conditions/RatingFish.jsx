@@ -1,18 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MAXIMUM_RATING } from '../../domain/almanac';
+import { MAX_RATING } from '../../domain/almanac';
 import Icon from '../Icon';
 
 /** A fishing rating as a row of five fish, for a `SummaryCard`. */
 export default function RatingFish({ value, size = 18 }) {
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Rated ${value} of ${MAXIMUM_RATING}`}
-      style={styles.row}
-    >
-      {Array.from({ length: MAXIMUM_RATING }, (_, index) => (
+    <View accessible role="img" aria-label={`Rated ${value} of ${MAX_RATING}`} style={styles.row}>
+      {Array.from({ length: MAX_RATING }, (_, index) => (
         <Icon
           key={index}
           name={index < value ? 'fish' : 'fish-outline'}

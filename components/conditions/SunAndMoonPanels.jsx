@@ -12,7 +12,7 @@ import Panel from './Panel';
 import SplitLine from './SplitLine';
 
 const PICTURE_SIZE = 34;
-const MINIMUM_PANEL_WIDTH = 132;
+const MIN_PANEL_WIDTH = 132;
 const HORIZON_STATE_LABELS = { alwaysUp: 'Up all day', alwaysDown: 'Down all day' };
 
 function formatDaylight(day) {
@@ -60,7 +60,7 @@ function RiseAndSet({ bodyName, state, rises, sets, timeZone }) {
 /** The sun and the `moon` of the almanac `day` at latitude `lat`, side by side where they fit. */
 export default function SunAndMoonPanels({ day, moon = day.moon, lat, status }) {
   const fontScale = useFontScale();
-  const panelStyle = [styles.panel, { flexBasis: MINIMUM_PANEL_WIDTH * fontScale }];
+  const panelStyle = [styles.panel, { flexBasis: MIN_PANEL_WIDTH * fontScale }];
   const { events, timeZone } = day;
 
   return (

@@ -1,34 +1,26 @@
-import { useId, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { useUnits } from '../../context/AppContext';
 import { useTheme } from '../../context/ThemeContext';
 import { getNightIntervals } from '../../domain/astronomy';
-import { describeExtremes, formatExtreme } from '../../domain/describeTide';
+import { describeExtremes, formatExtreme, getLabelledExtremes } from '../../domain/describeTide';
 import { interpolateTideHeight } from '../../domain/tides';
-import { HOUR_MS } from '../../domain/time';
 import AppText from '../AppText';
+import useSvgId from '../useSvgId';
 
 const LABEL_WIDTH = 84;
 const LABEL_HEIGHT = 16;
 // Leaves room for the labels above the highs and below the lows.
 const VERTICAL_PADDING = LABEL_HEIGHT + 10;
-const MINIMUM_RANGE_M = 0.5;
-const MINIMUM_LABEL_SPACING_MS = 8 * HOUR_MS;
-
-/** Returns the extremes whose labels do not collide with that of the previous one of their type. */
-export function getLabelledExtremes(extremes) {
-  return extremes.filter(
-    ({ time }, index) => index < 2 || time - extremes[index - 2].time >= MINIMUM_LABEL_SPACING_MS,
-  );
-}
+const MIN_RANGE_M = 0.5;
 
 function createScales(curve, { start, end }, width, height) {
   const heights = curve.map((point) => point.heightM);
   const [lowestM, highestM] = [Math.min(...heights), Math.max(...heights)];
   const pointsPerMetre =
-    (height - 2 * VERTICAL_PADDING) / Math.max(highestM - lowestM, MINIMUM_RANGE_M);
+    (height - 2 * VERTICAL_PADDING) / Math.max(highestM - lowestM, MIN_RANGE_M);
   return {
     getX: (time) => ((time - start) / (end - start)) * width,
     getY: (heightM) => height / 2 - (heightM - (lowestM + highestM) / 2) * pointsPerMetre,
@@ -44,7 +36,7 @@ function createScales(curve, { start, end }, width, height) {
 export default function TideChart({ day, tide, now, height = 124, isOnSummary = false }) {
   const { colors } = useTheme();
   const units = useUnits();
-  const gradientId = useId().replace(/\W/g, '');
+  const gradientId = useSvgId();
   const [width, setWidth] = useState(320);
   const { getX, getY } = createScales(tide.curve, day, width, height);
   const points = tide.curve.map(({ time, heightM }) => `${getX(time)} ${getY(heightM)}`);

@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 
 import { useUnits } from '../../context/AppContext';
 import { useFontScale } from '../../context/useFontScale';
-import { describeExtremes } from '../../domain/describeTide';
+import { describeExtremes, getLabelledExtremes } from '../../domain/describeTide';
 import {
   interpolateTideHeight,
-  MAXIMUM_STATION_DISTANCE_KM,
+  MAX_STATION_DISTANCE_KM,
   predictNextExtreme,
 } from '../../domain/tides';
 import { formatEventTime } from '../../domain/time';
@@ -13,13 +13,13 @@ import { formatHeight } from '../../domain/weather';
 import AppText from '../AppText';
 import LoadingState from '../LoadingState';
 import Panel from './Panel';
-import TideChart, { getLabelledExtremes } from './TideChart';
+import TideChart from './TideChart';
 import TideStationNote from './TideStationNote';
 import useTideDay from './useTideDay';
 
 // Above this text size the chart's own labels, which do not scale, are repeated as text.
 const LARGE_FONT_SCALE = 1.2;
-const NO_STATION_MESSAGE = `This phone has no tide station within ${MAXIMUM_STATION_DISTANCE_KM} km of here. If there is one, it arrives when you open Conditions here with signal.`;
+const NO_STATION_MESSAGE = `This phone has no tide station within ${MAX_STATION_DISTANCE_KM} km of here. If there is one, it arrives when you open Conditions here with signal.`;
 
 function PresentTide({ station, heightM, timeZone, now }) {
   const units = useUnits();

@@ -5,7 +5,7 @@ import { formatDistanceAway } from '../../domain/describeTide';
 import AppText from '../AppText';
 import OptionSheet from '../OptionSheet';
 
-const MAXIMUM_OPTION_COUNT = 30;
+const MAX_OPTION_COUNT = 30;
 
 /** Picks the tide station to use around `coordinates`. `station` is the one in use. */
 export default function TideStationSheet({ coordinates: { lat, lon }, station, onClose }) {
@@ -17,7 +17,7 @@ export default function TideStationSheet({ coordinates: { lat, lon }, station, o
   );
   const options = [
     { value: null, label: 'Nearest station', description: 'Follows you as you move' },
-    ...stations.slice(0, MAXIMUM_OPTION_COUNT).map(({ id, name, distanceKm }) => ({
+    ...stations.slice(0, MAX_OPTION_COUNT).map(({ id, name, distanceKm }) => ({
       value: id,
       label: name,
       description: formatDistanceAway(distanceKm, units),

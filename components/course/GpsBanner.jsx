@@ -1,6 +1,6 @@
 import { useStaleFixAge } from '../../context/useStaleFixAge';
 import { formatFixAge } from '../../domain/course';
-import { hasPoorAccuracy } from '../../domain/positionInput';
+import { describePoorAccuracy, hasPoorAccuracy } from '../../domain/positionInput';
 import Banner from '../Banner';
 
 /**
@@ -33,8 +33,7 @@ export default function GpsBanner({ gps }) {
     return <Banner tone="danger" message={`GPS lost.${ageText}`} />;
   }
   if (hasPoorAccuracy(position)) {
-    const message = `Weak GPS signal: this could be out by ${Math.round(position.accuracyM)} m.`;
-    return <Banner tone="warning" message={message} />;
+    return <Banner tone="warning" message={describePoorAccuracy(position)} />;
   }
   return null;
 }

@@ -5,6 +5,7 @@ import { useCurrentPosition } from '../../context/usePosition';
 import { formatCoordinates } from '../../domain/coordinates';
 import {
   createPositionInput,
+  describePoorAccuracy,
   hasPoorAccuracy,
   resolvePositionInput,
 } from '../../domain/positionInput';
@@ -26,8 +27,7 @@ const GPS_SUMMARIES = {
 
 function GpsNotice({ input, status, onRequestAccess }) {
   if (hasPoorAccuracy(input)) {
-    const message = `Weak GPS signal: this could be out by ${Math.round(input.accuracyM)} m.`;
-    return <Banner tone="warning" message={message} />;
+    return <Banner tone="warning" message={describePoorAccuracy(input)} />;
   }
   if (input.coordinates || status === 'locating' || status === 'ready') return null;
   if (status === 'unavailable') {

@@ -5,6 +5,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useLogQuery } from '../../context/queries';
 import { getDistanceKm } from '../../domain/geo';
 import { estimateRoundTripLitres } from '../../domain/maintenance/consumption';
+import { formatNumber } from '../../domain/text';
 import { formatNauticalMiles } from '../../domain/units';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -26,7 +27,7 @@ export default function FuelEstimate({ origin, target }) {
   if (!averages?.litresPerNm || distanceKm === 0) return null;
 
   const litres = estimateRoundTripLitres(distanceKm, averages.litresPerNm);
-  const volume = Math.ceil(litres / fuelUnit.litres).toLocaleString('en-AU');
+  const volume = formatNumber(Math.ceil(litres / fuelUnit.litres));
   const showMethod = () =>
     confirm({
       title: `About ${volume} ${fuelUnit.symbol} there and back`,

@@ -41,7 +41,7 @@ function sampleVariables({ lat, lon }, epochSeconds) {
   };
 }
 
-function summariseDay(hours) {
+function summarizeDay(hours) {
   const getValues = (name) => hours.map((hour) => hour[name]);
   return {
     time: hours[0].time,
@@ -72,7 +72,7 @@ export function createSampleReply(query, now = new Date()) {
   const readersBySection = {
     current: (name) => currentRow[name],
     hourly: (name) => days.flat().map((row) => row[name]),
-    daily: (name) => days.map((hours) => summariseDay(hours)[name]),
+    daily: (name) => days.map((hours) => summarizeDay(hours)[name]),
   };
 
   const reply = { timezone: timeZone, utc_offset_seconds: offsetSeconds };

@@ -1,4 +1,4 @@
-import { getBearingDegrees, getDestination, getDistanceKm, normalizeLongitude } from '../geo';
+import { normalizeLongitude, sampleGreatCircle } from '../geo';
 
 const GREAT_CIRCLE_SEGMENT_KM = 25;
 
@@ -33,11 +33,5 @@ export function toLinePositions(points) {
 
 /** Returns points along the great circle, which is a curve on a Mercator map. */
 export function getGreatCirclePoints({ origin, destination }) {
-  const distanceKm = getDistanceKm(origin, destination);
-  const bearingDegrees = getBearingDegrees(origin, destination);
-  const segmentCount = Math.max(1, Math.ceil(distanceKm / GREAT_CIRCLE_SEGMENT_KM));
-  const points = Array.from({ length: segmentCount }, (_, index) =>
-    getDestination(origin, bearingDegrees, (distanceKm * index) / segmentCount),
-  );
-  return [...points, destination];
+  return sampleGreatCircle(origin, destination, GREAT_CIRCLE_SEGMENT_KM);
 }

@@ -75,19 +75,25 @@ export function getCatchColumns(units) {
   ];
 }
 
-/** @type {CsvColumn[]} Each record also has `vesselName` and its trip's name, hours and distance. */
-export const FUEL_COLUMNS = [
-  ['Date', (record) => record.date],
-  ['Boat', (record) => record.vesselName],
-  ['Litres', (record) => roundNumber(record.litres)],
-  ['Cost', (record) => roundNumber(record.cost)],
-  // A spreadsheet would read "50:1" as a time.
-  ['Premix ratio (to 1)', (record) => record.premixRatio],
-  ['Oil (ml)', (record) => record.oilMl],
-  ['Trip', (record) => record.tripName],
-  ['Trip engine hours', (record) => roundNumber(record.engineHours)],
-  ['Trip distance (nm)', (record) => roundNumber(record.distanceNm)],
-];
+/**
+ * Each record also has `vesselName` and its trip's name, hours and distance.
+ * @param {import('../fuelUnits').FuelUnit} fuelUnit
+ * @returns {CsvColumn[]}
+ */
+export function getFuelColumns(fuelUnit) {
+  return [
+    ['Date', (record) => record.date],
+    ['Boat', (record) => record.vesselName],
+    [fuelUnit.name, (record) => roundNumber(record.litres / fuelUnit.litres)],
+    ['Cost', (record) => roundNumber(record.cost)],
+    // A spreadsheet would read "50:1" as a time.
+    ['Premix ratio (to 1)', (record) => record.premixRatio],
+    ['Oil (ml)', (record) => record.oilMl],
+    ['Trip', (record) => record.tripName],
+    ['Trip engine hours', (record) => roundNumber(record.engineHours)],
+    ['Trip distance (nm)', (record) => roundNumber(record.distanceNm)],
+  ];
+}
 
 /** @type {CsvColumn[]} Each record also has `vesselName`. */
 export const SERVICE_COLUMNS = [

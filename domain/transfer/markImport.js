@@ -1,4 +1,5 @@
 import { NAME_MAX_LENGTH, NOTES_MAX_LENGTH } from '../recordFields';
+import { normalizeText } from '../text';
 import { guessLocationKind } from './gpxSymbols';
 
 /**
@@ -23,7 +24,7 @@ function getPositionKey({ lat, lon }) {
 export function createMarkIndex() {
   const savedKeys = new Set();
   const fileKeys = new Set();
-  const getSavedKey = (mark) => `${getPositionKey(mark)} ${mark.name.trim().toLowerCase()}`;
+  const getSavedKey = (mark) => `${getPositionKey(mark)} ${normalizeText(mark.name)}`;
   const getFileKey = ({ lat, lon, name }) => `${lat} ${lon} ${name}`;
   return {
     addSavedMark(mark) {

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { HEADING_ICON, MAP_STYLE } from '../../config/map';
 import { MARKER_FOREGROUND_COLOR } from '../../config/markKinds';
 import { useTheme } from '../../context/ThemeContext';
+import { getTravelHeading } from '../../domain/course';
 import {
   createFeature,
   createFeatureCollection,
@@ -11,7 +12,6 @@ import {
   getGreatCirclePoints,
   toLinePositions,
 } from '../../domain/map/geoJson';
-import { getTravelHeading } from '../../domain/map/heading';
 import { getHeadingImageName } from './useMarkerImages';
 
 /** Zone polygons in their own colours, the selected one with a wider outline. */

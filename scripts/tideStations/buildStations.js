@@ -8,7 +8,7 @@ import {
 import { PUBLISHED_MEAN_SEA_LEVELS_M } from './meanSeaLevels';
 
 // Lake and river gauges, which have no tide, stay below this amplitude in every constituent.
-const MINIMUM_TIDAL_AMPLITUDE_M = 0.03;
+const MIN_TIDAL_AMPLITUDE_M = 0.03;
 const MAIN_CONSTITUENTS = ['M2', 'S2', 'K1', 'O1'];
 const SAME_GAUGE_DISTANCE_KM = 1;
 const SAME_NAME_DISTANCE_KM = 10;
@@ -25,7 +25,7 @@ function isUsable(station) {
     station.chart_datum in station.datums &&
     station.harmonic_constituents.some(
       ({ name, amplitude }) =>
-        MAIN_CONSTITUENTS.includes(name) && amplitude >= MINIMUM_TIDAL_AMPLITUDE_M,
+        MAIN_CONSTITUENTS.includes(name) && amplitude >= MIN_TIDAL_AMPLITUDE_M,
     ) &&
     !FAULTY_STATION_PATTERNS.some((pattern) => pattern.test(station.id))
   );

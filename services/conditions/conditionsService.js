@@ -8,8 +8,8 @@ import { readNearbySnapshot, readSnapshot, writeSnapshot } from './snapshotTable
 export const SNAPSHOT_TTL_MS = 15 * MINUTE_MS;
 
 const RECENT_VIEWS_KEY = 'recentConditionsViews';
-const MAXIMUM_RECENT_VIEW_COUNT = 8;
-const RECENT_VIEW_MAXIMUM_AGE_MS = 14 * DAY_MS;
+const MAX_RECENT_VIEW_COUNT = 8;
+const RECENT_VIEW_MAX_AGE_MS = 14 * DAY_MS;
 
 /** Moves the `fetchedAt` of `part` to the phone's clock, so that its age is right if that is off. */
 function convertToPhoneClock(part, serverTime) {
@@ -76,14 +76,14 @@ export function createConditionsService({ database, api, tides }) {
           { ...roundToForecastGrid(coordinates), viewedAt: Date.now() },
           ...otherViews,
         ];
-        await setValue(transaction, RECENT_VIEWS_KEY, views.slice(0, MAXIMUM_RECENT_VIEW_COUNT));
+        await setValue(transaction, RECENT_VIEWS_KEY, views.slice(0, MAX_RECENT_VIEW_COUNT));
       });
     },
 
     /** Refreshes each recently viewed place that has expired. Returns whether all succeeded. */
     async refreshRecentViews() {
       const views = (await readRecentViews(database)).filter(
-        (view) => Date.now() - view.viewedAt < RECENT_VIEW_MAXIMUM_AGE_MS,
+        (view) => Date.now() - view.viewedAt < RECENT_VIEW_MAX_AGE_MS,
       );
       const results = await Promise.allSettled(views.map(refreshIfExpired));
       return results.every((result) => result.status === 'fulfilled');

@@ -1,11 +1,11 @@
 import { sortByDistance } from '../../domain/geo';
 import { HOUR_MS } from '../../domain/time';
 
-const MAXIMUM_SNAPSHOT_COUNT = 40;
+const MAX_SNAPSHOT_COUNT = 40;
 // A boat soon leaves the grid cell of its ramp, where it last had signal.
 const NEARBY_RADIUS_KM = 30;
 // A nearer snapshot is preferred to a newer one unless it is older by more than this.
-const MAXIMUM_AGE_DIFFERENCE_MS = 3 * HOUR_MS;
+const MAX_AGE_DIFFERENCE_MS = 3 * HOUR_MS;
 
 /** Returns the snapshot of the grid cell `placeKey`, or null. */
 export async function readSnapshot(database, placeKey) {
@@ -23,7 +23,7 @@ export async function readNearbySnapshot(database, coordinates) {
   const nearbyRows = sortByDistance(rows, coordinates, NEARBY_RADIUS_KM);
   const newestMs = Math.max(...nearbyRows.map((row) => Date.parse(row.fetchedAt)));
   const bestRow = nearbyRows.find(
-    (row) => newestMs - Date.parse(row.fetchedAt) <= MAXIMUM_AGE_DIFFERENCE_MS,
+    (row) => newestMs - Date.parse(row.fetchedAt) <= MAX_AGE_DIFFERENCE_MS,
   );
   if (!bestRow) return null;
   const snapshot = await readSnapshot(database, bestRow.placeKey);
@@ -41,7 +41,7 @@ export function writeSnapshot(database, snapshot) {
     await transaction.run(
       `DELETE FROM conditionsSnapshots WHERE placeKey NOT IN (
          SELECT placeKey FROM conditionsSnapshots ORDER BY fetchedAt DESC LIMIT ?)`,
-      [MAXIMUM_SNAPSHOT_COUNT],
+      [MAX_SNAPSHOT_COUNT],
     );
   });
 }

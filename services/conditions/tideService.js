@@ -1,6 +1,6 @@
 import { roundToForecastGrid } from '../../domain/forecast';
 import { getBoundsAround, getDistanceKm, isInBounds, sortByDistance } from '../../domain/geo';
-import { MAXIMUM_STATION_DISTANCE_KM, predictTideState, UNKNOWN_TIDE } from '../../domain/tides';
+import { MAX_STATION_DISTANCE_KM, predictTideState, UNKNOWN_TIDE } from '../../domain/tides';
 import { createEmitter } from '../createEmitter';
 import { getValue, setValue } from '../database/keyValues';
 import { isForRegion } from '../reference/referenceStore';
@@ -13,11 +13,11 @@ const REGION_TYPE = 'tide-stations';
 // Stations that came with a reply of GET /conditions. They outlive the copy of the region.
 const SUPPLIED_TYPE = 'supplied-tide-stations';
 const CHOICES_KEY = 'tideStationChoices';
-const MAXIMUM_CHOICE_COUNT = 100;
+const MAX_CHOICE_COUNT = 100;
 // The search widens in steps, so that a coast with many stations is as quick as one with few.
-const SEARCH_RADII_KM = [5, 20, MAXIMUM_STATION_DISTANCE_KM];
+const SEARCH_RADII_KM = [5, 20, MAX_STATION_DISTANCE_KM];
 // No point of a cell of one degree is more than 79 km from its centre.
-const CELL_SEARCH_RADIUS_KM = MAXIMUM_STATION_DISTANCE_KM + 79;
+const CELL_SEARCH_RADIUS_KM = MAX_STATION_DISTANCE_KM + 79;
 
 /** Returns the result of `findStation`, given `listStations(coordinates, radiusKm)`. */
 async function selectStation(coordinates, choices, listStations) {
@@ -41,7 +41,7 @@ export function createTideService({ database, reference }) {
   const readChoices = async (queries) => (await getValue(queries, CHOICES_KEY)) ?? [];
 
   /** Returns the stations within `radiusKm` of `coordinates`, nearest first, with `distanceKm`. */
-  async function listStations(coordinates, radiusKm = MAXIMUM_STATION_DISTANCE_KM) {
+  async function listStations(coordinates, radiusKm = MAX_STATION_DISTANCE_KM) {
     const bounds = getBoundsAround(coordinates, radiusKm);
     const copy = await reference.getCopy(REGION_TYPE);
     const bundled = reference
@@ -95,7 +95,7 @@ export function createTideService({ database, reference }) {
         );
         // All accounts on the phone share this database, so it holds no exact position.
         const newChoices = stationId ? [{ ...roundToForecastGrid(coordinates), stationId }] : [];
-        const choices = [...newChoices, ...otherChoices].slice(0, MAXIMUM_CHOICE_COUNT);
+        const choices = [...newChoices, ...otherChoices].slice(0, MAX_CHOICE_COUNT);
         await setValue(transaction, CHOICES_KEY, choices);
       });
       changeEmitter.emit();
@@ -109,9 +109,9 @@ export function createTideService({ database, reference }) {
       changeEmitter.emit();
     },
 
-    /** Returns `{ tideState, tideTime }` for a catch made at `coordinates` and `time`. */
+    /** Returns `{ tideState, tideTime }` for a catch made at `time`; `coordinates` may be null. */
     async getCatchTide(coordinates, time) {
-      const station = await findStation(coordinates);
+      const station = coordinates && (await findStation(coordinates));
       return station ? predictTideState(station, time) : UNKNOWN_TIDE;
     },
 

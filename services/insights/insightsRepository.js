@@ -52,7 +52,7 @@ function createCondition(filter) {
 /** Aggregates the catch log in SQL. No result grows with the number of catches. */
 export function createInsightsRepository({ database, records, locations }) {
   /** Returns rows of `columns` and `catchCount`, read along the index `indexName`. */
-  function aggregate(indexName, filter, columns, clauses) {
+  function selectAggregates(indexName, filter, columns, clauses) {
     const { sql, parameters } = createCondition(filter);
     return database.getAll(
       `SELECT ${columns}, count(*) AS catchCount FROM catches INDEXED BY ${indexName}
@@ -77,13 +77,18 @@ export function createInsightsRepository({ database, records, locations }) {
   /** Returns the mean of the recorded weights of one species, or null. A blank is not a 0. */
   async function getAverageWeightKg(filter) {
     if (!filter.speciesName) return null;
-    const [row] = await aggregate('catchesBySpeciesSize', filter, 'avg(weightKg) AS weightKg', '');
+    const [row] = await selectAggregates(
+      'catchesBySpeciesSize',
+      filter,
+      'avg(weightKg) AS weightKg',
+      '',
+    );
     return row.weightKg;
   }
 
   async function findBestLures(filter) {
     // The bare columns come from one catch of the group, which gives the lure its spelling.
-    const rows = await aggregate(
+    const rows = await selectAggregates(
       'catchesByLure',
       filter,
       'lureKey, methodColour, methodDetail',
@@ -94,7 +99,7 @@ export function createInsightsRepository({ database, records, locations }) {
 
   /** Finds the busiest grid cells, then counts around each, since a spot can span two cells. */
   async function findBestSpots(filter) {
-    const cells = await aggregate(
+    const cells = await selectAggregates(
       'catchesByPosition',
       filter,
       'avg(lat) AS lat, avg(lon) AS lon',
@@ -106,7 +111,7 @@ export function createInsightsRepository({ database, records, locations }) {
     for (const { lat, lon } of cells) {
       const spot = { lat, lon };
       if (spots.some((other) => getDistanceKm(other, spot) < 2 * AROUND_MARK_RADIUS_KM)) continue;
-      const [{ catchCount }] = await aggregate(
+      const [{ catchCount }] = await selectAggregates(
         'catchesByPosition',
         { ...filter, spot },
         'NULL',
@@ -145,7 +150,7 @@ export function createInsightsRepository({ database, records, locations }) {
         dayCount: sumMonths('dayCount'),
         averageWeightKg: await getAverageWeightKg(filter),
         monthCounts,
-        conditionCounts: await aggregate(
+        conditionCounts: await selectAggregates(
           'catchesByConditions',
           filter,
           'localHour AS hour, tideState, moonPhase',

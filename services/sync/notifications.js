@@ -11,7 +11,7 @@ export function subscribeToNotifications({ serverUrl, WebSocket }, getToken, onN
   let timeoutId;
   let failureCount = 0;
 
-  function connect() {
+  function openSocket() {
     socket = new WebSocket(
       `${serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/sync/notifications`,
     );
@@ -26,11 +26,11 @@ export function subscribeToNotifications({ serverUrl, WebSocket }, getToken, onN
       // Only the API's own 401 ends a session, so a sync has to confirm it.
       if (code === UNAUTHORIZED_CLOSE_CODE) onNotification();
       failureCount += 1;
-      timeoutId = setTimeout(connect, getRetryDelayMs(failureCount));
+      timeoutId = setTimeout(openSocket, getRetryDelayMs(failureCount));
     };
   }
 
-  connect();
+  openSocket();
   return () => {
     clearTimeout(timeoutId);
     Object.assign(socket, { onopen: null, onmessage: null, onclose: null });

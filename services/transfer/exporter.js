@@ -1,7 +1,8 @@
 import { strToU8 } from 'fflate';
 
+import { getFuelUnit } from '../../domain/fuelUnits';
 import { formatCsvHeader, formatCsvRecords } from '../../domain/transfer/csv';
-import { FUEL_COLUMNS, getCatchColumns, SERVICE_COLUMNS } from '../../domain/transfer/csvExports';
+import { getCatchColumns, getFuelColumns, SERVICE_COLUMNS } from '../../domain/transfer/csvExports';
 import { formatGpxWaypoint, GPX_FOOTER, GPX_HEADER } from '../../domain/transfer/gpxWriter';
 import { forEachPage } from '../database/pages';
 import { readRecordsById } from '../records/tables';
@@ -43,7 +44,7 @@ const EXPORTS = {
     type: 'catch',
     sql: 'SELECT rowid AS rowNumber, * FROM catches WHERE deleted = 0',
     keyColumns: ['caughtAt', 'rowNumber'],
-    getFormat: (units) => createCsvFormat(getCatchColumns(units)),
+    getFormat: ({ units }) => createCsvFormat(getCatchColumns(units)),
   },
   fuel: {
     type: 'fuelEntry',
@@ -54,7 +55,8 @@ const EXPORTS = {
       LEFT JOIN trips ON trips.id = entry.tripId AND trips.deleted = 0
       WHERE entry.deleted = 0`,
     keyColumns: ['date', 'id'],
-    getFormat: () => createCsvFormat(FUEL_COLUMNS),
+    getFormat: ({ units, regionCode }) =>
+      createCsvFormat(getFuelColumns(getFuelUnit(units, regionCode))),
   },
   service: {
     type: 'serviceEntry',
@@ -92,13 +94,16 @@ export function createExporter({ documents, database, records }) {
       return counts;
     },
 
-    /** @param {'marks' | 'catches' | 'fuel' | 'service'} name */
-    async exportAll(name, units, reportProgress = ignoreProgress) {
+    /**
+     * @param {'marks' | 'catches' | 'fuel' | 'service'} name
+     * @param {{ units: string, regionCode: string | null }} settings Decide the file's units.
+     */
+    async exportAll(name, settings, reportProgress = ignoreProgress) {
       const { type, sql, keyColumns, getFormat } = EXPORTS[name];
       const select = (pageSql, parameters) => records.select(type, pageSql, parameters);
       const totalCount = await countRows(name);
       let writtenCount = 0;
-      return writeFile(createDatedFileName(name), getFormat(units), (writeRecords) =>
+      return writeFile(createDatedFileName(name), getFormat(settings), (writeRecords) =>
         forEachPage(select, sql, keyColumns, (page) => {
           writeRecords(page);
           writtenCount += page.length;

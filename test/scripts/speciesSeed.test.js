@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import speciesList from '../../assets/seed/species.json';
 
-const MAXIMUM_TOTAL_IMAGE_BYTES = 2_500_000;
+const MAX_TOTAL_IMAGE_BYTES = 2_500_000;
 
 const readImage = ({ imageUrl }) =>
   readFileSync(imageUrl.replace('/reference/', 'server/tidemark/reference/seed/'));
@@ -25,7 +25,7 @@ test('the app bundles every drawing', () => {
 test('the drawings fit their size budget', () => {
   const totalBytes = speciesList.reduce((total, species) => total + readImage(species).length, 0);
 
-  expect(totalBytes).toBeLessThan(MAXIMUM_TOTAL_IMAGE_BYTES);
+  expect(totalBytes).toBeLessThan(MAX_TOTAL_IMAGE_BYTES);
 });
 
 test('every linked look-alike is in the guide', () => {

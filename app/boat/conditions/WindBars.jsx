@@ -8,17 +8,17 @@ import { describeWind, formatWholeNumber } from '../../../domain/weather';
 import WindArrow from './WindArrow';
 import { getWindColor } from './windColors';
 
-const MAXIMUM_BAR_HEIGHT = 64;
+const MAX_BAR_HEIGHT = 64;
 // The scale does not shrink below this, so that a calm day looks calm.
-const MINIMUM_SCALE_KN = 30;
+const MIN_SCALE_KN = 30;
 const TEXT_PROPS = { 'aria-hidden': true, maxFontSizeMultiplier: 1.3 };
 
 /** A bar for each of the wind `peaks`, with its direction, and a paler top that reaches its gust. */
 export default function WindBars({ peaks, timeZone }) {
   const { colors } = useTheme();
   const getTopKn = ({ windKn, gustKn }) => Math.max(windKn, gustKn ?? 0);
-  const scaleKn = Math.max(MINIMUM_SCALE_KN, ...peaks.map(getTopKn));
-  const getHeight = (knots) => Math.max(3, (knots / scaleKn) * MAXIMUM_BAR_HEIGHT);
+  const scaleKn = Math.max(MIN_SCALE_KN, ...peaks.map(getTopKn));
+  const getHeight = (knots) => Math.max(3, (knots / scaleKn) * MAX_BAR_HEIGHT);
 
   return (
     <View style={styles.chart}>

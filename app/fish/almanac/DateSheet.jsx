@@ -5,18 +5,18 @@ import DateField from '../../../components/fields/DateField';
 import Sheet from '../../../components/Sheet';
 
 // The years for which the sun's and the moon's positions are accurate.
-const MINIMUM_DATE = '1901-01-01';
-const MAXIMUM_DATE = '2099-12-31';
+const MIN_DATE = '1901-01-01';
+const MAX_DATE = '2099-12-31';
 
 function DateForm({ initialDate, onSubmit }) {
   const [date, setDate] = useState(initialDate);
-  const isInRange = date >= MINIMUM_DATE && date <= MAXIMUM_DATE;
+  const isInRange = date >= MIN_DATE && date <= MAX_DATE;
   return (
     <>
       <DateField
         label="Date"
         value={date}
-        maximumDate={MAXIMUM_DATE}
+        maximumDate={MAX_DATE}
         error={isInRange ? undefined : 'Pick a date from 1901 to 2099'}
         onChange={setDate}
       />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Panel from '../../../components/conditions/Panel';
 import { spacing } from '../../../config/theme';
-import { MAXIMUM_RATING } from '../../../domain/almanac';
+import { MAX_RATING } from '../../../domain/almanac';
 import { formatCount } from '../../../domain/text';
 
 function describeMoonOffset({ moonOffsetDays, nearestPhase }) {
@@ -35,7 +35,7 @@ export default function RatingExplanation({ rating }) {
         <ScoreRow
           reason={describeMoonOffset(rating)}
           points={rating.moonPoints}
-          maximumPoints={MAXIMUM_RATING - 1}
+          maximumPoints={MAX_RATING - 1}
         />
         <ScoreRow
           reason={`${hasTwilightPeriod ? 'A' : 'No'} bite time near sunrise or sunset`}

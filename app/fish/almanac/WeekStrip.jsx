@@ -5,18 +5,18 @@ import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 import { radius, shadows, sizes, spacing } from '../../../config/theme';
 import { useStyles } from '../../../context/ThemeContext';
-import { MAXIMUM_RATING, WEEK_DAY_COUNT } from '../../../domain/almanac';
+import { MAX_RATING, WEEK_DAY_COUNT } from '../../../domain/almanac';
 import { addCalendarDays, formatCalendarDate } from '../../../domain/time';
 
 // Seven days must fit the narrowest phone, so their text grows less than other text.
-const MAXIMUM_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.2;
 
 function DayButton({ day: { date, rating }, isSelected, onPress }) {
   const styles = useStyles(createStyles);
-  const textProps = { 'aria-hidden': true, maxFontSizeMultiplier: MAXIMUM_FONT_SCALE };
+  const textProps = { 'aria-hidden': true, maxFontSizeMultiplier: MAX_FONT_SCALE };
   return (
     <Touchable
-      aria-label={`${formatCalendarDate(date, 'EEEE d MMMM')}, rated ${rating.value} of ${MAXIMUM_RATING}`}
+      aria-label={`${formatCalendarDate(date, 'EEEE d MMMM')}, rated ${rating.value} of ${MAX_RATING}`}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.day, isSelected && styles.selectedDay]}

@@ -15,6 +15,7 @@ import SpeciesGuideLink from '../../../components/species/SpeciesGuideLink';
 import { useServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useLogQuery } from '../../../context/queries';
+import { useConfirmDeletion } from '../../../context/useConfirmDeletion';
 import { useNow } from '../../../context/useNow';
 import { getRepeatPreset } from '../../../domain/catchForm';
 import { HOUR_MS } from '../../../domain/time';
@@ -27,7 +28,8 @@ const TRIP_DURATION_MS = 12 * HOUR_MS;
 function CatchDetail({ record }) {
   const navigation = useNavigation();
   const { catches } = useServices();
-  const { confirm, showError, showSuccess } = useFeedback();
+  const { showError, showSuccess } = useFeedback();
+  const confirmDeletion = useConfirmDeletion();
   const now = useNow();
   const [isShareOpen, setIsShareOpen] = useState(false);
   const { id, lat, lon, speciesName } = record;
@@ -47,13 +49,7 @@ function CatchDetail({ record }) {
   );
 
   async function deleteCatch() {
-    const isConfirmed = await confirm({
-      title: 'Delete this catch?',
-      message: 'You can get it back from Recently Deleted, in More, for 30 days.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDeletion('this catch'))) return;
     try {
       await catches.remove(id);
       showSuccess('Catch deleted');

@@ -18,7 +18,6 @@ import MeasurementFields from './MeasurementFields';
 import MethodFields from './MethodFields';
 import PhotoOriginOffer from './PhotoOriginOffer';
 import SpeciesField from './SpeciesField';
-import { predictTide } from './TideRow';
 
 const MAX_PHOTO_COUNT = 5;
 
@@ -36,7 +35,7 @@ export default function CatchForm({ title, createValues }) {
     const { coordinates } = resolvePositionInput(values.position);
     if (coordinates && !(await confirmZone(coordinates))) return null;
     const tide = shouldPredictTide(values, initialValues)
-      ? await predictTide(tides, coordinates, values.caughtAt)
+      ? await tides.getCatchTide(coordinates, values.caughtAt)
       : {};
     const changes = getCatchChanges({ ...values, ...tide }, initialValues);
     return catches.save(changes, values.photos, initialValues.photos);

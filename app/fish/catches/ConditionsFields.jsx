@@ -15,6 +15,7 @@ import {
 import { formatCatchTime } from '../../../domain/catchText';
 import { createPositionInput, resolvePositionInput } from '../../../domain/positionInput';
 import { getDeviceTimeZone } from '../../../domain/time';
+import { changeCatchTime } from './changeCatchTime';
 import MoonRow from './MoonRow';
 import TideRow from './TideRow';
 
@@ -63,13 +64,4 @@ export default function ConditionsFields({ form, errors }) {
       />
     </RowGroup>
   );
-}
-
-/** Sets the catch's time, and drops a fix that the form attached for another time. */
-export function changeCatchTime({ initialValues, getValues, editValue }, caughtAt) {
-  const isFixValid = canAttachFix(caughtAt, Date.parse(initialValues.caughtAt));
-  if (getValues('position').source === 'auto' && !isFixValid) {
-    editValue('position', createPositionInput('none'));
-  }
-  editValue('caughtAt', caughtAt);
 }

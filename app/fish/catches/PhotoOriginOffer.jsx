@@ -2,7 +2,7 @@ import Banner from '../../../components/Banner';
 import { formatCatchTime } from '../../../domain/catchText';
 import { createPositionInput } from '../../../domain/positionInput';
 import { getDeviceTimeZone, getTimeZone } from '../../../domain/time';
-import { changeCatchTime } from './ConditionsFields';
+import { changeCatchTime } from './changeCatchTime';
 
 function describeOrigin({ takenAt, coordinates }) {
   if (!takenAt) return 'This photo has a position.';

@@ -12,18 +12,13 @@ import TideSource from './TideSource';
 
 const STATE_LABELS = { ...TIDE_STATE_LABELS, unknown: 'Not sure' };
 
-/** Resolves to the predicted tide of a catch, which is unknown without `coordinates`. */
-export async function predictTide(tides, coordinates, caughtAt) {
-  return coordinates ? tides.getCatchTide(coordinates, caughtAt) : UNKNOWN_TIDE;
-}
-
 /** The catch form's tide: predicted while `isPredicted`, until the user sets it. */
 export default function TideRow({ values, coordinates, timeZone, isPredicted, editValue }) {
   const { DateTimePicker } = usePlatform();
   const { caughtAt, tideIsManual } = values;
   const { data: prediction = UNKNOWN_TIDE } = useReferenceQuery(
     ['tides', 'catchTide', coordinates, caughtAt],
-    ({ tides }) => predictTide(tides, coordinates, caughtAt),
+    ({ tides }) => tides.getCatchTide(coordinates, caughtAt),
     { enabled: isPredicted },
   );
   const { tideState, tideTime } = isPredicted ? prediction : values;

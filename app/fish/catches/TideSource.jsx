@@ -1,7 +1,7 @@
 import AppText from '../../../components/AppText';
 import TideStationNote from '../../../components/conditions/TideStationNote';
 import { useTideStation } from '../../../context/useConditions';
-import { MAXIMUM_STATION_DISTANCE_KM } from '../../../domain/tides';
+import { MAX_STATION_DISTANCE_KM } from '../../../domain/tides';
 
 /** Names the station that the tide of a catch at `coordinates` is predicted from, if there is one. */
 export default function TideSource({ coordinates }) {
@@ -11,7 +11,7 @@ export default function TideSource({ coordinates }) {
     return <TideStationNote coordinates={coordinates} station={station} hasHeights={false} />;
   return (
     <AppText variant="secondary" color="textMuted">
-      This phone has no tide station within {MAXIMUM_STATION_DISTANCE_KM} km of this catch.
+      This phone has no tide station within {MAX_STATION_DISTANCE_KM} km of this catch.
     </AppText>
   );
 }

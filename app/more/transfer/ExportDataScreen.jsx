@@ -8,7 +8,7 @@ import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import SectionHeader from '../../../components/SectionHeader';
 import useShareFile from '../../../components/transfer/useShareFile';
-import { useServices, useUnits } from '../../../context/AppContext';
+import { useRegionCode, useServices, useUnits } from '../../../context/AppContext';
 import { useLogQuery } from '../../../context/queries';
 import { formatCount } from '../../../domain/text';
 import FileTaskScreen from './FileTaskScreen';
@@ -31,6 +31,7 @@ const EXPORT_ROWS = {
 export default function ExportDataScreen({ navigation }) {
   const { exporter } = useServices();
   const units = useUnits();
+  const regionCode = useRegionCode();
   const shareFile = useShareFile();
   const task = useFileTask();
   const query = useLogQuery(['exportCounts'], (services) => services.exporter.getCounts());
@@ -38,7 +39,7 @@ export default function ExportDataScreen({ navigation }) {
   const exportRecords = (name) =>
     task.runTask(
       { label: 'Writing your file', failureTitle: 'Couldn’t export' },
-      (reportProgress) => exporter.exportAll(name, units, reportProgress),
+      (reportProgress) => exporter.exportAll(name, { units, regionCode }, reportProgress),
       shareFile,
     );
 

@@ -1,6 +1,6 @@
 import { useRegionCode, useServices } from '../../../context/AppContext';
 import { matchColumns } from '../../../domain/catchCsv/columns';
-import { formatCount } from '../../../domain/text';
+import { formatCatchCount } from '../../../domain/text';
 import CatchColumnsStep from './CatchColumnsStep';
 import CatchPreview from './CatchPreview';
 import ImportFlow from './ImportFlow';
@@ -10,7 +10,7 @@ import { useImportFlow } from './useImportFlow';
 const CONTENT = {
   title: 'Import Catches',
   type: 'catch',
-  formatRecords: (count) => formatCount(count, 'catch', 'catches'),
+  formatRecords: formatCatchCount,
   chooseLabel: 'Choose CSV File',
   viewLabel: 'View My Catches',
   viewRouteName: 'MyCatches',

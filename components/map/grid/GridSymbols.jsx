@@ -3,8 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { HEADING_ICON, MAP_STYLE } from '../../../config/map';
 import { CLUSTER_COLOR, MARKER_FOREGROUND_COLOR, MARKER_KINDS } from '../../../config/markKinds';
 import { useTheme } from '../../../context/ThemeContext';
+import { getTravelHeading } from '../../../domain/course';
 import { formatClusterCount } from '../../../domain/map/clusters';
-import { getTravelHeading } from '../../../domain/map/heading';
 import Icon from '../../Icon';
 import MarkIcon from '../../marks/MarkIcon';
 

@@ -10,7 +10,7 @@ import {
 } from './geometry';
 import { INK, WHITE, clipTo, createGroup, drawGlow, drawLine, drawShape } from './svg';
 
-const MAXIMUM_JOINED_GAP = 4;
+const MAX_JOINED_GAP = 4;
 
 // Ray lengths from the leading ray to the last, and the angle that the rays spread over.
 const PAIRED_FIN_SHAPES = {
@@ -81,7 +81,7 @@ export function createMedianFins(body, level, fins) {
   return fins.map((fin, index) => {
     const { rays, spineCount, outline, base, ...style } = createMedianFin(body, level, fin);
     const nextFin = fins[index + 1];
-    const isJoined = nextFin && nextFin.x[0] - fin.x[1] <= MAXIMUM_JOINED_GAP;
+    const isJoined = nextFin && nextFin.x[0] - fin.x[1] <= MAX_JOINED_GAP;
     const joiningRays = isJoined ? [createMedianFin(body, level, nextFin).rays[0]] : [];
     return createFin([...rays, ...joiningRays], style, spineCount, fin.notchDepth);
   });

@@ -147,6 +147,15 @@ describe('position', () => {
     expect(await saveForm(services)).toMatchObject({ speciesName: 'Snapper', lat: null });
   });
 
+  test('a position request that times out offers the pin and typing', async () => {
+    const { stores } = await openSnapperForm(createFakePlatform({ position: null }));
+
+    await runAndSettle(() => stores.position.setState({ status: 'unavailable' }));
+
+    expect(screen.getByRole('button', { name: /^Pin on map/i })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Latitude')).toBeOnTheScreen();
+  });
+
   test('with location denied, coordinates can be typed in degrees and minutes', async () => {
     const { services } = await openSnapperForm(
       createFakePlatform({ locationPermission: 'blocked' }),

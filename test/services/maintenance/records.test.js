@@ -108,7 +108,7 @@ describe('on one phone', () => {
     ['fuel', '2026-03-14,Reel Time,32,66.9,50,640,Mud Island run,4,16'],
     ['service', `2026-03-14,Reel Time,"'=Impeller, ""new""",142.5`],
   ])('the %s export holds the saved entry', async (name, expectedRow) => {
-    const file = await log.exporter.exportAll(name, 'metric');
+    const file = await log.exporter.exportAll(name, { units: 'metric' });
 
     expect(log.platform.documents.readText(file.uri)).toContain(expectedRow);
   });

@@ -49,7 +49,7 @@ function pickContent(record) {
 }
 
 async function exportText(log, name, units = 'metric') {
-  return log.platform.documents.readText((await log.exporter.exportAll(name, units)).uri);
+  return log.platform.documents.readText((await log.exporter.exportAll(name, { units })).uri);
 }
 
 /** Exports `valuesList` from one log and imports it into another. Returns the catches of both. */
@@ -181,6 +181,17 @@ describe('export', () => {
     expect((await exportText(log, 'fuel')).split('\r\n')[1]).toBe(
       '2026-03-14,Tinny,7.5,15.2,25,300,Bay run,4,',
     );
+  });
+
+  test('in imperial units, fuel is in gallons that the header names', async () => {
+    const vessel = await log.records.save('vessel', { name: 'Tinny', engineType: 'other' });
+    await log.records.save('fuelEntry', {
+      vesselId: vessel.id,
+      date: '2026-03-14',
+      litres: 45.4609,
+    });
+    const lines = (await exportText(log, 'fuel', 'imperial')).split('\r\n', 2);
+    expect(lines.map((line) => line.split(',')[2])).toEqual(['Imperial gallons', '10']);
   });
 
   test('the service log has a byte-order mark, a header and its entries by date', async () => {

@@ -37,6 +37,12 @@ describe('import', () => {
     });
   });
 
+  test('a name that differs only in its Unicode form is a duplicate', async () => {
+    await log.importGpx(formatGpx([{ ...REEF, name: 'Caf\u00e9 ledge' }]));
+    const preview = await log.importGpx(formatGpx([{ ...REEF, name: 'Cafe\u0301\u00a0ledge' }]));
+    expect(preview.waypoints.duplicateCount).toBe(1);
+  });
+
   test('the same name at another position is kept', async () => {
     await log.importGpx(formatGpx([REEF, { ...REEF, lat: -27.5 }, REEF]));
     expect(await log.readRows('location')).toMatchObject([{ lat: -27.4 }, { lat: -27.5 }]);
