@@ -9,6 +9,7 @@ from tidemark.reference.imports.features import ImportFileError
 from tidemark.reference.registry import COASTLINE, ZONE_COVERAGE, ZONES
 
 WEST_SQUARE = box(153.1, -27.4, 153.2, -27.3)
+REEF_SQUARE = box(147.1, -18.6, 147.2, -18.5)
 EAST_SQUARE = box(153.2, -27.4, 153.3, -27.3)
 GREEN = {"zone_type": "Marine National Park Zone", "zone_name": "Test Bank", "zone_id": "MNP01"}
 GENERAL_USE = {"zone_type": "General Use Zone"}
@@ -35,11 +36,27 @@ def test_a_preset_supplies_the_kind_name_and_rules(plan_zones):
 
 
 def test_each_park_has_its_own_yellow_zone_rule(plan_zones):
-    reef = plan_zones(({"GROUP_ID": "CPZ"}, WEST_SQUARE), preset="great-barrier-reef")
+    reef = plan_zones(({"GROUP_ID": "CPZ"}, REEF_SQUARE), preset="great-barrier-reef")
     bay = plan_zones(({"zone_type": "Conservation Park Zone"}, WEST_SQUARE))
 
     assert "One line" in reef.records[ZONES][0].rules
     assert "two lines" in bay.records[ZONES][0].rules
+
+
+def test_a_file_of_another_park_is_refused(plan_zones):
+    with pytest.raises(ImportFileError, match="outside Great Sandy Marine Park"):
+        plan_zones((GREEN, WEST_SQUARE), preset="great-sandy", source=None)
+
+
+def test_a_preset_reads_another_park_under_its_own_source(plan_zones):
+    plan = plan_zones((GREEN, REEF_SQUARE), source="Example Marine Park")
+
+    assert len(plan.records[ZONES]) == 1
+
+
+def test_a_file_without_the_attributes_of_the_preset_is_refused(plan_zones):
+    with pytest.raises(ImportFileError, match="does not fit this preset"):
+        plan_zones(({"GROUP_ID": "CPZ"}, REEF_SQUARE))
 
 
 def test_an_unrestricted_row_is_coverage_but_no_zone(plan_zones):

@@ -28,6 +28,7 @@ Region = Annotated[ImportRegion | None, typer.Option(help="The region that gets 
 Source = Annotated[
     str | None, typer.Option(help="The credit shown in the app. Replaces its earlier import.")
 ]
+NameAttribute = Annotated[str | None, typer.Option(help="The attribute that holds the name.")]
 Crs = Annotated[str | None, typer.Option(help="Overrides the file's, for example EPSG:28356.")]
 Layer = Annotated[str | None, typer.Option(help="One shapefile of an archive, or a KML folder.")]
 Filters = Annotated[
@@ -88,18 +89,24 @@ def run_import(location: str, is_preview: bool, is_confirmed: bool, **values: ob
 @commands.command("import-zones")
 def import_zones(
     location: Location,
-    preset: PresetName | None = None,
+    preset: Annotated[
+        PresetName | None, typer.Option(help="Supplies the region, source, attributes and rules.")
+    ] = None,
     region: Region = None,
     source: Source = None,
-    source_date: str | None = None,
-    name_attribute: str | None = None,
-    type_attribute: str | None = None,
+    source_date: Annotated[
+        str | None, typer.Option(help="The date of the data, as the app shows it.")
+    ] = None,
+    name_attribute: NameAttribute = None,
+    type_attribute: Annotated[
+        str | None, typer.Option(help="The attribute whose values --zone-type lists.")
+    ] = None,
     zone_types: Annotated[
         list[str] | None, typer.Option("--zone-type", help="VALUE=KIND or VALUE=unrestricted.")
     ] = None,
     kind: Annotated[ZoneKind | None, typer.Option(help="One kind for every row.")] = None,
     rules: Annotated[str | None, typer.Option(help="One summary for every zone.")] = None,
-    rules_url: str | None = None,
+    rules_url: Annotated[str | None, typer.Option(help="A link to the official rules.")] = None,
     filters: Filters = None,
     crs: Crs = None,
     layer: Layer = None,
@@ -115,7 +122,7 @@ def import_ramps(
     location: Location,
     region: Region = None,
     source: Source = None,
-    name_attribute: str | None = None,
+    name_attribute: NameAttribute = None,
     locality_attribute: str | None = None,
     notes_attribute: str | None = None,
     facility_attributes: Annotated[

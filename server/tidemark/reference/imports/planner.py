@@ -9,7 +9,7 @@ from tidemark.reference.imports.csv_reader import read_csv
 from tidemark.reference.imports.features import Feature, FeatureTable, ImportFileError
 from tidemark.reference.imports.options import ImportOptions
 from tidemark.reference.imports.plan import DATASET_TYPES, ImportPlan
-from tidemark.reference.imports.presets import PRESETS
+from tidemark.reference.imports.presets import PRESETS, ZonePreset
 from tidemark.reference.imports.ramps import plan_ramps
 from tidemark.reference.imports.vector_reader import check_file_size, read_vector_file
 from tidemark.reference.imports.zones import plan_zones
@@ -58,13 +58,23 @@ def plan_coastline(plan: ImportPlan, features: list[Feature]) -> None:
     plan.add_tiles(COASTLINE, shapely.union_all(areas))
 
 
+def check_park_extent(preset: ZonePreset, south: float, north: float) -> None:
+    """Refuse another park's file, which would replace this park's zones."""
+    park_south, park_north = preset.latitude_range
+    if north < park_south or south > park_north:
+        raise ImportFileError(
+            f"The file covers latitude {south:.2f} to {north:.2f}, which is outside "
+            f"{preset.source}. Choose the file's own preset, or give another source."
+        )
+
+
 def create_plan(path: Path, options: ImportOptions) -> ImportPlan:
     """Raise ImportFileError if the file cannot be read or would add no record."""
     preset = PRESETS[options.preset] if options.preset and options.dataset == "zones" else None
     region = options.region or (preset.region if preset else None)
     source = options.source or (preset.source if preset else None)
     if not (region and source):
-        raise ImportFileError("Give the region and the source's name.")
+        raise ImportFileError("Give the region and the source, or a zone preset.")
 
     table = read_table(path, options)
     features = filter_features(table, options)
@@ -85,5 +95,7 @@ def create_plan(path: Path, options: ImportOptions) -> ImportPlan:
         raise ImportFileError(" ".join(["There is nothing to import.", counts, *reasons]))
 
     west, south, east, north = shapely.total_bounds([feature.geometry for feature in features])
+    if preset and source == preset.source:
+        check_park_extent(preset, south, north)
     plan.extent = f"latitude {south:.2f} to {north:.2f}, longitude {west:.2f} to {east:.2f}"
     return plan

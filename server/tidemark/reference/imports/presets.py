@@ -22,6 +22,8 @@ class ZonePreset:
     source: str
     plan: str
     rules_url: str
+    # South and north limits that enclose the park loosely, to detect another park's file.
+    latitude_range: tuple[float, float]
     # In order of preference: services, shapefiles and republished copies name them differently.
     type_attributes: tuple[str, ...]
     name_attributes: tuple[str, ...]
@@ -42,6 +44,7 @@ GREAT_BARRIER_REEF = ZonePreset(
     source="Great Barrier Reef Marine Park (© Great Barrier Reef Marine Park Authority, CC BY)",
     plan="Zoning Plan 2003",
     rules_url="https://www.gbrmpa.gov.au/access/zoning/zoning-maps",
+    latitude_range=(-24.7, -10.4),
     type_attributes=("TYPE", "GROUP_ID"),
     name_attributes=("PERMIT_DESC", "PERMIT_DES"),
     code_attributes=("NAME",),
@@ -80,11 +83,14 @@ GREAT_BARRIER_REEF = ZonePreset(
 )
 
 
-def create_state_park_preset(park: str, plan: str, rules_url: str) -> ZonePreset:
+def create_state_park_preset(
+    park: str, plan: str, rules_url: str, latitude_range: tuple[float, float]
+) -> ZonePreset:
     return ZonePreset(
         source=f"{park} (© State of Queensland, CC BY)",
         plan=plan,
         rules_url=rules_url,
+        latitude_range=latitude_range,
         type_attributes=("zone_type", "zt"),
         name_attributes=("zone_name", "name"),
         code_attributes=("zone_id", "zid"),
@@ -107,11 +113,13 @@ PRESETS: dict[PresetName, ZonePreset] = {
         "Moreton Bay Marine Park",
         "Zoning Plan 2019",
         "https://parks.qld.gov.au/parks/moreton-bay/zoning/provisions-tables",
+        latitude_range=(-28.2, -26.5),
     ),
     "great-sandy": create_state_park_preset(
         "Great Sandy Marine Park",
         "Zoning Plan 2024",
         "https://parks.qld.gov.au/parks/great-sandy-marine/management-and-zoning/app-and-maps",
+        latitude_range=(-26.3, -24.2),
     ),
 }
 

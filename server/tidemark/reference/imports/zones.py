@@ -47,7 +47,12 @@ def create_classifier(table: FeatureTable, options: ImportOptions) -> Classifier
         options.type_attribute, preset.type_attributes if preset else ()
     )
     if type_key is None:
-        raise ImportFileError(f"Name the type attribute. {describe_names(table.attribute_names)}")
+        advice = (
+            "The file does not fit this preset. Choose another, or name the type attribute."
+            if preset
+            else "Name the type attribute."
+        )
+        raise ImportFileError(f"{advice} {describe_names(table.attribute_names)}")
     zone_types = {
         normalize_type_value(value): zone_type
         for values, zone_type in (preset.zone_types if preset else {}).items()
