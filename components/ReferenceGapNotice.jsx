@@ -27,7 +27,7 @@ export default function ReferenceGapNotice({ type, noun }) {
     }
     if (copyQuery.data?.regionCode === regionCode) {
       const message = `This phone downloads ${noun} for ${getRegionName(regionCode)} only.`;
-      return { message, actionLabel: 'Change region', onAction: chooseRegion };
+      return { message, actionLabel: 'Change', onAction: chooseRegion };
     }
     if (!isOnline) {
       const message = `The ${noun} aren’t on this phone yet. They download when you have signal.`;

@@ -12,10 +12,11 @@ import useViewportZones from '../../components/zones/useViewportZones';
 import ZoneSummary from '../../components/zones/ZoneSummary';
 import { MARK_KINDS } from '../../config/markKinds';
 import { spacing } from '../../config/theme';
-import { useServices } from '../../context/AppContext';
+import { useAppStore, useServices } from '../../context/AppContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useLivePosition } from '../../context/usePosition';
-import { getBoundsOfPoints, WORLD_BOUNDS } from '../../domain/geo';
+import { isCourseUnderway } from '../../domain/course';
+import { getBoundsOfPoints, isInBounds, WORLD_BOUNDS } from '../../domain/geo';
 import KindFilter from './KindFilter';
 import MapActions from './MapActions';
 import MarkSummary from './MarkSummary';
@@ -41,12 +42,23 @@ function MapNotice({ markersQuery, hasNoMarks }) {
   );
 }
 
+function useCourseLine(position) {
+  const target = useAppStore('course', ({ course }) =>
+    isCourseUnderway(course) ? course.target : null,
+  );
+  return useMemo(
+    () => (position && target ? { origin: position, destination: target } : undefined),
+    [position, target],
+  );
+}
+
 /** The user's catches and marks on a map: the Map tab, or a page that opens on `marker`. */
 export default function MapScreen({ navigation, route }) {
   const initialMarker = route.params?.marker;
   const { marks, zones } = useServices();
   const { confirm, showError } = useFeedback();
   const gps = useLivePosition({ shouldPrompt: !initialMarker });
+  const courseLine = useCourseLine(gps.position);
   const homeCamera = useHomeCamera(gps.position, initialMarker);
   const { camera, viewport, moveCamera } = homeCamera;
   const [filterKinds, setFilterKinds] = useState([]);
@@ -98,9 +110,16 @@ export default function MapScreen({ navigation, route }) {
     confirm({ title, confirmLabel: 'OK', cancelLabel: null });
   }
 
+  function listMarks() {
+    const isBoatInView = gps.position && viewport && isInBounds(gps.position, viewport.bounds);
+    const area = viewport && !isBoatInView ? { name: 'Map centre', ...viewport.center } : null;
+    navigation.push('NearbyMarks', { area });
+  }
+
   const actions = (
     <>
-      <SaveAreaButton viewport={viewport} />
+      <IconButton icon="list-outline" label="List these marks" onPress={listMarks} />
+      {!initialMarker && <SaveAreaButton viewport={viewport} />}
       <IconButton
         icon="scan-outline"
         label="Show all marks"
@@ -117,6 +136,7 @@ export default function MapScreen({ navigation, route }) {
         zones={viewportZones}
         selectedZoneId={selectedZone?.id}
         position={gps.position}
+        courseLine={courseLine}
         camera={camera}
         padding={padding}
         onMarkerPress={handleMarkerPress}

@@ -50,11 +50,11 @@ export default function ConditionsPanels({ coordinates, now }) {
       <WeatherCard view={view} />
       <WindPanel view={view} />
       <TidePanel coordinates={coordinates} day={day} now={now} status={calculatedStatus} />
+      <MarineWarningRow timeZone={timeZone} />
       <SeaPanel view={view} />
       <SunAndMoonPanels day={day} moon={getMoonCycle(now)} lat={lat} status={calculatedStatus} />
       <HourlyPanel view={view} />
       <DailyPanel view={view} />
-      <MarineWarningRow timeZone={timeZone} />
       <TimeZoneNote timeZone={timeZone} now={now} />
       {snapshot && (
         <AppText variant="caption" color="textMuted" style={styles.credit}>

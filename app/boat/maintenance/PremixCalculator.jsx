@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import TextField from '../../../components/fields/TextField';
 import useMaintenanceUnits from '../../../components/maintenance/useMaintenanceUnits';
@@ -47,15 +49,23 @@ function OilResult({ premix, fuelUnit }) {
   );
 }
 
-/** Calculates the oil for an amount of fuel as it is typed. `defaultRatio` may be null. */
-export default function PremixCalculator({ defaultRatio }) {
+/** Calculates the oil for an amount of fuel as it is typed, and logs it for `vessel` if not null. */
+export default function PremixCalculator({ vessel }) {
+  const navigation = useNavigation();
   const { fuelUnit } = useMaintenanceUnits();
   const [volumeText, setVolumeText] = useState('');
   const [typedRatioText, setTypedRatioText] = useState(null);
-  const ratioText = typedRatioText ?? String(defaultRatio ?? DEFAULT_RATIO);
+  const ratioText = typedRatioText ?? String(vessel?.defaultRatio ?? DEFAULT_RATIO);
+  const premix = parsePremix(volumeText, ratioText, fuelUnit);
+
+  function openFuelEntryForm() {
+    const startingValues = { volumeText, ratioText, isPremix: true };
+    navigation.navigate('FuelEntryForm', { vesselId: vessel.id, startingValues });
+  }
+
   return (
     <>
-      <OilResult premix={parsePremix(volumeText, ratioText, fuelUnit)} fuelUnit={fuelUnit} />
+      <OilResult premix={premix} fuelUnit={fuelUnit} />
       <Card style={styles.fields}>
         <TextField
           label={fuelUnit.name}
@@ -72,6 +82,14 @@ export default function PremixCalculator({ defaultRatio }) {
           error={ratioText && findRatioError(ratioText)}
         />
       </Card>
+      {vessel && premix && (
+        <Button
+          label="Add to Fuel Log"
+          icon="add"
+          variant="secondary"
+          onPress={openFuelEntryForm}
+        />
+      )}
       <AppText variant="secondary" color="textMuted">
         Count only the fresh fuel, not what is already mixed in the tank, and use the ratio in your
         engine’s manual.

@@ -7,7 +7,7 @@ export default function PremixScreen() {
   const { vessel } = useVessels();
   return (
     <Screen title="Premix Calculator">
-      <PremixCalculator defaultRatio={vessel?.defaultRatio} />
+      <PremixCalculator vessel={vessel} />
     </Screen>
   );
 }

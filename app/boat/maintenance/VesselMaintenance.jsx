@@ -55,7 +55,7 @@ export default function VesselMaintenance({ vessel, tab, onTabChange }) {
     return (
       <Screen title="Maintenance">
         {header}
-        <PremixCalculator defaultRatio={vessel.defaultRatio} />
+        <PremixCalculator vessel={vessel} />
       </Screen>
     );
   }

@@ -11,7 +11,7 @@ import Screen from '../../../components/Screen';
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../config/theme';
 import { useReferenceQuery } from '../../../context/queries';
-import { formatCoordinates } from '../../../domain/coordinates';
+import { formatLatitude, formatLongitude } from '../../../domain/coordinates';
 import { getBoundsAround } from '../../../domain/geo';
 import { toRampMarker } from '../../../domain/ramps';
 
@@ -47,7 +47,11 @@ export default function RampDetailScreen({ navigation, route }) {
         {ramp.name && ramp.locality && (
           <DetailRow icon="map-outline" label="Area" value={ramp.locality} />
         )}
-        <DetailRow icon="location-outline" label="Position" value={formatCoordinates(ramp)} />
+        <DetailRow
+          icon="location-outline"
+          label="Position"
+          value={`${formatLatitude(lat)}  ${formatLongitude(lon)}`}
+        />
         <DetailRow
           icon="partly-sunny-outline"
           label="Tide and weather here"

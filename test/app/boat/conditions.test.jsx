@@ -47,6 +47,15 @@ describe('Conditions', () => {
     expect(screen.getByText(/Open-Meteo/)).toBeOnTheScreen();
   });
 
+  test('opens the official marine warnings', async () => {
+    await launchOnline();
+    await openConditions();
+
+    await tap(/^Official marine warnings/);
+
+    expect(screen.getByTestId('web-page').props.url).toMatch(/^https:\/\/www\.bom\.gov\.au\//);
+  });
+
   test('shows "Not available" when the server has no weather, and still the tide', async () => {
     const { createReply } = await launchOnline();
     createReply.mockReturnValue(createConditionsReply({ weather: null, marine: null }));

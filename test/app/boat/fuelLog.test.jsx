@@ -43,6 +43,17 @@ describe('a fill-up', () => {
     expect(screen.getByText('Oil to add: 300 ml at 25:1')).toBeOnTheScreen();
   });
 
+  test('is saved from the premix calculator without retyping', async () => {
+    await tap('Premix', 'tab');
+    await typeText('Litres', '20');
+    await typeText('Ratio', '50');
+
+    await tap('Add to Fuel Log');
+    await tap('Save Fill-up');
+
+    expect(await getFuelEntries()).toMatchObject([{ litres: 20, premixRatio: 50, oilMl: 400 }]);
+  });
+
   test('is listed with its cost and oil after saving', async () => {
     await tap('Add Fill-up');
     await typeText('Litres', '20');

@@ -37,6 +37,22 @@ describe('marks', () => {
     expect(getMarkerNames()).toEqual(['Eastern ledge', 'Home pen', 'Snapper']);
   });
 
+  test('the list button lists the marks on the map', async () => {
+    await openMap(LOG);
+
+    await tap('List these marks');
+
+    expect(screen.getByRole('button', { name: 'Navigate to Home pen' })).toBeOnTheScreen();
+  });
+
+  test('the map draws the active course', async () => {
+    const { stores } = await openMap();
+
+    await runAndSettle(() => stores.course.getState().startCourse(createMark()));
+
+    expect(getMapProps().courseLine.destination.name).toBe('Eastern ledge');
+  });
+
   test('filter chips limit the map to their kinds', async () => {
     await openMap(LOG);
 

@@ -50,15 +50,18 @@ function FuelFields() {
   );
 }
 
-/** Adds or edits a fill-up, and with it the trip that it is linked to. */
-export default function FuelEntryFormScreen() {
+/** Adds or edits a fill-up, and its linked trip. The route's `startingValues` prefill the form. */
+export default function FuelEntryFormScreen({ route }) {
   const { maintenance } = useServices();
   const { fuelUnit } = useMaintenanceUnits();
   return (
     <RecordFormScreen
       type="fuelEntry"
       schema={FUEL_ENTRY_SCHEMA}
-      createValues={(entry, context) => createFuelEntryValues(entry, { ...context, fuelUnit })}
+      createValues={(entry, context) => ({
+        ...createFuelEntryValues(entry, { ...context, fuelUnit }),
+        ...route.params.startingValues,
+      })}
       toFields={toFuelEntryFields}
       onSave={(changes, values) => maintenance.saveFuelEntry(changes, getLinkedTripChanges(values))}
     >
