@@ -72,10 +72,10 @@ export function createPhone(page) {
      * if a control on it has no accessible name.
      */
     async capture(name) {
-      await page.waitForFunction(isSettled);
+      await page.waitForFunction(isSettled, null, { timeout: LAUNCH_TIMEOUT_MS });
       await page.waitForTimeout(300);
       await expect(page.getByTestId('toast')).toBeHidden();
-      await page.waitForFunction(isSettled);
+      await page.waitForFunction(isSettled, null, { timeout: LAUNCH_TIMEOUT_MS });
       expect.soft(await page.locator('body').ariaSnapshot(), name).not.toMatch(UNNAMED_CONTROL);
       for (const { directory, colorScheme, width, height } of SCREENSHOT_VARIANTS) {
         await page.emulateMedia({ colorScheme });
