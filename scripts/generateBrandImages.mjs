@@ -1,6 +1,8 @@
 // Renders the app icon, the Android adaptive icon, the splash image and the back office's logo.
 import sharp from 'sharp';
 
+import { updateImage } from './updateImage.mjs';
+
 // A map pin that holds a fish, standing on the tide line.
 const MARK = `
   <path d="M512 168c-140 0-246 106-246 240 0 150 152 276 224 352a30 30 0 0 0 44 0c72-76 224-202 224-352 0-134-106-240-246-240z" fill="#FFFFFF"/>
@@ -11,19 +13,22 @@ const BACKGROUND = `
   <linearGradient id="sea" x2="1" y2="1"><stop stop-color="#06283D"/><stop offset="1" stop-color="#075E8F"/></linearGradient>
   <rect width="1024" height="1024" fill="url(#sea)"/>`;
 
-function renderImage(content) {
+function updateBrandImage(outputPath, content, adjust = (image) => image) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024">${content}</svg>`;
-  return sharp(Buffer.from(svg));
+  return updateImage(outputPath, svg, () =>
+    adjust(sharp(Buffer.from(svg)))
+      .png()
+      .toBuffer(),
+  );
 }
 
-await renderImage(BACKGROUND + MARK)
-  .removeAlpha()
-  .toFile('assets/brand/icon.png');
-await renderImage(BACKGROUND + MARK)
-  .resize(128)
-  .toFile('server/tidemark/admin/static/logo.png');
-await renderImage(MARK).toFile('assets/brand/splash.png');
+await updateBrandImage('assets/brand/icon.png', BACKGROUND + MARK, (image) => image.removeAlpha());
+await updateBrandImage('server/tidemark/admin/static/logo.png', BACKGROUND + MARK, (image) =>
+  image.resize(128),
+);
+await updateBrandImage('assets/brand/splash.png', MARK);
 // Android crops an adaptive icon to its middle two thirds.
-await renderImage(`<g transform="translate(174 174) scale(.66)">${MARK}</g>`).toFile(
+await updateBrandImage(
   'assets/brand/adaptive-icon.png',
+  `<g transform="translate(174 174) scale(.66)">${MARK}</g>`,
 );

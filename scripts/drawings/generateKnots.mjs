@@ -2,11 +2,11 @@
  * Verifies every knot drawing, then writes its WebP files and the app's index of them.
  * Usage: tsx scripts/drawings/generateKnots.mjs
  */
-import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import sharp from 'sharp';
 
+import { updateImage } from '../updateImage.mjs';
 import { getImageDirectory, writeImageIndex } from './writeImageIndex.mjs';
 
 // tsx compiles the drawing modules to CommonJS, whose named exports `import` cannot bind.
@@ -44,14 +44,11 @@ for (const { fileName, step } of images) {
 }
 
 const outputDirectory = getImageDirectory('knots');
-await rm(outputDirectory, { recursive: true, force: true });
-await mkdir(outputDirectory, { recursive: true });
 for (const { fileName, step } of images) {
-  await writeFile(path.join(outputDirectory, fileName), await encodeWebp(renderStep(step)));
+  await updateImage(path.join(outputDirectory, fileName), renderStep(step), encodeWebp);
 }
 
 await writeImageIndex(
   'knots',
   images.map(({ fileName }) => fileName),
 );
-console.log(`Wrote ${images.length} knot drawings.`);

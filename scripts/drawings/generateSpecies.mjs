@@ -1,11 +1,12 @@
 // Renders scripts/drawings/species/<id>.js to the seed's WebP files and writes the app's index.
-// Usage: tsx scripts/drawings/generateSpecies.mjs [id...]
+// Usage: tsx scripts/drawings/generateSpecies.mjs
 import { readdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import sharp from 'sharp';
 
+import { updateImage } from '../updateImage.mjs';
 import { getImageDirectory, writeImageIndex } from './writeImageIndex.mjs';
 
 const SOURCE_DIRECTORY = path.join(import.meta.dirname, 'species');
@@ -16,20 +17,21 @@ const TRANSPARENT = { r: 0, g: 0, b: 0, alpha: 0 };
 // tsx compiles the drawing modules to CommonJS.
 const require = createRequire(import.meta.url);
 
-async function renderSpecies(id) {
-  const svg = require(path.join(SOURCE_DIRECTORY, id)).default;
+async function encodeWebp(svg) {
   const bitmap = await sharp(Buffer.from(svg), { density: RENDER_DENSITY }).png().toBuffer();
-  await sharp(bitmap)
+  return sharp(bitmap)
     .trim({ background: TRANSPARENT })
     .resize(WIDTH - 2 * MARGIN, HEIGHT - 2 * MARGIN, { fit: 'contain', background: TRANSPARENT })
     .extend({ top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN, background: TRANSPARENT })
     .webp({ quality: 68, alphaQuality: 50 })
-    .toFile(path.join(getImageDirectory('species'), `${id}.webp`));
+    .toBuffer();
 }
 
 const allIds = (await readdir(SOURCE_DIRECTORY)).map((name) => path.basename(name, '.js')).sort();
-const requestedIds = process.argv.slice(2);
-for (const id of requestedIds.length > 0 ? requestedIds : allIds) await renderSpecies(id);
+for (const id of allIds) {
+  const svg = require(path.join(SOURCE_DIRECTORY, id)).default;
+  await updateImage(path.join(getImageDirectory('species'), `${id}.webp`), svg, encodeWebp);
+}
 await writeImageIndex(
   'species',
   allIds.map((id) => `${id}.webp`),
