@@ -1,14 +1,13 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getRegionCamera } from '../../config/map';
 import { useRegionCode } from '../../context/AppContext';
-import { useReferenceQuery } from '../../context/queries';
 import { useTheme } from '../../context/ThemeContext';
 import { getPrefetchBounds } from '../../domain/map/projection';
 import MapControls from './MapControls';
 import ScaleBar from './ScaleBar';
+import useCoastline from './useCoastline';
 import useMapImplementation from './useMapImplementation';
 
 /**
@@ -44,18 +43,6 @@ const NO_ITEMS = [];
 const NO_PADDING = {};
 // Without it, a region with no coastline data would look like open water.
 const NO_LAND_NOTE = 'No land outlines saved for this area';
-
-/** Returns the downloaded land in and around `viewport`, or undefined until it is read. */
-function useLand(viewport) {
-  const bounds = viewport && getPrefetchBounds(viewport.bounds);
-  const query = useReferenceQuery(
-    ['coastline', bounds],
-    ({ reference }) => reference.getInBounds('coastline', bounds),
-    // Structural sharing would compare every vertex.
-    { enabled: bounds !== null, placeholderData: keepPreviousData, structuralSharing: false },
-  );
-  return query.data;
-}
 
 /** Holds the latest camera from the screen or a zoom button. A removed `camera` moves nothing. */
 function useActiveCamera(camera) {
@@ -93,7 +80,7 @@ export default function MapView({
   const implementation = useMapImplementation();
   const [size, setSize] = useState(null);
   const [viewport, setViewport] = useState(null);
-  const land = useLand(viewport);
+  const land = useCoastline(viewport && getPrefetchBounds(viewport.bounds)).data;
   const isLandMissing = implementation.isGridMap && land?.length === 0;
   const { activeCamera, isFromButton, setButtonCamera } = useActiveCamera(camera);
 

@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 
 import { radius } from '../../config/theme';
 import { ZONE_STYLES } from '../../config/zoneStyles';
+import Icon from '../Icon';
 
 const TINT_ALPHA = '2E';
 
@@ -11,7 +11,7 @@ export default function ZoneIcon({ kind }) {
   const { color, icon, iconColor = color } = ZONE_STYLES[kind];
   return (
     <View aria-hidden style={[styles.disc, { backgroundColor: `${color}${TINT_ALPHA}` }]}>
-      <Ionicons name={icon} size={22} color={iconColor} />
+      <Icon name={icon} size={22} color={iconColor} />
     </View>
   );
 }

@@ -19,7 +19,7 @@ export const DIVISOR_SCHEMAS = {
   distanceText: createNumberSchema({ label: 'Distance', min: 0, max: distanceNm.max, unit: 'nm' }),
 };
 
-export const formatNumberInput = (value) => (value === null ? '' : formatDecimal(value));
+const formatNumberInput = (value) => (value === null ? '' : formatDecimal(value));
 export const formatCostInput = (cost) => (cost === null ? '' : cost.toFixed(2));
 
 /** Returns the form values for the divisors of `trip`, which may be null. */

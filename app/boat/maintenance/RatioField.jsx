@@ -8,11 +8,11 @@ import { parseDecimal } from '../../../domain/numbers';
 import { COMMON_RATIOS } from '../../../domain/premix';
 
 /** A fuel-to-oil ratio as text: typed, or picked from the common ones. */
-export default function RatioField({ label = 'Ratio', value, onChange, error }) {
+export default function RatioField({ value, onChange, error }) {
   return (
     <View style={styles.field}>
       <TextField
-        label={label}
+        label="Ratio"
         unit=": 1"
         inputMode="numeric"
         selectTextOnFocus

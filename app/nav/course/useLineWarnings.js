@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import useCoastline from '../../../components/map/useCoastline';
 import { useLogQuery, useReferenceQuery } from '../../../context/queries';
 import { useAnchorPoint } from '../../../context/useAnchorPoint';
 import {
@@ -36,12 +37,7 @@ export default function useLineWarnings(position, target) {
     ({ locations }) => locations.findInBounds(bounds, { kinds: HAZARD_KINDS }),
     options,
   );
-  const landQuery = useReferenceQuery(
-    ['coastline', bounds],
-    ({ reference }) => reference.getInBounds('coastline', bounds),
-    // Structural sharing would compare every vertex.
-    { ...options, structuralSharing: false },
-  );
+  const landQuery = useCoastline(bounds);
   const zoneQuery = useReferenceQuery(
     ['noEntryZones', bounds],
     async ({ reference }) =>

@@ -8,7 +8,7 @@ const CANVAS = { x: 0, y: -20, width: 400, height: 240 };
 const FILTER_REGION = { filterUnits: 'userSpaceOnUse', ...CANVAS };
 
 /** Serialises an SVG element. Falsy children and undefined attributes are omitted. */
-export function createElement(tag, attributes, ...children) {
+function createElement(tag, attributes, ...children) {
   const attributeText = Object.entries(attributes)
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => ` ${name}="${value}"`)

@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { DEFAULT_POSITION } from '../../../dev/simulator';
 import { getDestination, KM_PER_NM } from '../../../domain/geo';
 import { addCalendarDays, getDeviceTimeZone, getLocalDate } from '../../../domain/time';
-import { launchApp, openTab, runAndSettle, tap, typeText } from '../../support/launchApp';
+import {
+  launchApp,
+  openTab,
+  runAndSettle,
+  selectOption,
+  tap,
+  typeText,
+} from '../../support/launchApp';
 import { addVessel } from '../../support/maintenance';
 
 let app;
@@ -55,7 +62,7 @@ describe('vessels', () => {
 
     await typeText('Name', 'Tinny');
     await tap('Two-stroke premix');
-    await tap('40:1');
+    await selectOption('Usual ratio', '40:1');
     await tap('Save Vessel');
 
     const picker = screen.getByRole('button', { name: 'Vessel, Tinny' });

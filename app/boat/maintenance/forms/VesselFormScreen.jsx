@@ -1,22 +1,23 @@
 import { useWatch } from 'react-hook-form';
 
 import FormTextField from '../../../../components/fields/FormTextField';
+import SelectField from '../../../../components/fields/SelectField';
 import useVessels from '../../../../components/maintenance/useVessels';
 import { useServices } from '../../../../context/AppContext';
 import { ENGINE_TYPES, PREMIX_ENGINE_TYPE } from '../../../../domain/maintenance/labels';
 import {
   createVesselValues,
+  getRatioOptions,
   toVesselFields,
   VESSEL_SCHEMA,
 } from '../../../../domain/maintenance/vesselForm';
-import RatioField from '../RatioField';
 import BoundField from './BoundField';
 import ChipField from './ChipField';
 import FieldCard from './FieldCard';
 import RecordFormScreen from './RecordFormScreen';
 
 function VesselFields() {
-  const engineType = useWatch({ name: 'engineType' });
+  const [engineType, defaultRatio] = useWatch({ name: ['engineType', 'defaultRatio'] });
   return (
     <FieldCard>
       <FormTextField
@@ -27,7 +28,12 @@ function VesselFields() {
       />
       <BoundField name="engineType" Control={ChipField} label="Engine" options={ENGINE_TYPES} />
       {engineType === PREMIX_ENGINE_TYPE && (
-        <BoundField name="ratioText" Control={RatioField} label="Usual ratio" />
+        <BoundField
+          name="defaultRatio"
+          Control={SelectField}
+          label="Usual ratio"
+          options={getRatioOptions(defaultRatio)}
+        />
       )}
     </FieldCard>
   );
