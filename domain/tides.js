@@ -8,6 +8,7 @@ export const MAX_STATION_DISTANCE_KM = 100;
 export const UNKNOWN_TIDE = { tideState: 'unknown', tideTime: null };
 
 const CURVE_STEP_SECONDS = 900;
+const CURVE_STEP_MS = CURVE_STEP_SECONDS * 1000;
 // The state is 'high' or 'low' for this long on either side of the extreme.
 const STAND_MARGIN_MS = 30 * MINUTE_MS;
 // The first span holds the next extreme of a semidiurnal tide; the second, of any tide.
@@ -22,6 +23,45 @@ function createPredictor(station) {
   });
 }
 
+/** Returns the vertex of the parabola through three consecutive points of a predicted timeline. */
+function interpolateExtreme(previous, point, next) {
+  const slope = (next.level - previous.level) / 2;
+  const curvature = next.level - 2 * point.level + previous.level;
+  const stepOffset = -slope / curvature;
+  return {
+    time: new Date(point.time.getTime() + stepOffset * CURVE_STEP_MS),
+    heightM: point.level + (slope * stepOffset) / 2,
+    type: curvature < 0 ? 'high' : 'low',
+  };
+}
+
+/**
+ * Returns the turning points of `timeline`. The predictor's `getExtremesPrediction` is not used:
+ * Hermes miscompiles its bisection loop, which moves each extreme by minutes on a phone.
+ */
+function findExtremes(timeline) {
+  const extremes = [];
+  for (let index = 1; index < timeline.length - 1; index += 1) {
+    const wasRising = timeline[index].level > timeline[index - 1].level;
+    const isRising = timeline[index + 1].level > timeline[index].level;
+    if (wasRising !== isRising) {
+      extremes.push(interpolateExtreme(...timeline.slice(index - 1, index + 2)));
+    }
+  }
+  return extremes;
+}
+
+/** Converts an extreme of a reference station to that of a subordinate station with `offsets`. */
+function applyOffsets({ time, heightM, type }, offsets) {
+  const { height } = offsets;
+  return {
+    time: new Date(time.getTime() + (offsets.time?.[type] ?? 0) * MINUTE_MS),
+    heightM:
+      height?.type === 'fixed' ? heightM + (height[type] ?? 0) : heightM * (height?.[type] ?? 1),
+    type,
+  };
+}
+
 /**
  * Predicts the highs and lows at `station` from `startTime` up to, not including, `endTime`.
  * @returns {{ time: Date, heightM: number, type: 'high' | 'low' }[]} Heights above chart datum.
@@ -32,20 +72,16 @@ export function predictTideExtremes(station, startTime, endTime) {
   if (endMs <= startMs) return [];
   // A subordinate station's time offsets move extremes into the range from outside it.
   const { high = 0, low = 0 } = station.offsets?.time ?? {};
-  const paddingMs = Math.max(Math.abs(high), Math.abs(low)) * MINUTE_MS;
+  const paddingMs = Math.max(Math.abs(high), Math.abs(low)) * MINUTE_MS + CURVE_STEP_MS;
 
-  return createPredictor(station)
-    .getExtremesPrediction({
-      start: new Date(startMs - paddingMs),
-      end: new Date(endMs + paddingMs),
-      offsets: station.offsets,
-    })
-    .filter(({ time }) => time >= startMs && time < endMs)
-    .map(({ time, level, high: isHigh }) => ({
-      time,
-      heightM: level,
-      type: isHigh ? 'high' : 'low',
-    }));
+  const timeline = createPredictor(station).getTimelinePrediction({
+    start: new Date(startMs - paddingMs),
+    end: new Date(endMs + paddingMs),
+    timeFidelity: CURVE_STEP_SECONDS,
+  });
+  return findExtremes(timeline)
+    .map((extreme) => (station.offsets ? applyOffsets(extreme, station.offsets) : extreme))
+    .filter(({ time }) => time >= startMs && time < endMs);
 }
 
 /**

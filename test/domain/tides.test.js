@@ -1,3 +1,5 @@
+import { createTidePredictor } from '@neaps/tide-predictor';
+
 import {
   interpolateTideHeight,
   predictTideCurve,
@@ -40,6 +42,34 @@ test.each(['Fremantle', 'Karumba', 'Bournemouth', 'Port Adelaide Outer Harbor'])
     expect(repeated).toEqual([]);
   },
 );
+
+test('finds the same extremes as the predictor’s own search, to within a minute', () => {
+  const end = new Date(START.getTime() + 30 * DAY_MS);
+  const expected = createTidePredictor(BRISBANE_BAR.constituents, {
+    offset: BRISBANE_BAR.datumOffsetM,
+    nodeCorrections: 'schureman',
+  }).getExtremesPrediction({ start: START, end });
+
+  const extremes = predictTideExtremes(BRISBANE_BAR, START, end);
+
+  expect(extremes).toHaveLength(expected.length);
+  expected.forEach(({ time, level }, index) => {
+    expect(Math.abs(extremes[index].time - time)).toBeLessThan(MINUTE_MS);
+    expect(extremes[index].heightM).toBeCloseTo(level, 3);
+  });
+});
+
+test('adds the fixed height offset of a subordinate station', () => {
+  const offsets = { height: { type: 'fixed', high: 0.3, low: -0.1 } };
+  const [low, high] = predictTideExtremes(BRISBANE_BAR, START, END);
+
+  const extremes = predictTideExtremes({ ...BRISBANE_BAR, offsets }, START, END);
+
+  expect(extremes.slice(0, 2).map(({ heightM }) => heightM)).toEqual([
+    expect.closeTo(low.heightM - 0.1),
+    expect.closeTo(high.heightM + 0.3),
+  ]);
+});
 
 test('leaves out an extreme a minute before the range', () => {
   const [first, second] = predictTideExtremes(BRISBANE_BAR, START, END);
