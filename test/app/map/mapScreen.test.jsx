@@ -81,9 +81,8 @@ describe('the sheet', () => {
     await tap('Eastern ledge');
     await tap('Navigate Here');
 
-    const maps = screen.getAllByTestId('map', { includeHiddenElements: true });
-    const courseLines = maps.map((map) => map.props.courseLine).filter(Boolean);
-    expect(courseLines).toMatchObject([{ destination: getCoordinatesAt(1) }]);
+    expect(screen.getByRole('button', { name: 'End Course' })).toBeOnTheScreen();
+    expect(getMapProps().courseLine).toMatchObject({ destination: getCoordinatesAt(1) });
   });
 
   test('lists the other marks at the same spot', async () => {
