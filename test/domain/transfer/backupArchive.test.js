@@ -93,6 +93,15 @@ test.each([
   expect(() => readBackup(bytes)).toThrow('not a Tidemark backup');
 });
 
+test('rejects an entry over 32 MB without reading it', () => {
+  const source = toSource(writeBackup({ p1: new Uint8Array(32 * 1024 * 1024 + 1) }));
+  const backup = openBackup(source);
+  const read = jest.spyOn(source, 'read');
+
+  expect(() => backup.readPhoto('p1')).toThrow(InvalidFileError);
+  expect(read).not.toHaveBeenCalled();
+});
+
 test('rejects a newer format version', () => {
   const manifest = strToU8(JSON.stringify({ format: 'tidemark-backup', version: 2 }));
   expect(() => readBackup(zipSync({ 'manifest.json': manifest }))).toThrow('newer version');
