@@ -79,6 +79,7 @@ export async function startRealServer() {
     serverUrl: `http://${HOST}:${port}`,
     sendRequest: sendHttpRequest,
     getCode: (email) => codesByEmail.get(email),
+    runCommand,
 
     async createBackup() {
       const backupDirectory = randomUUID();
