@@ -6,13 +6,24 @@ import MarkRow from '../../components/marks/MarkRow';
 import QueryState from '../../components/QueryState';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
-import { AROUND_MARK_RADIUS_KM } from '../../domain/marks';
+import { useLogQuery } from '../../context/queries';
+import { AROUND_MARK_RADIUS_KM, LOCATION_KINDS } from '../../domain/marks';
 import { formatKilometres } from '../../domain/units';
-import useMarksAround from './useMarksAround';
 
 const MAX_ROW_COUNT = 4;
 
-function MarkSection({ title, marks, emptyMessage, location }) {
+/** Returns the nearest of the other marks of `kinds` around `location`, and how many there are. */
+async function loadNeighbors(markQueries, location, kinds) {
+  const options = { kinds, limit: MAX_ROW_COUNT + 1, maxRadiusKm: AROUND_MARK_RADIUS_KM };
+  const nearest = await markQueries.findNearest(location, options);
+  const count = await markQueries.countNear(location, AROUND_MARK_RADIUS_KM, { kinds });
+  return {
+    marks: nearest.filter(({ id }) => id !== location.id).slice(0, MAX_ROW_COUNT),
+    totalCount: kinds.includes(location.kind) ? count - 1 : count,
+  };
+}
+
+function MarkSection({ title, marks, totalCount, emptyMessage, location }) {
   const navigation = useNavigation();
   const { name, lat, lon } = location;
   const openAll = () => navigation.push('MarksAround', { center: { name, lat, lon } });
@@ -20,11 +31,11 @@ function MarkSection({ title, marks, emptyMessage, location }) {
     <>
       <SectionHeader
         title={title}
-        actionLabel={`See all ${marks.length}`}
-        onAction={marks.length > MAX_ROW_COUNT ? openAll : undefined}
+        actionLabel={`See all ${totalCount}`}
+        onAction={totalCount > MAX_ROW_COUNT ? openAll : undefined}
       />
       <RowGroup>
-        {marks.slice(0, MAX_ROW_COUNT).map((mark) => (
+        {marks.map((mark) => (
           <MarkRow key={mark.id} mark={mark} origin={location} />
         ))}
       </RowGroup>
@@ -41,21 +52,27 @@ function MarkSection({ title, marks, emptyMessage, location }) {
 
 /** The sections of a mark's detail that list the nearest catches and marks. */
 export default function MarkSurroundings({ location }) {
-  const query = useMarksAround(location);
+  const query = useLogQuery(
+    ['surroundings', location.id, location.lat, location.lon],
+    async ({ marks }) => ({
+      catches: await loadNeighbors(marks, location, ['catch']),
+      locations: await loadNeighbors(marks, location, LOCATION_KINDS),
+    }),
+  );
   const radius = formatKilometres(AROUND_MARK_RADIUS_KM);
   return (
     <QueryState query={query}>
-      {(marks) => (
+      {({ catches, locations }) => (
         <>
           <MarkSection
             title="Catches nearby"
-            marks={marks.filter(({ kind }) => kind === 'catch')}
+            {...catches}
             emptyMessage={`No catches logged within ${radius} yet.`}
             location={location}
           />
           <MarkSection
             title="Marks nearby"
-            marks={marks.filter(({ id, kind }) => kind !== 'catch' && id !== location.id)}
+            {...locations}
             emptyMessage={`No other marks within ${radius}.`}
             location={location}
           />

@@ -1,15 +1,28 @@
-import { getBoundsAround, sortByDistance, toRadians } from '../../domain/geo';
+import {
+  EARTH_RADIUS_KM,
+  getBoundsAround,
+  sortByDistance,
+  toDegrees,
+  toRadians,
+} from '../../domain/geo';
 
 // SQL ranks by flat-earth distance, so it returns extra candidates for the exact sort.
 const CANDIDATE_FACTOR = 4;
 
-/** Returns an ORDER BY term that ranks rows by their flat-earth distance from `center`. */
-function createDistanceOrder({ lat, lon }) {
+/** Returns an expression for a row's squared flat-earth distance from a point, in degrees. */
+function createSquaredDistance({ lat, lon }) {
   const lonOffset = 'min(abs(lon - ?), 360 - abs(lon - ?))';
   return {
     sql: `(lat - ?) * (lat - ?) + ${lonOffset} * ${lonOffset} * ?`,
     parameters: [lat, lat, lon, lon, lon, lon, Math.cos(toRadians(lat)) ** 2],
   };
+}
+
+/** Returns a condition for the rows within `radiusKm` of `center`, for radii of a few kilometres. */
+export function createCircleCondition(center, radiusKm) {
+  const { sql, parameters } = createSquaredDistance(center);
+  const radiusDegrees = toDegrees(radiusKm / EARTH_RADIUS_KM);
+  return { sql: `${sql} <= ?`, parameters: [...parameters, radiusDegrees ** 2] };
 }
 
 /**
@@ -19,7 +32,7 @@ function createDistanceOrder({ lat, lon }) {
  *   => Promise<{ lat: number, lon: number }[]>} selectCandidates
  */
 export async function findNearestRows(center, radiiKm, limit, selectCandidates) {
-  const order = createDistanceOrder(center);
+  const order = createSquaredDistance(center);
   let rows = [];
   for (const radiusKm of radiiKm) {
     const bounds = getBoundsAround(center, radiusKm);

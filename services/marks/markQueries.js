@@ -5,12 +5,12 @@ import {
   sortByDistance,
 } from '../../domain/geo';
 import { ALL_MARK_KINDS } from '../../domain/marks';
-import { findNearestRows } from '../database/nearest';
+import { createCircleCondition, findNearestRows } from '../database/nearest';
 import { readPage } from '../database/pages';
 import { createBoundsCondition, createPlaceholders } from '../database/sql';
 
 const MAX_VIEWPORT_MARKER_COUNT = 1000;
-const MERGE_CELLS_PER_SIDE = 64;
+const MERGE_CELLS_PER_SIDE = 32;
 const SEARCH_RADII_KM = [0.25, 1, 4, 16, 64, 256, 1024, 4096];
 const MAX_DISTANCE_KM = Math.PI * EARTH_RADIUS_KM;
 
@@ -23,24 +23,30 @@ export function toLocation({ type, depthM, ...location }) {
   return { ...location, mooring: type ? { type, depthM } : null };
 }
 
-/** Returns, for each table that holds one of `kinds`, how to select its marks inside `bounds`. */
+/**
+ * Returns, for each table that holds one of `kinds`, how to select its marks inside `bounds`.
+ * The index on position alone answers `condition`, so queries rank, group and count rowids first,
+ * and read only the rows that they return.
+ */
 function listSources(bounds, kinds) {
   const inBounds = createBoundsCondition(bounds);
   const locationKinds = kinds.filter((kind) => kind !== 'catch');
   const locationSource = {
-    markerColumns: 'locations.id, kind, name, lat, lon',
-    columns: LOCATION_COLUMNS,
+    table: 'locations',
+    markerColumns: 'id, kind, name, lat, lon',
+    selectMarksSql: `SELECT ${LOCATION_COLUMNS} FROM ${LOCATION_TABLES}`,
     // The unary plus keeps SQLite from preferring the index on kind to the one on position.
-    from: `FROM ${LOCATION_TABLES} WHERE locations.deleted = 0 AND ${inBounds.sql}
+    condition: `deleted = 0 AND ${inBounds.sql}
       AND +kind IN (${createPlaceholders(locationKinds.length)})`,
     parameters: [...inBounds.parameters, ...locationKinds],
     toMark: toLocation,
   };
   const catchMarkerColumns = "id, 'catch' AS kind, speciesName AS name, lat, lon";
   const catchSource = {
+    table: 'catches',
     markerColumns: catchMarkerColumns,
-    columns: `${catchMarkerColumns}, caughtAt, timeZone, weightKg`,
-    from: `FROM catches WHERE deleted = 0 AND ${inBounds.sql}`,
+    selectMarksSql: `SELECT ${catchMarkerColumns}, caughtAt, timeZone, weightKg FROM catches`,
+    condition: `deleted = 0 AND ${inBounds.sql}`,
     parameters: inBounds.parameters,
     toMark: (row) => row,
   };
@@ -61,9 +67,14 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
   }
 
   function selectMarks(bounds, kinds, suffixSql = '', suffixParameters = []) {
-    return selectFromSources(bounds, kinds, async ({ columns, from, parameters, toMark }) => {
-      const sql = `SELECT ${columns} ${from} ${suffixSql}`;
-      return (await database.getAll(sql, [...parameters, ...suffixParameters])).map(toMark);
+    return selectFromSources(bounds, kinds, async (source) => {
+      const { table, selectMarksSql, condition, parameters, toMark } = source;
+      const rows = await database.getAll(
+        `${selectMarksSql} WHERE ${table}.rowid IN (
+           SELECT rowid FROM ${table} WHERE ${condition} ${suffixSql})`,
+        [...parameters, ...suffixParameters],
+      );
+      return rows.map(toMark);
     });
   }
 
@@ -78,6 +89,21 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
       center,
       radiusKm,
     );
+  }
+
+  /** Returns the number of marks within `radiusKm`, a few kilometres at most, from the indexes. */
+  async function countNear(center, radiusKm, { kinds = defaultKinds } = {}) {
+    const circle = createCircleCondition(center, radiusKm);
+    const rows = await selectFromSources(
+      getBoundsAround(center, radiusKm),
+      kinds,
+      ({ table, condition, parameters }) =>
+        database.getAll(
+          `SELECT count(*) AS markCount FROM ${table} WHERE ${condition} AND ${circle.sql}`,
+          [...parameters, ...circle.parameters],
+        ),
+    );
+    return rows.reduce((total, { markCount }) => total + markCount, 0);
   }
 
   /** Returns the `limit` nearest marks within `maxRadiusKm`, nearest first, with `distanceKm`. */
@@ -105,15 +131,20 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
   function findMarkers(bounds, { kinds = defaultKinds } = {}) {
     const span = Math.max(getLongitudeSpan(bounds), bounds.maxLat - bounds.minLat);
     const cellDegrees = 2 ** Math.floor(Math.log2(span / MERGE_CELLS_PER_SIDE));
-    return selectFromSources(bounds, kinds, async ({ markerColumns, from, parameters }) => {
-      const markers = await database.getAll(`SELECT ${markerColumns} ${from} LIMIT ?`, [
+    return selectFromSources(bounds, kinds, async (source) => {
+      const { table, markerColumns, condition, parameters } = source;
+      const from = `FROM ${table} WHERE ${condition}`;
+      const isCrowded = await database.getFirst(`SELECT 1 ${from} LIMIT 1 OFFSET ?`, [
         ...parameters,
-        MAX_VIEWPORT_MARKER_COUNT + 1,
+        MAX_VIEWPORT_MARKER_COUNT,
       ]);
-      if (markers.length <= MAX_VIEWPORT_MARKER_COUNT) return markers;
+      if (!isCrowded) return database.getAll(`SELECT ${markerColumns} ${from}`, parameters);
+      // One integer names a cell, because SQLite sorts those fastest.
       return database.getAll(
-        `SELECT ${markerColumns}, count(*) AS count ${from}
-         GROUP BY CAST((lat + 90) / ? AS INTEGER), CAST((lon + 180) / ? AS INTEGER)`,
+        `SELECT ${markerColumns}, cells.count FROM (
+           SELECT rowid AS markRowId, count(*) AS count ${from}
+           GROUP BY (CAST((lat + 90) / ? AS INTEGER) << 32) + CAST((lon + 180) / ? AS INTEGER)
+         ) AS cells JOIN ${table} ON ${table}.rowid = markRowId`,
         [...parameters, cellDegrees, cellDegrees],
       );
     });
@@ -128,5 +159,13 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
     );
   }
 
-  return { findInBounds, findNear, findNearest, findNearestPage, findMarkers, findLatest };
+  return {
+    findInBounds,
+    findNear,
+    countNear,
+    findNearest,
+    findNearestPage,
+    findMarkers,
+    findLatest,
+  };
 }

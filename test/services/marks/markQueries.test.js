@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { DEFAULT_POSITION } from '../../../dev/simulator';
-import { getBoundsAround, sortByDistance, WORLD_BOUNDS } from '../../../domain/geo';
+import { getBoundsAround, getDestination, sortByDistance, WORLD_BOUNDS } from '../../../domain/geo';
 import { openLogServices } from '../../../services/openLogServices';
 import { createServicePlatform } from '../../fakes/createServicePlatform';
 import { createCatch } from '../../support/createCatch';
@@ -28,6 +28,14 @@ test('findNear lists catches and locations within the radius, nearest first', as
     'Snapper',
     'Near',
   ]);
+});
+
+test('countNear counts the marks of its kinds inside the circle', async () => {
+  const northEast = (distanceKm) => getDestination(DEFAULT_POSITION, 45, distanceKm);
+  await saveMarks([createMark(northEast(0.499)), createMark(northEast(0.501))]);
+  await services.catches.save(createCatch(northEast(0.1)));
+
+  expect(await services.marks.countNear(DEFAULT_POSITION, 0.5, { kinds: ['hotspot'] })).toBe(1);
 });
 
 test('a 25 km search finds a mark across the antimeridian', async () => {
