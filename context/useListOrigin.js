@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { hasPoorAccuracy } from '../domain/positionInput';
-import { useAppStore, useStores } from './AppContext';
-import { useAnchorPoint } from './useAnchorPoint';
+import { useStores } from './AppContext';
+import { moveAnchor } from './useAnchorPoint';
 
 const TOLERANCE_KM = 0.02;
 
+const moveOrigin = (origin, { position }) => moveAnchor(origin, position, TOLERANCE_KM);
 const hasAccurateFix = ({ status, position }) => status === 'ready' && !hasPoorAccuracy(position);
 
 /** Keeps the GPS on until one accurate fix or a timeout. Returns the function that cancels it. */
@@ -34,6 +35,13 @@ export function useListOrigin() {
   const store = useStores().position;
   const isFocused = useIsFocused();
   useEffect(() => (isFocused ? requestOneFix(store) : undefined), [isFocused, store]);
-  const position = useAppStore('position', (state) => (isFocused ? state.position : null));
-  return useAnchorPoint(position, TOLERANCE_KM);
+
+  const [origin, setOrigin] = useState(() => moveOrigin(null, store.getState()));
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const followFix = (state) => setOrigin((current) => moveOrigin(current, state));
+    followFix(store.getState());
+    return store.subscribe(followFix);
+  }, [isFocused, store]);
+  return origin;
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useAppStore, useStores } from './AppContext';
+import { useFocusedStore } from './useFocusedStore';
 
 const GOOD_ACCURACY_M = 20;
 const REFINEMENT_TIMEOUT_MS = 20_000;
@@ -26,7 +27,7 @@ function usePositionWatch(isEnabled, shouldPrompt) {
  */
 export function useLivePosition({ isEnabled = true, shouldPrompt = true } = {}) {
   const watch = usePositionWatch(isEnabled, shouldPrompt);
-  const position = useAppStore('position', (state) => (isEnabled ? state.position : null));
+  const position = useFocusedStore('position', (state) => (isEnabled ? state.position : null));
   return { ...watch, position };
 }
 

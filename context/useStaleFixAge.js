@@ -1,6 +1,5 @@
-import { useSyncExternalStore } from 'react';
-
 import { getFixAgeMs, isFixStale } from '../domain/course';
+import { useFocusedSnapshot } from './useFocusedStore';
 
 const TICK_MS = 1000;
 
@@ -11,7 +10,7 @@ function subscribeToClock(onTick) {
 
 /** Returns the age of `position` in milliseconds once it is stale, updated each second; else null. */
 export function useStaleFixAge(position) {
-  return useSyncExternalStore(subscribeToClock, () => {
+  return useFocusedSnapshot(subscribeToClock, () => {
     const now = Date.now();
     if (!position || !isFixStale(position, now)) return null;
     return Math.floor(getFixAgeMs(position, now) / TICK_MS) * TICK_MS;

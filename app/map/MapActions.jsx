@@ -11,13 +11,13 @@ import { useStyles } from '../../context/ThemeContext';
 const ADD_BUTTON_SIZE = 60;
 
 /** The buttons at the bottom right of the Map tab. Only Locate stays while a sheet is open. */
-export default function MapActions({ gps, bottom, onLocate }) {
+export default function MapActions({ bottom, onLocate }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { markPosition, isMarking } = useQuickMark();
   return (
     <View style={[styles.actions, { bottom: bottom + spacing.lg }]}>
-      <LocateButton gps={gps} onLocate={onLocate} />
+      <LocateButton onLocate={onLocate} />
       {bottom === 0 && (
         <>
           <MapButton

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import Banner from '../../components/Banner';
 import IconButton from '../../components/IconButton';
+import LiveMapView from '../../components/map/LiveMapView';
 import MapSheet from '../../components/map/MapSheet';
-import MapView from '../../components/map/MapView';
 import useHomeCamera from '../../components/map/useHomeCamera';
 import useViewportMarkers from '../../components/map/useViewportMarkers';
 import Screen from '../../components/Screen';
@@ -12,9 +12,8 @@ import useViewportZones from '../../components/zones/useViewportZones';
 import ZoneSummary from '../../components/zones/ZoneSummary';
 import { MARK_KINDS } from '../../config/markKinds';
 import { spacing } from '../../config/theme';
-import { useAppStore, useServices } from '../../context/AppContext';
+import { useAppStore, useServices, useStores } from '../../context/AppContext';
 import { useFeedback } from '../../context/FeedbackContext';
-import { useLivePosition } from '../../context/usePosition';
 import { isCourseUnderway } from '../../domain/course';
 import { getBoundsOfPoints, isInBounds, WORLD_BOUNDS } from '../../domain/geo';
 import KindFilter from './KindFilter';
@@ -42,29 +41,21 @@ function MapNotice({ markersQuery, hasNoMarks }) {
   );
 }
 
-function useCourseLine(position) {
-  const target = useAppStore('course', ({ course }) =>
-    isCourseUnderway(course) ? course.target : null,
-  );
-  return useMemo(
-    () => (position && target ? { origin: position, destination: target } : undefined),
-    [position, target],
-  );
-}
-
 /** The user's catches and marks on a map: the Map tab, or a page that opens on `marker`. */
 export default function MapScreen({ navigation, route }) {
   const initialMarker = route.params?.marker;
   const { marks, zones } = useServices();
   const { confirm, showError } = useFeedback();
-  const gps = useLivePosition({ shouldPrompt: !initialMarker });
-  const courseLine = useCourseLine(gps.position);
-  const homeCamera = useHomeCamera(gps.position, initialMarker);
+  const stores = useStores();
+  const courseTarget = useAppStore('course', ({ course }) =>
+    isCourseUnderway(course) ? course.target : null,
+  );
+  const homeCamera = useHomeCamera(initialMarker);
   const { camera, viewport, moveCamera } = homeCamera;
   const [filterKinds, setFilterKinds] = useState([]);
   const kinds = filterKinds.length > 0 ? filterKinds : undefined;
   const markersQuery = useViewportMarkers(viewport, kinds);
-  const { selectedMark, marksAround, selectMarker } = useSelectedMark(initialMarker);
+  const { selectedMark, sameSpotMarks, selectMarker } = useSelectedMark(initialMarker);
   const viewportZones = useViewportZones(viewport);
   const [tappedZone, setTappedZone] = useState(null);
   const selectedZone = selectedMark ? null : tappedZone;
@@ -111,7 +102,8 @@ export default function MapScreen({ navigation, route }) {
   }
 
   function listMarks() {
-    const isBoatInView = gps.position && viewport && isInBounds(gps.position, viewport.bounds);
+    const { position } = stores.position.getState();
+    const isBoatInView = position && viewport && isInBounds(position, viewport.bounds);
     const area = viewport && !isBoatInView ? { name: 'Map centre', ...viewport.center } : null;
     navigation.push('NearbyMarks', { area });
   }
@@ -130,13 +122,13 @@ export default function MapScreen({ navigation, route }) {
 
   return (
     <Screen title="Map" isHome={!initialMarker} isScrollable={false} actions={actions}>
-      <MapView
+      <LiveMapView
         markers={markersQuery.data}
         selectedMarker={selectedMark}
         zones={viewportZones}
         selectedZoneId={selectedZone?.id}
-        position={gps.position}
-        courseLine={courseLine}
+        shouldPrompt={!initialMarker}
+        courseTarget={courseTarget}
         camera={camera}
         padding={padding}
         onMarkerPress={handleMarkerPress}
@@ -151,7 +143,7 @@ export default function MapScreen({ navigation, route }) {
         <KindFilter selectedKinds={filterKinds} onChange={handleFilterChange} />
         <MapNotice markersQuery={markersQuery} hasNoMarks={homeCamera.hasNoMarks} />
       </View>
-      <MapActions gps={gps} bottom={sheetHeight} onLocate={homeCamera.focusOn} />
+      <MapActions bottom={sheetHeight} onLocate={homeCamera.focusOn} />
       <MapSheet
         isOpen={Boolean(selectedMark || selectedZone)}
         onClose={closeSheet}
@@ -159,12 +151,7 @@ export default function MapScreen({ navigation, route }) {
       >
         {selectedZone && <ZoneSummary zone={selectedZone} />}
         {selectedMark && (
-          <MarkSummary
-            mark={selectedMark}
-            marksAround={marksAround}
-            position={gps.position}
-            onSelect={selectMarker}
-          />
+          <MarkSummary mark={selectedMark} sameSpotMarks={sameSpotMarks} onSelect={selectMarker} />
         )}
       </MapSheet>
     </Screen>

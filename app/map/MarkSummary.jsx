@@ -10,32 +10,40 @@ import { openMarkDetail, toCourseTarget } from '../../components/marks/markRoute
 import SectionHeader from '../../components/SectionHeader';
 import { spacing } from '../../config/theme';
 import { useUnits } from '../../context/AppContext';
+import { useLogQuery } from '../../context/queries';
+import { useLivePosition } from '../../context/usePosition';
+import { AROUND_MARK_RADIUS_KM } from '../../domain/marks';
 import { formatCatchCount } from '../../domain/text';
 
-// Marks this close together share a symbol at the deepest zoom, so the sheet has to list them.
-const SAME_SPOT_KM = 0.025;
 const MAX_SAME_SPOT_ROW_COUNT = 3;
 
-/** The content of the Map tab's sheet: the selected mark, and the others at the same spot. */
-export default function MarkSummary({ mark, marksAround, position, onSelect }) {
-  const navigation = useNavigation();
+function SelectedMarkRow({ mark }) {
   const units = useUnits();
-  const otherMarks = marksAround.filter(({ id }) => id !== mark.id);
-  const sameSpotMarks = otherMarks.filter(({ distanceKm }) => distanceKm <= SAME_SPOT_KM);
-  const catchCount = otherMarks.filter(({ kind }) => kind === 'catch').length;
+  const { position } = useLivePosition({ shouldPrompt: false });
+  const { data: catchCount } = useLogQuery(['catchCountNear', mark.lat, mark.lon], ({ marks }) =>
+    marks.countNear(mark, AROUND_MARK_RADIUS_KM, { kinds: ['catch'] }),
+  );
   const hasCatchCount = mark.kind !== 'catch' && catchCount > 0;
   const catchText = hasCatchCount ? ` · ${formatCatchCount(catchCount)} nearby` : '';
+  return (
+    <MarkRow
+      mark={mark}
+      origin={position}
+      subtitle={describeMark(mark, units) + catchText}
+      onPress={null}
+    />
+  );
+}
+
+/** The content of the Map tab's sheet: the selected mark, and the others at the same spot. */
+export default function MarkSummary({ mark, sameSpotMarks, onSelect }) {
+  const navigation = useNavigation();
   const { name, lat, lon } = mark;
 
   return (
     <>
       <View style={styles.rows}>
-        <MarkRow
-          mark={mark}
-          origin={position}
-          subtitle={describeMark(mark, units) + catchText}
-          onPress={null}
-        />
+        <SelectedMarkRow mark={mark} />
       </View>
       <ButtonRow>
         <NavigateHereButton target={toCourseTarget(mark)} />

@@ -6,7 +6,7 @@ import Icon from '../../components/Icon';
 import StatisticRow from '../../components/StatisticRow';
 import SummaryCard from '../../components/SummaryCard';
 import { spacing } from '../../config/theme';
-import { useAppStore } from '../../context/AppContext';
+import { useFocusedStore } from '../../context/useFocusedStore';
 import { useFontScale } from '../../context/useFontScale';
 import { useLivePosition } from '../../context/usePosition';
 import { formatLatitude, formatLongitude } from '../../domain/coordinates';
@@ -61,7 +61,7 @@ function PositionCard({ position }) {
 
 /** The top of Nav home: the active course, or else the live position, and the state of the GPS. */
 export default function NavSummary({ onOpenCourse }) {
-  const course = useAppStore('course', (state) => state.course);
+  const course = useFocusedStore('course', (state) => state.course);
   const gps = useLivePosition({ shouldPrompt: false });
   return (
     <>

@@ -1,9 +1,12 @@
 import { useMemo } from 'react';
 
-import { useAppStore } from '../../context/AppContext';
+import { useFocusedStore } from '../../context/useFocusedStore';
 
 function useRoundedField(field) {
-  return useAppStore('position', ({ position }) => position && Number(position[field].toFixed(3)));
+  return useFocusedStore(
+    'position',
+    ({ position }) => position && Number(position[field].toFixed(3)),
+  );
 }
 
 /** Returns the latest fix, or null, rounded to about 100 m so that GPS jitter causes no rendering. */

@@ -1,14 +1,14 @@
+import { useStores } from '../../context/AppContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import MapButton from './MapButton';
 
-/**
- * Centres a map on the user, or says why it cannot.
- * @param {ReturnType<import('../../context/usePosition').useLivePosition>} gps
- */
-export default function LocateButton({ gps, onLocate, style }) {
+/** Centres a `LiveMapView` on the user, or says why it cannot. */
+export default function LocateButton({ onLocate, style }) {
   const { confirm } = useFeedback();
+  const store = useStores().position;
 
   async function handlePress() {
+    const gps = store.getState();
     if (gps.status === 'denied' || gps.status === 'undetermined') {
       const isConfirmed = await confirm({
         title: 'Location is off',

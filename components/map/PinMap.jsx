@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useStyles } from '../../context/ThemeContext';
-import { useLivePosition } from '../../context/usePosition';
 import { formatLatitude, formatLongitude } from '../../domain/coordinates';
 import AppText from '../AppText';
 import Button from '../Button';
 import Icon from '../Icon';
+import LiveMapView from './LiveMapView';
 import LocateButton from './LocateButton';
-import MapView from './MapView';
 import useHomeCamera from './useHomeCamera';
 import useViewportMarkers from './useViewportMarkers';
 
@@ -18,11 +17,8 @@ const TARGET_SIZE = 8;
 /** A map that the user moves under a fixed pin, with a button that confirms the pin's position. */
 export default function PinMap({ initialCoordinates, confirmLabel, onConfirm }) {
   const styles = useStyles(createStyles);
-  const gps = useLivePosition({ shouldPrompt: false });
-  const { camera, viewport, moveCamera, focusOn, handleViewportChange } = useHomeCamera(
-    gps.position,
-    initialCoordinates,
-  );
+  const { camera, viewport, moveCamera, focusOn, handleViewportChange } =
+    useHomeCamera(initialCoordinates);
   const markers = useViewportMarkers(viewport).data;
   const center = viewport?.center;
   const movePin = ({ lat, lon }) => moveCamera({ center: { lat, lon } });
@@ -30,9 +26,9 @@ export default function PinMap({ initialCoordinates, confirmLabel, onConfirm }) 
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
-        <MapView
+        <LiveMapView
           markers={markers}
-          position={gps.position}
+          shouldPrompt={false}
           camera={camera}
           onPress={movePin}
           onLongPress={movePin}
@@ -43,7 +39,7 @@ export default function PinMap({ initialCoordinates, confirmLabel, onConfirm }) 
           <View style={styles.target} />
           <Icon name="location" color="danger" size={PIN_SIZE} style={styles.pin} />
         </View>
-        <LocateButton gps={gps} onLocate={focusOn} style={styles.locateButton} />
+        <LocateButton onLocate={focusOn} style={styles.locateButton} />
       </View>
       <View style={styles.footer}>
         <View>

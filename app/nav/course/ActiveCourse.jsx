@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../../config/theme';
+import { useFocusedStore } from '../../../context/useFocusedStore';
 import { useFontScale } from '../../../context/useFontScale';
 import { useKeepAwake } from '../../../context/useKeepAwake';
 import { useLivePosition } from '../../../context/usePosition';
@@ -18,7 +19,8 @@ const STACKED_MAP_HEIGHT = 360;
  * The notices over the map, and the figures below it. With large text or on a very small phone
  * they would cover the map, so the three then follow one another in a scroll view.
  */
-export default function ActiveCourse({ course, onEnd }) {
+export default function ActiveCourse({ actions }) {
+  const course = useFocusedStore('course', (state) => state.course);
   const gps = useLivePosition({ shouldPrompt: !course.manOverboard });
   const warnings = useLineWarnings(gps.position, course.target);
   const isTextLarge = useFontScale() > MAX_OVERLAY_FONT_SCALE;
@@ -38,7 +40,7 @@ export default function ActiveCourse({ course, onEnd }) {
       position={gps.position}
       isStacked={isStacked}
       isTextLarge={isTextLarge}
-      onEnd={onEnd}
+      actions={actions}
     />
   );
 

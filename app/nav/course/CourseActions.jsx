@@ -3,13 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import ManOverboardButton from '../../../components/course/ManOverboardButton';
+import { useAppStore } from '../../../context/AppContext';
+import { isCourseUnderway } from '../../../domain/course';
 
 /** End Course, beside Man Overboard, or beside the Mayday script once someone is overboard. */
-export default function CourseActions({ course, onEnd }) {
+export default function CourseActions({ onEnd }) {
   const navigation = useNavigation();
+  const isManOverboard = useAppStore('course', ({ course }) => Boolean(course?.manOverboard));
+  const isUnderway = useAppStore('course', ({ course }) => isCourseUnderway(course));
   return (
     <ButtonRow>
-      {course.manOverboard ? (
+      {isManOverboard ? (
         <Button
           label="Mayday Call"
           icon="radio-outline"
@@ -19,11 +23,7 @@ export default function CourseActions({ course, onEnd }) {
       ) : (
         <ManOverboardButton isCompact />
       )}
-      <Button
-        label="End Course"
-        variant={course.arrivedAt === null ? 'secondary' : 'primary'}
-        onPress={onEnd}
-      />
+      <Button label="End Course" variant={isUnderway ? 'secondary' : 'primary'} onPress={onEnd} />
     </ButtonRow>
   );
 }

@@ -9,7 +9,6 @@ import { useAppStore } from '../../../context/AppContext';
 import { useStyles } from '../../../context/ThemeContext';
 import { formatSteering } from '../../../domain/course';
 import { formatBearing, formatKilometres, getNauticalMileParts } from '../../../domain/units';
-import CourseActions from './CourseActions';
 import { getBearingStatistic, getEtaStatistic, getSpeedStatistic } from './statistics';
 import SteeringDial from './SteeringDial';
 import useCourseFigures from './useCourseFigures';
@@ -23,7 +22,7 @@ function describeDirection({ bearingDegrees, steeringDegrees }) {
 }
 
 /** The figures to steer by, and the course's buttons. */
-export default function CoursePanel({ course, position, isStacked, isTextLarge, onEnd }) {
+export default function CoursePanel({ course, position, isStacked, isTextLarge, actions }) {
   const styles = useStyles(createStyles);
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const figures = useCourseFigures(position, course.target);
@@ -91,7 +90,7 @@ export default function CoursePanel({ course, position, isStacked, isTextLarge, 
           </AppText>
         )}
       </ScrollView>
-      <CourseActions course={course} onEnd={onEnd} />
+      {actions}
     </View>
   );
 }

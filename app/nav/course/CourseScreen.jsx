@@ -5,6 +5,7 @@ import Screen from '../../../components/Screen';
 import { useAppStore, useStores } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
 import ActiveCourse from './ActiveCourse';
+import CourseActions from './CourseActions';
 
 const END_MAN_OVERBOARD_DIALOG = {
   title: 'End the man overboard course?',
@@ -43,16 +44,19 @@ function TargetButton({ target, navigation }) {
 export default function CourseScreen({ navigation }) {
   const stores = useStores();
   const { confirm } = useFeedback();
-  const course = useAppStore('course', (state) => state.course);
+  // Not the whole course, whose track grows with each fix.
+  const hasCourse = useAppStore('course', ({ course }) => course !== null);
+  const target = useAppStore('course', ({ course }) => course?.target);
 
   async function endCourse() {
+    const { course } = stores.course.getState();
     if (course.manOverboard && !(await confirm(END_MAN_OVERBOARD_DIALOG))) return;
     if (!course.manOverboard) stores.session.setState({ hasSeenHazardNotice: true });
     navigation.popToTop();
     stores.course.getState().endCourse();
   }
 
-  if (!course) {
+  if (!hasCourse) {
     return (
       <Screen title="Course">
         <EmptyState icon="compass-outline" title="Course ended">
@@ -62,14 +66,13 @@ export default function CourseScreen({ navigation }) {
     );
   }
 
-  const { target } = course;
   return (
     <Screen
       title={target?.name ?? 'Man overboard'}
       isScrollable={false}
       actions={target && <TargetButton target={target} navigation={navigation} />}
     >
-      <ActiveCourse course={course} onEnd={endCourse} />
+      <ActiveCourse actions={<CourseActions onEnd={endCourse} />} />
     </Screen>
   );
 }
