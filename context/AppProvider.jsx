@@ -6,7 +6,7 @@ import { openDeviceServices } from '../services/openDeviceServices';
 import { createAccountStore } from '../stores/accountStore';
 import { createStores } from '../stores/createStores';
 import { AppContext } from './AppContext';
-import { createQueryClient } from './queries';
+import { createQueryClient, reloadQueries } from './queries';
 import { ThemeProvider } from './ThemeContext';
 import { useForegroundEffect } from './useForegroundEffect';
 
@@ -45,10 +45,9 @@ function LogProvider({ application, children }) {
   const themePreference = useStore(stores.settings, (settings) => settings.theme);
 
   useEffect(() => {
-    const invalidateQueries = (scope) => queryClient.invalidateQueries({ queryKey: [scope] });
     const unsubscribeFunctions = [
-      services.records.subscribe(() => invalidateQueries('log')),
-      services.reference.subscribe(() => invalidateQueries('reference')),
+      services.records.subscribe(() => reloadQueries(queryClient, ['log'])),
+      services.reference.subscribe(() => reloadQueries(queryClient, ['reference'])),
       platform.network.subscribe((isOnline) => stores.network.setState({ isOnline })),
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

@@ -16,6 +16,18 @@ export function createQueryClient() {
   });
 }
 
+/** Reloads the queries under `queryKey` after their data has changed. */
+export async function reloadQueries(queryClient, queryKey) {
+  const firstLoads = queryClient.getQueryCache().findAll({
+    queryKey,
+    fetchStatus: 'fetching',
+    predicate: (query) => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+  // Invalidation does not restart a first load, which may have read the data before the change.
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
+}
+
 function useLogQueryOptions(key, { enabled = true, ...options } = {}) {
   const areQueriesEnabled = useContext(QueriesEnabledContext);
   return { queryKey: ['log', ...key], enabled: enabled && areQueriesEnabled, ...options };

@@ -5,7 +5,7 @@ import { getPlaceKey } from '../domain/forecast';
 import { getDistanceKm } from '../domain/geo';
 import { SNAPSHOT_TTL_MS } from '../services/conditions/conditionsService';
 import { useIsOnline, usePlatform, useServices } from './AppContext';
-import { useReferenceQuery } from './queries';
+import { reloadQueries, useReferenceQuery } from './queries';
 
 // A third of the lifetime, so that an expired snapshot or a failed download is soon replaced.
 const POLL_INTERVAL_MS = SNAPSHOT_TTL_MS / 3;
@@ -41,12 +41,11 @@ export function useConditionsRefresh() {
   useRepeatedDownload(['recentViews'], conditions.refreshRecentViews);
 
   useEffect(
-    () => conditions.subscribe(() => queryClient.invalidateQueries({ queryKey: ['conditions'] })),
+    () => conditions.subscribe(() => reloadQueries(queryClient, ['conditions'])),
     [conditions, queryClient],
   );
   useEffect(
-    () =>
-      tides.subscribe(() => queryClient.invalidateQueries({ queryKey: ['reference', 'tides'] })),
+    () => tides.subscribe(() => reloadQueries(queryClient, ['reference', 'tides'])),
     [tides, queryClient],
   );
 }
