@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing } from '../config/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useFontScale } from '../context/useFontScale';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+const MAX_INLINE_FONT_SCALE = 1.4;
 const ICONS = {
   primary: 'information-circle',
   success: 'checkmark-circle',
@@ -14,27 +16,30 @@ const ICONS = {
 };
 
 /**
- * A tinted notice, with an optional action.
+ * A tinted notice, with an optional action beside its message, or below it at large text.
  * @param {keyof typeof ICONS} [tone]
  */
 export default function Banner({ tone = 'primary', icon, message, actionLabel, onAction, style }) {
   const { colors } = useTheme();
+  const layout = useFontScale() > MAX_INLINE_FONT_SCALE ? stackedStyles : inlineStyles;
   return (
     <View
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
       <Icon name={icon ?? ICONS[tone]} color={tone} size={20} />
-      <AppText variant="label" color={tone} style={styles.message}>
-        {message}
-      </AppText>
-      {onAction && (
-        <Touchable onPress={() => onAction()} style={styles.action}>
-          <AppText variant="label" color={tone} style={styles.actionLabel}>
-            {actionLabel}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={layout.content}>
+        <AppText variant="label" color={tone} style={layout.message}>
+          {message}
+        </AppText>
+        {onAction && (
+          <Touchable onPress={() => onAction()} style={[styles.action, layout.action]}>
+            <AppText variant="label" color={tone} style={styles.actionLabel}>
+              {actionLabel}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -47,13 +52,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.field,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
-    alignItems: 'flex-end',
     justifyContent: 'center',
   },
   actionLabel: { fontWeight: '700', textDecorationLine: 'underline' },
+});
+
+const inlineStyles = StyleSheet.create({
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { maxWidth: '40%', alignItems: 'flex-end' },
+});
+
+const stackedStyles = StyleSheet.create({
+  content: { flex: 1, paddingVertical: spacing.sm },
+  action: { alignSelf: 'flex-start' },
 });

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.lg },
   actionLabel: { fontWeight: '600' },
 });

@@ -13,18 +13,10 @@ import { useReferenceRecords } from '../../../context/queries';
 import { useKeepAwake } from '../../../context/useKeepAwake';
 import { getKnotLabels } from '../../../domain/knots';
 
-// The header truncates a longer name on a narrow phone, so the page repeats it in full.
-const MAX_HEADER_NAME_LENGTH = 16;
-
 function KnotGuide({ knot }) {
   useKeepAwake(useIsFocused());
   return (
     <>
-      {knot.name.length > MAX_HEADER_NAME_LENGTH && (
-        <AppText variant="section" role="heading">
-          {knot.name}
-        </AppText>
-      )}
       <View style={styles.labels}>
         {getKnotLabels(knot).map((label) => (
           <Badge key={label} label={label} />

@@ -64,6 +64,6 @@ export default function GreenZonesScreen() {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    panel: { flexGrow: 0, flexShrink: 0, maxHeight: '45%', backgroundColor: colors.surface },
+    panel: { flexGrow: 0, flexShrink: 0, maxHeight: '65%', backgroundColor: colors.surface },
     panelContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.sm },
   });

@@ -61,7 +61,7 @@ export default function DeletedRecordRow({ item: { type, record, remainingDays }
       icon={icon}
       leading={markKind && <MarkIcon kind={markKind} />}
       title={title}
-      subtitle={`${detail} · ${formatCount(remainingDays, 'day')} left`}
+      subtitle={`${detail}\n${formatCount(remainingDays, 'day')} left`}
       trailing={restoreButton}
     />
   );
