@@ -187,7 +187,8 @@ describe('under way', () => {
     await runAndSettle(() =>
       app.services.locations.save({ kind: 'mooring', name: 'Tangalooma', lat, lon }),
     );
-    await tap('Navigate to Tangalooma');
+    await tap(/^Tangalooma/);
+    await tap('Navigate Here');
   }
 
   test('the fuel estimate is for the whole course, also after part of it is run', async () => {
