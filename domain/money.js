@@ -33,10 +33,21 @@ export function formatCost(cost, currency) {
   return cost === null ? null : formatMoney(toCents(cost), currency);
 }
 
+const removeCurrencySymbol = (text) => text.replace(/^\s*[$£]/, '');
+
+/** Parses a typed or pasted cost, which may start with its currency symbol. Null if invalid. */
+export function parseCost(text) {
+  return parseDecimal(removeCurrencySymbol(text));
+}
+
 /** Returns the user's message for a typed cost that is invalid, or null. Blank is valid. */
 export function findCostError(text) {
-  const numberError = findNumberError(text, { label: 'Cost', min: 0, max: MAX_COST });
-  const cost = parseDecimal(text);
+  const numberError = findNumberError(removeCurrencySymbol(text), {
+    label: 'Cost',
+    min: 0,
+    max: MAX_COST,
+  });
+  const cost = parseCost(text);
   if (numberError || cost === null) return numberError;
   return toCents(cost) / 100 === cost ? null : 'Cost can have at most 2 decimal places';
 }

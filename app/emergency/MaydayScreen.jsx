@@ -59,7 +59,6 @@ export default function MaydayScreen() {
 
   return (
     <Screen title="Mayday on VHF 16">
-      <GpsBanner gps={gps} />
       {vessels.length > 1 && (
         <ChipRow>
           {vessels.map(({ id, name }) => (
@@ -79,6 +78,7 @@ export default function MaydayScreen() {
           <ScriptLine key={line} text={line} />
         ))}
       </Card>
+      <GpsBanner gps={gps} />
       <NumberedSteps steps={STEPS_AFTER} firstNumber={STEPS_BEFORE.length + 1} />
       <AppText variant="secondary" color="textMuted">
         Mayday is for grave and imminent danger. If it’s urgent but no life is at risk, say PAN-PAN

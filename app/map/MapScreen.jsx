@@ -104,7 +104,8 @@ export default function MapScreen({ navigation, route }) {
   function listMarks() {
     const { position } = stores.position.getState();
     const isBoatInView = position && viewport && isInBounds(position, viewport.bounds);
-    const area = viewport && !isBoatInView ? { name: 'Map centre', ...viewport.center } : null;
+    const area =
+      viewport && !isBoatInView ? { name: 'the centre of the map', ...viewport.center } : null;
     navigation.push('NearbyMarks', { area });
   }
 

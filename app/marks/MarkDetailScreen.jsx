@@ -84,7 +84,6 @@ function MarkDetail({ location }) {
         {location.photos.length > 0 && <PhotoGallery photos={location.photos} />}
         <MarkRow mark={location} origin={origin} subtitle={label} onPress={null} />
       </Card>
-      <NavigateHereButton target={toCourseTarget(location)} />
       <MiniMap marker={location} height={180} />
       <MarkFacts location={location} />
       {location.notes !== '' && (
@@ -119,7 +118,11 @@ export default function MarkDetailScreen({ navigation, route }) {
     />
   );
   return (
-    <Screen title={query.data?.name ?? 'Mark'} actions={editButton}>
+    <Screen
+      title={query.data?.name ?? 'Mark'}
+      actions={editButton}
+      footer={query.data && <NavigateHereButton target={toCourseTarget(query.data)} />}
+    >
       <QueryState query={query} missingTitle="This mark has been deleted.">
         {(location) => <MarkDetail location={location} />}
       </QueryState>

@@ -95,12 +95,7 @@ export default function MarkForm({ isNew, createValues }) {
             onChange={(value) => form.editValue('kind', value)}
           />
         )}
-        <FormTextField
-          name="name"
-          label="Name"
-          placeholder="You can name it later"
-          autoCapitalize="sentences"
-        />
+        <FormTextField name="name" label="Name" placeholder="Optional" autoCapitalize="sentences" />
         {kind === 'mooring' && (
           <>
             <Field label="Type">

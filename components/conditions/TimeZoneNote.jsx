@@ -1,13 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { formatClockTime } from '../../domain/time';
+import { formatClockTime, getDeviceTimeZone } from '../../domain/time';
 import AppText from '../AppText';
 
-/** Says that the screen's times are those of the place, which may not be the phone's. */
+/** Says that the screen's times are those of the place, if its clock differs from the phone's. */
 export default function TimeZoneNote({ timeZone, now }) {
+  const localTime = formatClockTime(now, timeZone);
+  if (localTime === formatClockTime(now, getDeviceTimeZone())) return null;
   return (
     <AppText variant="caption" color="textMuted" style={styles.note}>
-      Times are local to this place, where it is {formatClockTime(now, timeZone)}.
+      Times are local to this place, where it is {localTime}.
     </AppText>
   );
 }

@@ -73,7 +73,7 @@ const createStyles = (colors) =>
       backgroundColor: colors.text,
     },
     locateButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
-    footer: { padding: spacing.lg, gap: spacing.md, backgroundColor: colors.surface },
+    footer: { padding: spacing.lg, gap: spacing.md },
     coordinates: {
       flexDirection: 'row',
       flexWrap: 'wrap',

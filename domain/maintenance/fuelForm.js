@@ -3,6 +3,7 @@ import { object } from 'yup';
 import { pickChangedFields } from '../formChanges';
 import { createRuleSchema, createTextSchema } from '../formSchemas';
 import { findVolumeError, formatVolumeInput, parseLitres } from '../fuelUnits';
+import { parseCost } from '../money';
 import { parseDecimal } from '../numbers';
 import { DEFAULT_RATIO, findRatioError, PREMIX_LITRES_RANGE } from '../premix';
 import { RECORD_FIELDS } from '../recordTypes';
@@ -71,7 +72,7 @@ export function toFuelEntryFields(values) {
     tripId: tripLink?.id ?? null,
     date,
     litres: parseLitres(volumeText, fuelUnit, getLitresRange(isPremix)),
-    cost: parseDecimal(costText),
+    cost: parseCost(costText),
     premixRatio: isPremix ? parseDecimal(ratioText) : null,
   };
 }

@@ -1,7 +1,7 @@
 import { object } from 'yup';
 
 import { createTextSchema } from '../formSchemas';
-import { parseDecimal } from '../numbers';
+import { parseCost } from '../money';
 import { RECORD_FIELDS } from '../recordTypes';
 import { getLocalDate } from '../time';
 import { COST_SCHEMA, formatCostInput, PAST_DATE_SCHEMA } from './formRules';
@@ -24,5 +24,5 @@ export function createServiceEntryValues(entry, { timeZone }) {
 
 /** Converts valid form values to the fields of a service entry. */
 export function toServiceEntryFields({ vesselId, date, description, costText }) {
-  return { vesselId, date, description, cost: parseDecimal(costText) };
+  return { vesselId, date, description, cost: parseCost(costText) };
 }

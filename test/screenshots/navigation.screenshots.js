@@ -76,7 +76,8 @@ test('Course', async ({ phone }) => {
   await phone.openTab('Map');
   await phone.capture('map-course');
   await phone.openTab('Nav');
-  await phone.tap('Back');
+  // A tap on the open tab returns to its home.
+  await phone.openTab('Nav');
   await phone.capture('nav-home-course');
   await phone.tap(/^Course to/);
   await phone.simulate(createUnderwayFix(4, { timestamp: Date.now() - 20_000 }));

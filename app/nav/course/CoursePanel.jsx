@@ -15,8 +15,9 @@ import useCourseFigures from './useCourseFigures';
 
 const COMPACT_WINDOW_HEIGHT = 700;
 
-function describeDirection({ bearingDegrees, steeringDegrees }) {
-  if (bearingDegrees === null) return 'Waiting for GPS';
+function describeDirection({ distanceKm, bearingDegrees, steeringDegrees, isStale }) {
+  if (distanceKm === null) return 'Waiting for GPS';
+  if (bearingDegrees === null) return isStale ? 'Waiting for GPS' : 'At the mark';
   if (steeringDegrees === null) return `Head ${formatBearing(bearingDegrees)} true`;
   return formatSteering(steeringDegrees);
 }

@@ -32,6 +32,11 @@ def format_bounds(area: models.AreaRow, _column: str) -> str:
     return "{min_lat:.2f} to {max_lat:.2f}, {min_lon:.2f} to {max_lon:.2f}".format(**area.bounds)
 
 
+def format_park_name(zone: models.Zone, _column: str) -> str:
+    """Omit the bracketed credit, which would fill each row."""
+    return zone.source.split(" (")[0]
+
+
 class LabelledView(RecordView):
     column_labels = COLUMN_LABELS
 
@@ -44,6 +49,7 @@ class ZoneView(LabelledView, model=models.Zone):
     can_create = False
     column_list = column_sortable_list = ("name", "zone_type", "region_code", "source")
     column_searchable_list = ("name", "zone_type", "source")
+    column_formatters = {"source": format_park_name}
     column_default_sort = "name"
 
 

@@ -54,6 +54,16 @@ describe('a fill-up', () => {
     expect(await getFuelEntries()).toMatchObject([{ litres: 20, premixRatio: 50, oilMl: 400 }]);
   });
 
+  test('takes a cost that starts with its currency symbol', async () => {
+    await tap('Add Fill-up');
+    await typeText('Litres', '20');
+    await typeText('Cost', '$48.90');
+
+    await tap('Save Fill-up');
+
+    expect(await getFuelEntries()).toMatchObject([{ cost: 48.9 }]);
+  });
+
   test('is listed with its cost and oil after saving', async () => {
     await tap('Add Fill-up');
     await typeText('Litres', '20');

@@ -219,6 +219,12 @@ describe('man overboard', () => {
     expect(screen.queryByText(HAZARD_NOTICE)).toBeNull();
   });
 
+  test('gives no direction to steer while the boat is at the mark', async () => {
+    await launchManOverboard();
+    expect(screen.getByText('At the mark')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Bearing, none')).toBeOnTheScreen();
+  });
+
   test('starts from another course with one tap', async () => {
     const { stores } = await launchCourse();
     await tap('Man Overboard');
