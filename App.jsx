@@ -17,7 +17,7 @@ import { ThemeProvider } from './context/ThemeContext';
  */
 export default function App({ platform, children }) {
   const [{ application, error }, setLaunch] = useState({});
-  const { restart, hideSplashScreen } = platform.system;
+  const { hideSplashScreen } = platform.system;
 
   useEffect(() => {
     openApplication(platform).then(
@@ -40,10 +40,10 @@ export default function App({ platform, children }) {
           <ThemeProvider>
             <StatusBar style="auto" />
             {error && (
-              <FailureScreen title="Your log didn’t open" error={error} onRestart={restart} />
+              <FailureScreen title="Your log didn’t open" error={error} platform={platform} />
             )}
             {application && (
-              <ErrorBoundary onRestart={restart}>
+              <ErrorBoundary platform={platform}>
                 <AppProvider application={application}>
                   <RootNavigator />
                   {children}

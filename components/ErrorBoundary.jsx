@@ -12,8 +12,8 @@ export default class ErrorBoundary extends Component {
 
   render() {
     const { error } = this.state;
-    const { onRestart, children } = this.props;
+    const { platform, children } = this.props;
     if (!error) return children;
-    return <FailureScreen title="Tidemark hit a snag" error={error} onRestart={onRestart} />;
+    return <FailureScreen title="Tidemark hit a snag" error={error} platform={platform} />;
   }
 }

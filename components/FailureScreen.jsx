@@ -2,13 +2,25 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../config/theme';
 import { useStyles } from '../context/ThemeContext';
+import { getTelephoneUrl, groupEmergencyContacts } from '../domain/emergency';
 import { describeError } from '../domain/errors';
+import { detectRegionCode } from '../domain/regions';
+import { getBundled } from '../services/reference/referenceStore';
+import AppText from './AppText';
 import Button from './Button';
 import EmptyState from './EmptyState';
 
-/** Fills the window when the app cannot go on, and offers a restart. */
-export default function FailureScreen({ title, error, onRestart }) {
+// The settings and the databases may be what failed, so this reads neither.
+function getEmergencyPhone(locale) {
+  const regionCode = detectRegionCode(locale);
+  const contacts = regionCode ? getBundled('emergency-contacts', regionCode) : [];
+  return groupEmergencyContacts(contacts).emergencyContact.phone;
+}
+
+/** Fills the window when the app cannot go on, and offers a restart and the emergency number. */
+export default function FailureScreen({ title, error, platform: { dialer, system } }) {
   const styles = useStyles(createStyles);
+  const phone = getEmergencyPhone(system.getLocale());
   const message = describeError(
     error,
     'Everything you saved is still on this phone. If a restart doesn’t help, update Tidemark. Don’t uninstall it, as that would erase your log.',
@@ -16,8 +28,17 @@ export default function FailureScreen({ title, error, onRestart }) {
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
       <EmptyState icon="help-buoy-outline" tone="warning" title={title} message={message}>
-        <Button label="Restart Tidemark" icon="refresh-outline" onPress={onRestart} />
+        <Button label="Restart Tidemark" icon="refresh-outline" onPress={system.restart} />
       </EmptyState>
+      <AppText variant="secondary" color="textMuted" style={styles.emergencyText}>
+        In an emergency, call Mayday on VHF channel 16, or phone for help.
+      </AppText>
+      <Button
+        label={`Dial ${phone}`}
+        icon="call"
+        variant="dangerSecondary"
+        onPress={() => dialer.open(getTelephoneUrl(phone))}
+      />
     </ScrollView>
   );
 }
@@ -25,5 +46,6 @@ export default function FailureScreen({ title, error, onRestart }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     screen: { backgroundColor: colors.background },
-    content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+    content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
+    emergencyText: { marginTop: spacing.md, textAlign: 'center' },
   });

@@ -16,15 +16,17 @@ export function isForRegion(record, regionCode) {
   return recordCodes.some((recordCode) => isWithinRegion(regionCode, recordCode));
 }
 
+/** Returns the records of `type` that ship with the app, for one region or for all. */
+export function getBundled(type, regionCode = null) {
+  const records = REFERENCE_TYPES[type].loadBundled?.() ?? [];
+  return records.filter((record) => isForRegion(record, regionCode));
+}
+
 /** Keeps one downloaded copy of each reference type, and falls back to the bundled seed. */
 export function createReferenceStore({ database, api }) {
   const changeEmitter = createEmitter();
   let pendingReplacement = Promise.resolve();
 
-  const getBundled = (type, regionCode = null) =>
-    (REFERENCE_TYPES[type].loadBundled?.() ?? []).filter((record) =>
-      isForRegion(record, regionCode),
-    );
   const getCopy = (type) =>
     database.getFirst('SELECT * FROM referenceCopies WHERE type = ?', [type]);
 

@@ -25,6 +25,16 @@ describe('failures', () => {
     expect(platform.system.restart).toHaveBeenCalled();
   });
 
+  test('the emergency number can be dialled when the log does not open', async () => {
+    const platform = createFakePlatform();
+    platform.sqlite.openDatabase = () => Promise.reject(new Error('Open failure'));
+    await launchApp(platform);
+
+    await tap('Dial 000');
+
+    expect(platform.dialer.open).toHaveBeenCalledWith('tel:000');
+  });
+
   test('a log from a newer version asks for an update', async () => {
     const { platform, services } = await launchApp();
     await services.database.execute('PRAGMA user_version = 999');
