@@ -1,4 +1,5 @@
-import { applyFieldDefaults, validateRecord } from '../../domain/recordTypes';
+import { UserError } from '../../domain/errors';
+import { applyFieldDefaults, isValidRecord, validateRecord } from '../../domain/recordTypes';
 import { createEmitter } from '../createEmitter';
 import { convertRow, readRecordsById, upsertRecords } from './tables';
 
@@ -30,6 +31,10 @@ export function createRecordStore({ database, createId, getTime = Date.now }) {
       createdAt: stored?.createdAt ?? values.createdAt ?? new Date(now).toISOString(),
       updatedAt: new Date(updatedAt).toISOString(),
     });
+    // A sync can replace a record with its tombstone while a form is editing it.
+    if (stored?.createdAt === null && !isValidRecord(type, record)) {
+      throw new UserError('This was deleted for good on another phone, so it can’t be changed.');
+    }
     validateRecord(type, record);
     return record;
   }
@@ -50,11 +55,14 @@ export function createRecordStore({ database, createId, getTime = Date.now }) {
       transaction,
       saveMany,
       save: async (type, values) => (await saveMany(type, [values]))[0],
-      removeMany: (type, ids) =>
-        saveMany(
+      async removeMany(type, ids) {
+        const storedById = await readRecordsById(transaction, type, ids);
+        const unpurgedIds = ids.filter((id) => storedById.get(id)?.createdAt !== null);
+        return saveMany(
           type,
-          ids.map((id) => ({ id, deleted: true })),
-        ),
+          unpurgedIds.map((id) => ({ id, deleted: true })),
+        );
+      },
     };
   }
 

@@ -1,5 +1,6 @@
 // Three phones write and sync under random faults. A seed fixes the whole history.
 import { createRandom, createSampleId } from '../../../dev/samples/random';
+import { UserError } from '../../../domain/errors';
 import { getFieldEntries } from '../../../domain/recordTypes';
 import { HOUR_MS } from '../../../domain/time';
 import { getErrorCode } from '../../../services/api/errors';
@@ -109,14 +110,17 @@ export async function runSimulation(server, seed, clock) {
     let record;
     if (type === 'catch') {
       const values = id ? { id, deleted: isChosen(0.25) } : createCatch({ id: createId() });
-      record = await records.save(type, { ...values, notes });
+      record = await records.save(type, { ...values, notes }).catch((error) => {
+        if (!(error instanceof UserError)) throw error;
+      });
     } else if (id && isChosen(0.4)) {
       [record] = await records.remove(type, id);
     } else {
       const photoId = await addPhoto(phone, createId(), createId());
       record = await records.get(type, photoId);
     }
-    writes.push(getSyncedFields(type, record));
+    // There is no write if a concurrent sync has just purged the record.
+    if (record) writes.push(getSyncedFields(type, record));
   }
 
   async function syncDevice(device) {
