@@ -17,8 +17,10 @@ export default function SegmentedControl({ options, value, onChange, role = 'tab
   const isCrowded = useWindowDimensions().width / Object.keys(options).length < CROWDED_WIDTH;
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
-      {Object.entries(options).map(([optionValue, optionLabel]) => {
+      {Object.entries(options).map(([optionValue, optionLabel], index) => {
         const isSelected = optionValue === value;
+        // With nothing selected, the labels would read as one line of text.
+        const hasDivider = index > 0 && !(value in options);
         return (
           <Touchable
             key={optionValue}
@@ -27,6 +29,7 @@ export default function SegmentedControl({ options, value, onChange, role = 'tab
             onPress={() => onChange(optionValue)}
             style={styles.target}
           >
+            {hasDivider && <View style={styles.divider} />}
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
                 variant={isCrowded ? 'caption' : 'label'}
@@ -61,6 +64,14 @@ const createStyles = (colors) =>
       justifyContent: 'center',
       paddingHorizontal: spacing.xs,
       borderRadius: radius.field - 1,
+    },
+    divider: {
+      position: 'absolute',
+      left: 0,
+      top: spacing.md,
+      bottom: spacing.md,
+      width: 1,
+      backgroundColor: colors.fieldBorder,
     },
     selectedSegment: { backgroundColor: colors.raised, ...shadows.card },
     label: { fontWeight: '600' },

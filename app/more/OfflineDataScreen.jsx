@@ -57,7 +57,7 @@ export default function OfflineDataScreen() {
 
   return (
     <Screen title="Offline Data">
-      <AppText color="textMuted">
+      <AppText variant="secondary" color="textMuted">
         Your catches, marks and boat records always live on this phone. These guides and maps
         {regionCode && ` for ${getRegionName(regionCode)}`} work with no signal once they are here.
       </AppText>
