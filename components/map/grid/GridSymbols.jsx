@@ -1,3 +1,4 @@
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { HEADING_ICON, MAP_STYLE } from '../../../config/map';
@@ -50,39 +51,54 @@ function HeadingArrow({ point, headingDegrees }) {
   );
 }
 
+// Memoised, so that a GPS fix or a change of focus does not render hundreds of symbols again.
+const SymbolLayer = memo(function SymbolLayer({ projection: { toScreenPoint }, symbols, onPress }) {
+  return symbols.map((symbol) => (
+    <Anchor
+      key={symbol.key}
+      point={toScreenPoint(symbol)}
+      role={onPress ? 'button' : 'img'}
+      aria-label={symbol.count > 1 ? `${symbol.count} marks` : describeMarker(symbol.marker)}
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={() => onPress?.(symbol)}
+    >
+      {symbol.count > 1 ? (
+        <View style={[styles.outline, styles.cluster]}>
+          <Text aria-hidden allowFontScaling={false} style={styles.count}>
+            {formatClusterCount(symbol.count)}
+          </Text>
+        </View>
+      ) : (
+        <MarkIcon kind={symbol.marker.kind} size={markerSize} style={styles.outline} />
+      )}
+    </Anchor>
+  ));
+});
+
 /** The grid map's markers and clusters. The position's dot is under them, and its arrow above. */
 export default function GridSymbols({
-  projection: { toScreenPoint },
+  projection,
   symbols,
   selectedMarker,
   position,
   onSymbolPress,
 }) {
+  const { toScreenPoint } = projection;
+  const onSymbolPressRef = useRef(onSymbolPress);
+  useEffect(() => {
+    onSymbolPressRef.current = onSymbolPress;
+  });
+  const handlePress = useCallback((symbol) => onSymbolPressRef.current(symbol), []);
   const headingDegrees = position ? getTravelHeading(position) : null;
   const isMoving = headingDegrees !== null;
   return (
     <>
       {position && <PositionDot point={toScreenPoint(position)} isMoving={isMoving} />}
-      {symbols.map((symbol) => (
-        <Anchor
-          key={symbol.key}
-          point={toScreenPoint(symbol)}
-          role={onSymbolPress ? 'button' : 'img'}
-          aria-label={symbol.count > 1 ? `${symbol.count} marks` : describeMarker(symbol.marker)}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={() => onSymbolPress?.(symbol)}
-        >
-          {symbol.count > 1 ? (
-            <View style={[styles.outline, styles.cluster]}>
-              <Text aria-hidden allowFontScaling={false} style={styles.count}>
-                {formatClusterCount(symbol.count)}
-              </Text>
-            </View>
-          ) : (
-            <MarkIcon kind={symbol.marker.kind} size={markerSize} style={styles.outline} />
-          )}
-        </Anchor>
-      ))}
+      <SymbolLayer
+        projection={projection}
+        symbols={symbols}
+        onPress={onSymbolPress && handlePress}
+      />
       {selectedMarker && (
         <Anchor
           point={toScreenPoint(selectedMarker)}
