@@ -1,8 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
+import NoCatchesState from '../../../components/catches/NoCatchesState';
 import SearchField from '../../../components/fields/SearchField';
 import IconButton from '../../../components/IconButton';
 import QueryState from '../../../components/QueryState';
@@ -47,23 +46,11 @@ export default function MyCatchesScreen({ navigation, route }) {
       <Screen title={title}>
         <QueryState query={countQuery}>
           {() => (
-            <EmptyState
+            <NoCatchesState
               icon="fish-outline"
               title="No catches yet"
               message="Once you log a catch, you can find it here by species, spot, method or size."
-            >
-              <Button
-                label="Log Catch"
-                icon="add-circle-outline"
-                onPress={() => navigation.navigate('CatchForm')}
-              />
-              <Button
-                label="Import Catches"
-                icon="download-outline"
-                variant="secondary"
-                onPress={() => navigation.navigate('ImportCatches')}
-              />
-            </EmptyState>
+            />
           )}
         </QueryState>
       </Screen>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import NoCatchesState from '../../../components/catches/NoCatchesState';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
@@ -90,22 +91,11 @@ export default function InsightsScreen({ navigation }) {
   function renderContent(speciesList) {
     if (speciesList.length === 0) {
       return (
-        <EmptyState
+        <NoCatchesState
           icon="stats-chart-outline"
           title="Learn what works for you"
           message="Log your catches to see your best times, tides, moons, lures and spots."
-        >
-          <Button
-            label="Log Catch"
-            icon="add-circle-outline"
-            onPress={() => navigation.navigate('CatchForm')}
-          />
-          <Button
-            label="Import Catches"
-            variant="secondary"
-            onPress={() => navigation.push('ImportCatches')}
-          />
-        </EmptyState>
+        />
       );
     }
     return (
