@@ -24,9 +24,9 @@ export const DOWNLOAD_GROUPS = [
   ['emergency-contacts'],
   // Coverage without its zones would show a green zone as open water.
   ['zone-coverage', 'zones'],
+  ['ramps'],
   ['species'],
   ['knots'],
   ['tide-stations'],
   ['coastline'],
-  ['ramps'],
 ];
