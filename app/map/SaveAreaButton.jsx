@@ -16,7 +16,6 @@ import { NAME_MAX_LENGTH } from '../../domain/recordFields';
 import { collapseWhitespace } from '../../domain/text';
 import useAreaDownload from './useAreaDownload';
 
-const TITLE = 'Save this area for offline';
 const CONTENT_LABELS = { map: 'Map only', satellite: 'Map and satellite' };
 
 function SaveAreaForm({ viewport: { bounds, center }, onSave }) {
@@ -84,9 +83,13 @@ export default function SaveAreaButton({ viewport }) {
 
   return (
     <>
-      <IconButton icon="cloud-download-outline" label={TITLE} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="cloud-download-outline"
+        label="Save this area for offline"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <Sheet title={TITLE} onClose={() => setIsOpen(false)}>
+        <Sheet title="Save for Offline" onClose={() => setIsOpen(false)}>
           <SaveAreaForm viewport={viewport} onSave={handleSave} />
         </Sheet>
       )}
