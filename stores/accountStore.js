@@ -10,7 +10,7 @@ import {
   loadRegistry,
   saveRegistry,
 } from '../services/accounts/registry';
-import { deleteAccount, revokeToken } from '../services/api/auth';
+import { deleteAccount, revokeToken, savePreferences } from '../services/api/auth';
 import { deleteLog, openLogServices } from '../services/openLogServices';
 import { startSyncEngine } from '../services/sync/syncEngine';
 
@@ -116,6 +116,7 @@ export async function createAccountStore(platform, api) {
 
       reconnectSync: async () => engine?.reconnect(),
       retrySync: async () => engine?.retry(),
+      uploadPreferences: (preferences) => savePreferences(api, registry.token, preferences),
 
       /**
        * Returns this phone's record counts, by type, for an earlier account with the same email

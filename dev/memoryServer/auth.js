@@ -50,7 +50,7 @@ export function createAuth({ getTime, onCode }) {
       const token = generateRandomId();
       const userId = users.get(email).id;
       logins.set(token, { email, userId });
-      return { token, userId, email };
+      return { token, userId, email, preferences: users.get(email).preferences ?? null };
     },
 
     /** Returns the user that `token` names, or undefined. */

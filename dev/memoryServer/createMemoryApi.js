@@ -50,6 +50,7 @@ export function createMemoryApi({ onCode, getTime = Date.now, pageSize }) {
       const bytes = new Uint8Array(await form.get('file').arrayBuffer());
       response = Response.json(storePhoto(user, form.get('id'), bytes));
     } else if (route === 'POST /auth/sign-out') auth.signOut(token);
+    else if (route === 'PUT /account/preferences') user.preferences = await request.json();
     else if (route === 'DELETE /account') auth.deleteAccount(token);
     else throw new ApiError(404, 'not_found', `There is no route ${route}.`);
     changeListeners.forEach((listener) => listener(user, token));

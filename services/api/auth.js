@@ -21,6 +21,13 @@ export async function verifyCode(api, email, code) {
   return response.data;
 }
 
+/** @param {Schemas['Preferences']} preferences */
+export async function savePreferences(api, token, preferences) {
+  const headers = createAuthorizationHeaders(token);
+  const response = await api.put('/account/preferences', preferences, { headers });
+  assertExpectedReply(response, response.status === NO_CONTENT);
+}
+
 export async function revokeToken(api, token) {
   await api.post('/auth/sign-out', {}, { headers: createAuthorizationHeaders(token) });
 }

@@ -11,7 +11,7 @@ import EmailStep from './EmailStep';
 
 /** Signs in by emailed code: the address, the code, and rarely a question about an earlier log. */
 export default function SignInScreen({ navigation }) {
-  const { account } = useStores();
+  const { account, settings } = useStores();
   const { showError, showSuccess } = useFeedback();
   const [expiredEmail] = useState(() => account.getState().email);
   const [email, setEmail] = useState(expiredEmail ?? '');
@@ -19,7 +19,12 @@ export default function SignInScreen({ navigation }) {
   const [earlierLog, setEarlierLog] = useState(null);
 
   const signingIn = useMutation({
-    mutationFn: ({ credentials, ...options }) => account.getState().signIn(credentials, options),
+    mutationFn({ credentials, ...options }) {
+      // Signing in again after an expired session leaves this phone's own preferences.
+      const isNewSignIn = account.getState().email === null;
+      if (isNewSignIn && credentials.preferences) settings.setState(credentials.preferences);
+      return account.getState().signIn(credentials, options);
+    },
     onError: (error) => showError('Not signed in', error),
   });
 

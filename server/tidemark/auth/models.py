@@ -19,6 +19,9 @@ class User(Base):
     id: Mapped[str] = mapped_column(primary_key=True, default=generate_random_id)
     email: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime]
+    # Null until a phone has sent its preferences.
+    units: Mapped[str | None]
+    region_code: Mapped[str | None]
     # Replaced by each restore from backup, which invalidates the phones' cursors.
     epoch: Mapped[str] = mapped_column(default=generate_random_id)
     # The revision of the account's most recent record change.

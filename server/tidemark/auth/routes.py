@@ -1,7 +1,7 @@
-"""Sign-in, sign-out and account deletion."""
+"""Sign-in, sign-out, preferences and account deletion."""
 
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Literal
 
 from fastapi import APIRouter, BackgroundTasks, Request
 from pydantic import AfterValidator, Field
@@ -12,6 +12,7 @@ from tidemark.auth.models import EmailCode, FailedAttempt, Login, User
 from tidemark.auth.tokens import CallerDependency, create_token
 from tidemark.database import DatabaseDependency
 from tidemark.photos.storage import delete_queued_files, queue_account_file_deletion
+from tidemark.reference.schemas import RegionCode
 from tidemark.schemas import ApiModel
 from tidemark.settings import SettingsDependency
 from tidemark.sync.notifications import NotifierDependency
@@ -31,10 +32,16 @@ class VerificationRequest(CodeRequest):
     code: str = Field(pattern=r"^[0-9]{6}$")
 
 
+class Preferences(ApiModel):
+    units: Literal["metric", "imperial"]
+    region_code: RegionCode | None
+
+
 class SignIn(ApiModel):
     token: str
     user_id: str = Field(description="Changes if the account is deleted and created again.")
     email: str = Field(description="The normalised address.")
+    preferences: Preferences | None = Field(description="Null until a phone has sent them.")
 
 
 @router.post("/auth/request-code", status_code=204)
@@ -59,7 +66,19 @@ def sign_in(
             session.add(user)
             session.flush()
         token = create_token(session, settings, user)
-    return SignIn(token=token, user_id=user.id, email=user.email)
+    preferences = Preferences.model_validate(user, from_attributes=True) if user.units else None
+    return SignIn(token=token, user_id=user.id, email=user.email, preferences=preferences)
+
+
+@router.put("/account/preferences", status_code=204)
+def save_preferences(
+    body: Preferences, caller: CallerDependency, database: DatabaseDependency
+) -> None:
+    """Store the units and region that the next phone to sign in starts with."""
+    with database.write() as session:
+        user = caller.load_user(session)
+        user.units = body.units
+        user.region_code = body.region_code
 
 
 @router.post("/auth/sign-out", status_code=204)

@@ -9,6 +9,7 @@ const EMAIL = 'angler@example.com';
 const CODE = '123456';
 
 let replies;
+let requests;
 let application;
 
 const refuseWith = (status, code, headers = {}) => ({ status, data: { code }, headers });
@@ -22,6 +23,7 @@ const setOnline = (isOnline) =>
 const saveCatch = () => runAndSettle(() => getAccount().log.records.save('catch', createCatch()));
 
 async function sendRequest(config) {
+  requests.push(config);
   const reply = replies[`${config.method} ${config.url}`] ?? refuseWith(404, 'not_found');
   const response = { headers: {}, config, ...reply };
   if (reply.status < 400) return response;
@@ -47,7 +49,9 @@ async function expireSession() {
 }
 
 beforeEach(async () => {
+  requests = [];
   replies = {
+    'put /account/preferences': { status: 204 },
     'post /auth/request-code': { status: 204 },
     'post /auth/verify': { status: 200, data: { token: 'token', userId: 'first', email: EMAIL } },
     'delete /account': { status: 204 },
@@ -64,6 +68,22 @@ describe('signing in', () => {
     await requestCode();
     await typeText('6-digit code', '123 456');
     expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+  });
+
+  test('the phone takes the account’s units and region', async () => {
+    const preferences = { units: 'imperial', regionCode: 'AU-NT' };
+    replies['post /auth/verify'].data.preferences = preferences;
+    await signIn();
+    expect(application.stores.settings.getState()).toMatchObject(preferences);
+  });
+
+  test('units changed offline reach the account on reconnect', async () => {
+    await signIn();
+    await setOnline(false);
+    await runAndSettle(() => application.stores.settings.setState({ units: 'imperial' }));
+    await setOnline(true);
+    const upload = requests.findLast(({ url }) => url === '/account/preferences');
+    expect(JSON.parse(upload.data)).toEqual({ units: 'imperial', regionCode: 'AU-QLD' });
   });
 
   test('an empty Fish home offers to sign in', async () => {

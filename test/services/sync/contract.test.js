@@ -6,7 +6,13 @@ import { WebSocket } from 'ws';
 
 import { createMemoryServer } from '../../../dev/memoryServer/createMemoryServer';
 import { getFieldEntries, RECORD_TYPES } from '../../../domain/recordTypes';
-import { deleteAccount, requestCode, revokeToken, verifyCode } from '../../../services/api/auth';
+import {
+  deleteAccount,
+  requestCode,
+  revokeToken,
+  savePreferences,
+  verifyCode,
+} from '../../../services/api/auth';
 import { createApiClient } from '../../../services/api/client';
 import { createSyncApi } from '../../../services/api/sync';
 import { createTombstone } from '../../../services/sync/mergeRecords';
@@ -110,6 +116,12 @@ describe.each([
     await requestCode(api, ` ${email.toUpperCase()}`);
     const credentials = await verifyCode(api, email.toUpperCase(), server.getCode(email));
     expect(credentials).toMatchObject({ email, userId: phone.userId });
+  });
+
+  test('a sign-in returns the preferences that another phone saved', async () => {
+    const preferences = { units: 'imperial', regionCode: 'AU-NT' };
+    await savePreferences(api, phone.token, preferences);
+    expect((await signIn()).preferences).toEqual(preferences);
   });
 
   test('an invalid email is refused', () =>
