@@ -76,7 +76,7 @@ END;
 CREATE TABLE locations (${RECORD_COLUMNS_V1},
   kind TEXT, name TEXT, lat REAL, lon REAL, notes TEXT, searchText TEXT, latBand INTEGER);
 CREATE INDEX locationsByPosition ON locations (latBand, lon, lat, kind) WHERE deleted = 0;
-CREATE INDEX locationsByName ON locations (name COLLATE NOCASE, kind, searchText) WHERE deleted = 0;
+CREATE INDEX locationsByName ON locations (name COLLATE NOCASE, kind) WHERE deleted = 0;
 CREATE INDEX locationsByKind ON locations (kind, name COLLATE NOCASE) WHERE deleted = 0;
 
 CREATE TABLE moorings (${RECORD_COLUMNS_V1}, locationId TEXT, type TEXT, depthM REAL);
