@@ -13,6 +13,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 const formattersByTimeZone = new Map();
+let lastReading = null;
 
 // The options are limited to those that Hermes supports on both platforms.
 function createFormatter(timeZone) {
@@ -48,11 +49,20 @@ function resolveTimeZone(timeZone) {
  * Reads the wall clock of `timeZone`. `formatInTimeZone` of date-fns-tz is unsuitable: it passes
  * through the device's zone, so it is an hour off inside the device's own daylight-saving gap.
  */
-function getWallClockFields(time, timeZone) {
+function readWallClock(time, timeZone) {
   const text = formattersByTimeZone.get(resolveTimeZone(timeZone)).format(new Date(time));
   const [month, day, year, hour, minute] = text.match(/\d+/g);
   // With `hour12: false`, the first hour of a day is formatted as 24.
   return { year, month, day, hour: hour === '24' ? '00' : hour.padStart(2, '0'), minute };
+}
+
+// Intl is slow, and a date and a clock time are usually requested together.
+function getWallClockFields(time, timeZone) {
+  const epochMs = new Date(time).getTime();
+  if (lastReading?.epochMs !== epochMs || lastReading.timeZone !== timeZone) {
+    lastReading = { epochMs, timeZone, fields: readWallClock(epochMs, timeZone) };
+  }
+  return lastReading.fields;
 }
 
 /** Returns the IANA time zone at `{ lat, lon }`, without a network. */

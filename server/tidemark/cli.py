@@ -1,5 +1,6 @@
 """The `python -m tidemark` commands."""
 
+import gc
 import json
 import secrets
 from collections.abc import Iterator
@@ -50,9 +51,11 @@ def run_server(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the API until interrupted."""
     settings = load_settings()
     configure_logging()
-    uvicorn.run(
-        create_app(settings), host=host, port=port, log_config=None, ws_max_size=MAX_MESSAGE_BYTES
-    )
+    app = create_app(settings)
+    # Otherwise each page of records starts collections that walk every imported module.
+    gc.freeze()
+    gc.set_threshold(50_000)
+    uvicorn.run(app, host=host, port=port, log_config=None, ws_max_size=MAX_MESSAGE_BYTES)
 
 
 @contextmanager

@@ -53,6 +53,7 @@ def configure_connection(connection: sqlite3.Connection, _record: object) -> Non
     connection.execute("PRAGMA journal_mode = WAL")
     # FULL syncs the log at each commit, so an acknowledged write survives a power failure.
     connection.execute("PRAGMA synchronous = FULL")
+    connection.execute("PRAGMA cache_size = -16000")
     connection.execute("PRAGMA foreign_keys = ON")
     # Purged records and deleted accounts must not remain readable in free pages.
     connection.execute("PRAGMA secure_delete = ON")

@@ -74,6 +74,8 @@ export async function openDatabase(sqlite, name, migrations) {
     await database.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
     // A bulk write touches every index, which the default cache of 2 MB cannot hold.
     await database.execute('PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY');
+    // A bulk write rewrites the same index pages many times, so checkpoints are 32 MB apart.
+    await database.execute('PRAGMA wal_autocheckpoint = 8000; PRAGMA journal_size_limit = 0');
     await applyMigrations(database, migrations);
   } catch (error) {
     await database.close();

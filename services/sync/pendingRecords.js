@@ -24,7 +24,9 @@ async function updateAllTables(queries, assignments, condition, parameters) {
 const createIdList = (records) => JSON.stringify(records.map(({ id }) => id));
 
 function getTextLength(row) {
-  return Object.values(row).reduce((length, value) => length + (value?.length ?? 0), 0);
+  let length = 0;
+  for (const name in row) if (typeof row[name] === 'string') length += row[name].length;
+  return length;
 }
 
 /** Returns the number of records of each type that the next sync would push. */
