@@ -13,39 +13,48 @@ const CURVE_STEP_MS = CURVE_STEP_SECONDS * 1000;
 const STAND_MARGIN_MS = 30 * MINUTE_MS;
 // The first span holds the next extreme of a semidiurnal tide; the second, of any tide.
 const SEARCH_SPANS_MS = [8 * HOUR_MS, 48 * HOUR_MS];
+// Long enough to hold an extreme of a diurnal tide after a subordinate station's time offset.
+const SUBORDINATE_PADDING_MS = 36 * HOUR_MS;
 
-function createPredictor(station) {
-  return createTidePredictor(station.constituents, {
+/**
+ * Predicts the curve of the constituents of `station`, without its offsets. The predictor's
+ * `offsets` option and `getExtremesPrediction` must not be used: both run a bisection loop that
+ * Hermes miscompiles, which moves each extreme by minutes on a phone.
+ */
+function predictReferenceCurve(station, startMs, endMs) {
+  const predictor = createTidePredictor(station.constituents, {
     offset: station.datumOffsetM,
     nodeCorrections: 'schureman',
-    // The default threshold removes single extremes, which leaves two highs or two lows in a row.
-    prominenceThreshold: 0,
   });
+  return predictor
+    .getTimelinePrediction({
+      start: new Date(startMs),
+      end: new Date(endMs),
+      timeFidelity: CURVE_STEP_SECONDS,
+    })
+    .map(({ time, level }) => ({ time, heightM: level }));
 }
 
-/** Returns the vertex of the parabola through three consecutive points of a predicted timeline. */
+/** Returns the vertex of the parabola through three consecutive points of a curve. */
 function interpolateExtreme(previous, point, next) {
-  const slope = (next.level - previous.level) / 2;
-  const curvature = next.level - 2 * point.level + previous.level;
+  const slope = (next.heightM - previous.heightM) / 2;
+  const curvature = next.heightM - 2 * point.heightM + previous.heightM;
   const stepOffset = -slope / curvature;
   return {
     time: new Date(point.time.getTime() + stepOffset * CURVE_STEP_MS),
-    heightM: point.level + (slope * stepOffset) / 2,
+    heightM: point.heightM + (slope * stepOffset) / 2,
     type: curvature < 0 ? 'high' : 'low',
   };
 }
 
-/**
- * Returns the turning points of `timeline`. The predictor's `getExtremesPrediction` is not used:
- * Hermes miscompiles its bisection loop, which moves each extreme by minutes on a phone.
- */
-function findExtremes(timeline) {
+/** Returns the turning points of `curve`. */
+function findExtremes(curve) {
   const extremes = [];
-  for (let index = 1; index < timeline.length - 1; index += 1) {
-    const wasRising = timeline[index].level > timeline[index - 1].level;
-    const isRising = timeline[index + 1].level > timeline[index].level;
+  for (let index = 1; index < curve.length - 1; index += 1) {
+    const wasRising = curve[index].heightM > curve[index - 1].heightM;
+    const isRising = curve[index + 1].heightM > curve[index].heightM;
     if (wasRising !== isRising) {
-      extremes.push(interpolateExtreme(...timeline.slice(index - 1, index + 2)));
+      extremes.push(interpolateExtreme(...curve.slice(index - 1, index + 2)));
     }
   }
   return extremes;
@@ -74,14 +83,52 @@ export function predictTideExtremes(station, startTime, endTime) {
   const { high = 0, low = 0 } = station.offsets?.time ?? {};
   const paddingMs = Math.max(Math.abs(high), Math.abs(low)) * MINUTE_MS + CURVE_STEP_MS;
 
-  const timeline = createPredictor(station).getTimelinePrediction({
-    start: new Date(startMs - paddingMs),
-    end: new Date(endMs + paddingMs),
-    timeFidelity: CURVE_STEP_SECONDS,
-  });
-  return findExtremes(timeline)
+  return findExtremes(predictReferenceCurve(station, startMs - paddingMs, endMs + paddingMs))
     .map((extreme) => (station.offsets ? applyOffsets(extreme, station.offsets) : extreme))
     .filter(({ time }) => time >= startMs && time < endMs);
+}
+
+/** Maps `value` linearly from the range `[fromStart, fromEnd]` to `[toStart, toEnd]`. */
+function rescaleValue(value, [fromStart, fromEnd], [toStart, toEnd]) {
+  return toStart + ((value - fromStart) / (fromEnd - fromStart)) * (toEnd - toStart);
+}
+
+/**
+ * Predicts the curve of a station with `offsets`: each rise and fall of the reference curve is
+ * stretched, in time and in height, to end at the subordinate station's extremes.
+ */
+function predictSubordinateCurve(station, startMs, endMs) {
+  const referenceCurve = predictReferenceCurve(
+    station,
+    startMs - SUBORDINATE_PADDING_MS,
+    endMs + SUBORDINATE_PADDING_MS,
+  );
+  const referenceExtremes = findExtremes(referenceCurve);
+  const extremes = referenceExtremes.map((extreme) => applyOffsets(extreme, station.offsets));
+
+  function predictHeight(time) {
+    const nextIndex = extremes.findIndex((extreme) => extreme.time > time);
+    // A level that never turns has no extremes to apply the offsets to.
+    if (nextIndex < 1) return interpolateTideHeight(referenceCurve, time);
+    const getRange = (points, key) => [
+      Number(points[nextIndex - 1][key]),
+      Number(points[nextIndex][key]),
+    ];
+    const referenceTimeMs = rescaleValue(
+      time.getTime(),
+      getRange(extremes, 'time'),
+      getRange(referenceExtremes, 'time'),
+    );
+    return rescaleValue(
+      interpolateTideHeight(referenceCurve, referenceTimeMs),
+      getRange(referenceExtremes, 'heightM'),
+      getRange(extremes, 'heightM'),
+    );
+  }
+
+  return referenceCurve
+    .filter(({ time }) => time > startMs - CURVE_STEP_MS && time < endMs + CURVE_STEP_MS)
+    .map(({ time }) => ({ time, heightM: predictHeight(time) }));
 }
 
 /**
@@ -89,14 +136,8 @@ export function predictTideExtremes(station, startTime, endTime) {
  * @returns {{ time: Date, heightM: number }[]}
  */
 export function predictTideCurve(station, startTime, endTime) {
-  return createPredictor(station)
-    .getTimelinePrediction({
-      start: startTime,
-      end: endTime,
-      timeFidelity: CURVE_STEP_SECONDS,
-      offsets: station.offsets,
-    })
-    .map(({ time, level }) => ({ time, heightM: level }));
+  const predictCurve = station.offsets ? predictSubordinateCurve : predictReferenceCurve;
+  return predictCurve(station, startTime.getTime(), endTime.getTime());
 }
 
 /** Returns the height on `curve` at `time`, interpolated linearly, or null outside the curve. */

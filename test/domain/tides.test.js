@@ -98,6 +98,53 @@ test('the curve passes through the extremes', () => {
   }
 });
 
+describe('the curve of a subordinate station', () => {
+  const RATIO_OFFSETS = {
+    time: { high: 95, low: -40 },
+    height: { type: 'ratio', high: 0.8, low: 1.1 },
+  };
+  const FIXED_OFFSETS = {
+    time: { high: -200, low: -170 },
+    height: { type: 'fixed', high: 0.3, low: -0.1 },
+  };
+
+  test.each([
+    ['Brisbane Bar', RATIO_OFFSETS],
+    ['Brisbane Bar', FIXED_OFFSETS],
+    ['Karumba', RATIO_OFFSETS],
+  ])('matches the predictor’s own, to 5 mm, from %s (case %#)', (name, offsets) => {
+    const station = { ...findStation(name), offsets };
+    const expected = createTidePredictor(station.constituents, {
+      offset: station.datumOffsetM,
+      nodeCorrections: 'schureman',
+    }).getTimelinePrediction({ start: START, end: END, timeFidelity: 900, offsets });
+
+    const curve = predictTideCurve(station, START, END);
+
+    expect(curve).toEqual(
+      expected.map(({ time, level }) => ({ time, heightM: expect.closeTo(level) })),
+    );
+  });
+
+  test('passes through the station’s extremes', () => {
+    const station = { ...BRISBANE_BAR, offsets: RATIO_OFFSETS };
+
+    const curve = predictTideCurve(station, START, END);
+
+    for (const { time, heightM } of predictTideExtremes(station, START, END)) {
+      expect(interpolateTideHeight(curve, time)).toBeCloseTo(heightM);
+    }
+  });
+
+  test('is the datum offset if the level never turns', () => {
+    const station = { constituents: [], datumOffsetM: 1.2, offsets: RATIO_OFFSETS };
+
+    const heights = predictTideCurve(station, START, END).map(({ heightM }) => heightM);
+
+    expect(new Set(heights)).toEqual(new Set([1.2]));
+  });
+});
+
 test('the curve has no height outside its range', () => {
   const curve = predictTideCurve(BRISBANE_BAR, START, END);
 
