@@ -1,5 +1,6 @@
 import { CircleLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { useMemo, useRef } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 
 import { MAP_STYLE } from '../../config/map';
 import { CLUSTER_COLOR, MARKER_FOREGROUND_COLOR, MARKER_KINDS } from '../../config/markKinds';
@@ -22,7 +23,11 @@ const KIND_COLOR = [
   ...Object.entries(MARKER_KINDS).flatMap(([kind, { color }]) => [kind, color]),
   CLUSTER_COLOR,
 ];
-const HITBOX = { width: 48, height: 48 };
+// A press hits any disc that the hitbox touches, so a larger one would also hit the next marker.
+const HITBOX_POINTS = 16;
+// The SDK reads the hitbox in points on iOS, and in pixels on Android.
+const HITBOX_SIZE = HITBOX_POINTS * (Platform.OS === 'android' ? PixelRatio.get() : 1);
+const HITBOX = { width: HITBOX_SIZE, height: HITBOX_SIZE };
 
 const createDiscStyle = (circleColor, size) => ({
   circleColor,
@@ -114,7 +119,7 @@ export function SelectedMarkerLayers({ marker, onMarkerPress }) {
       id="tidemark-selection"
       shape={createFeatureCollection(createMarkerFeatures(marker ? [marker] : []))}
       hitbox={HITBOX}
-      onPress={() => onMarkerPress?.(marker)}
+      onPress={() => marker && onMarkerPress?.(marker)}
     >
       <CircleLayer
         id="tidemark-selection-disc"

@@ -10,6 +10,7 @@ import { STYLE_URLS } from './sdk';
 
 // Mapbox stores tiles in packs of zoom levels, one of which ends at 14. Deeper zooms are overscaled.
 const MAX_SAVED_ZOOM = 14;
+const START_TIMEOUT_MS = 60_000;
 
 /**
  * An area is several packs: one for each style, so that it works in both themes, and for each
@@ -36,30 +37,59 @@ function listPackOptions({ id, name, createdAt, includesSatellite, bounds: areaB
     }));
 }
 
-const isComplete = (status) => status.state === OfflinePackDownloadState.Complete;
+// The SDK's state is Complete whenever the two resource counts are equal, also while both are 0.
+const isComplete = (status) =>
+  status?.state === OfflinePackDownloadState.Complete && status.requiredResourceCount > 0;
+
+/** Returns the status of `pack`, or null if it is missing or failed before anything was stored. */
+async function getPackStatus(pack) {
+  return pack ? pack.status().catch(() => null) : null;
+}
+
+const isPackComplete = async (name) =>
+  isComplete(await getPackStatus(await offlineManager.getPack(name)));
 
 function downloadPack(options, onProgress) {
+  const { name } = options;
+  let startTimer;
   return new Promise((resolve, reject) => {
-    const handleProgress = (_, status) => {
-      onProgress((status.percentage || 0) / 100);
-      if (isComplete(status)) {
-        resolve();
+    function handleError(_, { message }) {
+      reject(new Error(`Offline pack ${name} failed: ${message}`));
+    }
+
+    function handleProgress(_, status) {
+      if (status.requiredResourceCount === 0) {
+        // The SDK takes this event for completion, and removes both listeners after this call.
+        queueMicrotask(() => offlineManager.subscribe(name, handleProgress, handleError));
+        return;
       }
-    };
-    const handleError = (_, error) => {
-      offlineManager.unsubscribe(options.name);
-      reject(new Error(`Offline pack ${options.name} failed: ${error.message}`));
-    };
+      clearTimeout(startTimer);
+      onProgress(status.percentage / 100);
+      if (isComplete(status)) resolve();
+    }
+
+    // The SDK drops the events of a pack that ends before `createPack` resolves.
+    function handleStartTimeout() {
+      isPackComplete(name).then((isDone) => {
+        if (isDone) resolve();
+        else reject(new Error(`Offline pack ${name} did not start in ${START_TIMEOUT_MS} ms`));
+      }, reject);
+    }
+
+    startTimer = setTimeout(handleStartTimeout, START_TIMEOUT_MS);
     offlineManager.createPack(options, handleProgress, handleError).catch(reject);
+  }).finally(() => {
+    clearTimeout(startTimer);
+    offlineManager.unsubscribe(name);
   });
 }
 
 async function describeArea(area, packs) {
-  const statuses = await Promise.all(packs.map((pack) => pack.status()));
+  const statuses = await Promise.all(packs.map(getPackStatus));
   return {
     ...area,
     isComplete: statuses.filter(isComplete).length === listPackOptions(area).length,
-    sizeBytes: statuses.reduce((total, status) => total + (status.completedResourceSize ?? 0), 0),
+    sizeBytes: statuses.reduce((total, status) => total + (status?.completedResourceSize ?? 0), 0),
   };
 }
 
@@ -89,8 +119,7 @@ export function createOfflineAreas(initializeSdk) {
     await initializeSdk();
     const packOptions = listPackOptions(area);
     for (const [index, options] of packOptions.entries()) {
-      const pack = await offlineManager.getPack(options.name);
-      if (!pack || !isComplete(await pack.status())) {
+      if (!(await isPackComplete(options.name))) {
         await offlineManager.deletePack(options.name);
         await downloadPack(options, (fraction) =>
           onProgress((index + fraction) / packOptions.length),

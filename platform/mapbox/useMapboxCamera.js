@@ -19,13 +19,19 @@ export default function useMapboxCamera({ camera, size, padding, onViewportChang
   const [viewport, setViewport] = useState(() =>
     createViewport(resolveCamera(camera, size, { padding }), size, false),
   );
-  const [initialSettings] = useState(() => toCameraSettings(viewport));
+  const [initialSettings, setInitialSettings] = useState(() => toCameraSettings(viewport));
   const cameraRef = useRef(null);
   const appliedCameraRef = useRef(camera);
   const settleTimerRef = useRef(null);
   const isUserGestureRef = useRef(false);
 
   function moveTo(view, isUserMove) {
+    // Mapbox's MapView mounts its children, the camera among them, only after its first layout.
+    if (!cameraRef.current) {
+      setInitialSettings(toCameraSettings(view));
+      setViewport(createViewport(view, size, false));
+      return;
+    }
     isUserGestureRef.current = isUserMove;
     cameraRef.current.setCamera({
       ...toCameraSettings(view),

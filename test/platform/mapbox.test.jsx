@@ -1,7 +1,9 @@
 import { offlineManager, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { PixelRatio, Platform } from 'react-native';
 
+import { MAP_STYLE } from '../../config/map';
 import { createQueryClient } from '../../context/queries';
 import { createMapboxMaps } from '../../platform/mapbox';
 import { createMapProps } from '../support/createMapProps';
@@ -11,6 +13,11 @@ jest.mock('@rnmapbox/maps', () => {
   const componentNames =
     'Camera CircleLayer FillLayer Images LineLayer MapView ShapeSource SymbolLayer';
   const packs = new Map();
+  const listeners = new Map();
+  function emitProgress(name, status) {
+    listeners.get(name)?.onProgress(null, status);
+    if (status.state === 'complete') listeners.delete(name);
+  }
   return {
     ...Object.fromEntries(componentNames.split(' ').map((name) => [name, name])),
     setAccessToken: jest.fn(async () => {}),
@@ -21,12 +28,11 @@ jest.mock('@rnmapbox/maps', () => {
       getPacks: async () => [...packs.values()],
       getPack: async (name) => packs.get(name),
       deletePack: async (name) => packs.delete(name),
-      unsubscribe: () => {},
-      createPack: jest.fn(async (options, onProgress) => {
-        const status = { state: 'complete', percentage: 100, completedResourceSize: 1000 };
-        packs.set(options.name, { ...options, status: async () => status });
-        onProgress(null, status);
-      }),
+      subscribe: (name, onProgress, onError) => listeners.set(name, { onProgress, onError }),
+      unsubscribe: (name) => listeners.delete(name),
+      emitProgress,
+      emitError: (name, message) => listeners.get(name)?.onError(null, { message }),
+      createPack: jest.fn(),
     },
   };
 });
@@ -45,18 +51,21 @@ const getMap = () => screen.UNSAFE_getByType('MapView');
 const getSource = (name) => screen.UNSAFE_getByProps({ id: `tidemark-${name}` });
 const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
-async function renderMap(overrides) {
+/** Renders the map. `hasLayout: false` leaves the camera unmounted, as the SDK does at first. */
+async function renderMap(overrides, { hasLayout = true } = {}) {
   const { MapView } = createMapboxMaps('pk.test');
   const props = createMapProps(overrides);
-  render(
-    <QueryClientProvider client={createQueryClient()}>
-      <MapView {...props} />
-    </QueryClientProvider>,
-    { createNodeMock: () => nativeMethods },
-  );
+  const queryClient = createQueryClient();
+  render(<MapView {...props} />, {
+    wrapper: ({ children }) => (
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    ),
+    createNodeMock: () => (hasLayout ? nativeMethods : null),
+  });
   await advanceTime(0);
   await advanceTime(0);
-  return props;
+  const setCamera = (camera) => screen.rerender(<MapView {...props} camera={camera} />);
+  return { ...props, setCamera };
 }
 
 beforeEach(() => {
@@ -140,6 +149,36 @@ describe('the map', () => {
     ]);
   });
 
+  test('a new camera moves the map', async () => {
+    const { setCamera } = await renderMap();
+
+    setCamera({ center: { lat: -16.9, lon: 145.8 }, zoom: 9 });
+
+    expect(nativeMethods.setCamera.mock.calls).toMatchObject([
+      [{ centerCoordinate: [expect.closeTo(145.8), expect.closeTo(-16.9)], zoomLevel: 9 }],
+    ]);
+  });
+
+  test('a camera that arrives before the first layout is where the map opens', async () => {
+    const { setCamera } = await renderMap({}, { hasLayout: false });
+
+    setCamera({ center: { lat: -16.9, lon: 145.8 }, zoom: 9 });
+
+    expect(screen.UNSAFE_getByType('Camera').props.defaultSettings).toEqual({
+      centerCoordinate: [expect.closeTo(145.8), expect.closeTo(-16.9)],
+      zoomLevel: 9,
+    });
+  });
+
+  test('a marker’s target is 48 points wide', async () => {
+    await renderMap();
+    const hitboxUnitsPerPoint = Platform.OS === 'android' ? PixelRatio.get() : 1;
+
+    const hitboxPoints = getSource('markers').props.hitbox.width / hitboxUnitsPerPoint;
+
+    expect(MAP_STYLE.markerSize + hitboxPoints).toBe(48);
+  });
+
   test('a press on a marker selects it', async () => {
     const props = await renderMap({ markers: [MARKER] });
     const source = getSource('markers');
@@ -182,7 +221,36 @@ describe('offline areas', () => {
     includesSatellite: false,
     bounds: { minLat: -27.5, maxLat: -27.3, minLon: 153.1, maxLon: 153.4 },
   };
+  const COMPLETE_STATUS = {
+    state: 'complete',
+    percentage: 100,
+    requiredResourceCount: 4,
+    completedResourceSize: 1000,
+  };
+  // What the SDK reports before it has counted a pack's resources.
+  const UNCOUNTED_STATUS = { state: 'complete', percentage: NaN, requiredResourceCount: 0 };
   const { offlineAreas } = createMapboxMaps('pk.test');
+
+  /** Returns a `createPack` whose pack has `getStatus` and sends no event by itself. */
+  const createSilentPack = (getStatus) => async (options, onProgress, onError) => {
+    offlineManager.packs.set(options.name, { ...options, status: getStatus });
+    offlineManager.subscribe(options.name, onProgress, onError);
+  };
+
+  /** Starts a download whose first pack is silent. Its `result` resolves to the error, if any. */
+  async function startSilentDownload(getStatus) {
+    offlineManager.createPack.mockImplementationOnce(createSilentPack(getStatus));
+    const result = offlineAreas.downloadArea(AREA, jest.fn()).catch((error) => error);
+    await jest.advanceTimersByTimeAsync(0);
+    return { result };
+  }
+
+  beforeEach(() => {
+    offlineManager.createPack.mockImplementation(async (options, ...listeners) => {
+      await createSilentPack(async () => COMPLETE_STATUS)(options, ...listeners);
+      offlineManager.emitProgress(options.name, COMPLETE_STATUS);
+    });
+  });
 
   test('the packs of both themes are listed as one area', async () => {
     const onProgress = jest.fn();
@@ -228,6 +296,50 @@ describe('offline areas', () => {
     );
 
     await expect(offlineAreas.downloadArea(AREA, jest.fn())).rejects.toThrow('Tile limit exceeded');
+  });
+
+  test('an error after an event with no resources counted still rejects the download', async () => {
+    const { result } = await startSilentDownload(async () => UNCOUNTED_STATUS);
+
+    offlineManager.emitProgress('area-0', UNCOUNTED_STATUS);
+    await jest.advanceTimersByTimeAsync(0);
+    offlineManager.emitError('area-0', 'No connection');
+
+    expect((await result)?.message).toContain('No connection');
+  });
+
+  test('a stored pack with no resources counted leaves its area incomplete', async () => {
+    await offlineAreas.downloadArea(AREA, jest.fn());
+    offlineManager.packs.get('area-1').status = async () => UNCOUNTED_STATUS;
+
+    expect(await offlineAreas.listAreas()).toMatchObject([{ isComplete: false }]);
+  });
+
+  test('a pack that never starts rejects the download', async () => {
+    const { result } = await startSilentDownload(async () => UNCOUNTED_STATUS);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect((await result)?.message).toContain('did not start');
+  });
+
+  test('a pack that completes with no event does not stop the download', async () => {
+    const { result } = await startSilentDownload(async () => COMPLETE_STATUS);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(await result).toBeUndefined();
+  });
+
+  test('a pack that failed before anything was stored can be resumed', async () => {
+    const { result } = await startSilentDownload(() => Promise.reject(new Error('No region')));
+    offlineManager.emitError('area-0', 'No connection');
+    await result;
+    const [storedArea] = await offlineAreas.listAreas();
+
+    await offlineAreas.downloadArea(storedArea, jest.fn());
+
+    expect(await offlineAreas.listAreas()).toMatchObject([{ isComplete: true }]);
   });
 
   test('deleting an area deletes every pack', async () => {
