@@ -12,6 +12,8 @@ import { PAGES, TABS } from './routes';
 
 const TAB_BAR_HEIGHT = 56;
 const BADGE_SIZE = 10;
+// On iOS 26 a swipe anywhere on a page goes back by default, which conflicts with panning a map.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
@@ -20,8 +22,7 @@ function TabStack({ route }) {
   const isCurrentTab = useNavigationState(({ routes, index }) => routes[index].key === route.key);
   return (
     <QueriesEnabledContext value={isCurrentTab}>
-      {' '}
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name={`${name}Home`} getComponent={loadHomeScreen} />
         {Object.entries(PAGES).map(([pageName, loadScreen]) => (
           <Stack.Screen key={pageName} name={pageName} getComponent={loadScreen} />
