@@ -7,10 +7,9 @@ import {
   createRuleSchema,
   createTextSchema,
   findFutureTimeError,
-  findNumberError,
 } from './formSchemas';
 import { getMoon, getTypicalIllumination } from './moon';
-import { formatDecimal, parseDecimal } from './numbers';
+import { findNumberError, formatDecimal, parseDecimal } from './numbers';
 import { createPositionInput, resolvePositionInput } from './positionInput';
 import { RECORD_FIELDS } from './recordTypes';
 import { collapseWhitespace } from './text';

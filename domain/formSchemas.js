@@ -1,11 +1,9 @@
 import { mixed, string } from 'yup';
 
-import { describeDecimalError, parseDecimal } from './numbers';
+import { findNumberError } from './numbers';
 import { resolvePositionInput } from './positionInput';
 import { formatNumber } from './text';
-import { MINUTE_MS } from './time';
-
-export const MAX_FUTURE_MS = 5 * MINUTE_MS;
+import { MAX_FUTURE_MS } from './time';
 
 /** Returns a yup schema that fails with the message that `findError(value, formValues)` returns. */
 export function createRuleSchema(findError) {
@@ -24,22 +22,6 @@ export function createTextSchema(label, { maxLength, isRequired }) {
     .trim()
     .max(maxLength, `${label} can have at most ${formatNumber(maxLength)} characters`);
   return isRequired ? schema.required(`${label} is required`) : schema;
-}
-
-/**
- * Returns the user's message for a typed number that is invalid, or null.
- * @param {string} text
- * @param {{ label: string, min: number, max: number, unit?: string, isInteger?: boolean,
- *   isRequired?: boolean }} rule Limits in the unit that the user types.
- */
-export function findNumberError(text, { label, min, max, unit, isInteger, isRequired }) {
-  if (text.trim() === '') return isRequired ? `${label} is required` : null;
-  const value = parseDecimal(text);
-  if (value === null) return describeDecimalError(text, label);
-  if (isInteger && !Number.isInteger(value)) return `${label} must be a whole number`;
-  if (value >= min && value <= max) return null;
-  const range = `${formatNumber(min)} and ${formatNumber(max)}`;
-  return `${label} must be between ${range}${unit ? ` ${unit}` : ''}`;
 }
 
 /** Returns the yup schema of a typed number. The validated value stays text. */

@@ -1,5 +1,4 @@
-import { findNumberError } from './formSchemas';
-import { formatDecimal, parseDecimal } from './numbers';
+import { findNumberError, formatDecimal, parseDecimal } from './numbers';
 
 /**
  * @typedef {object} FuelUnit

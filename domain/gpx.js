@@ -1,6 +1,5 @@
-import sax from 'sax';
-
 import { InvalidFileError } from './transfer/errors';
+import { loadXmlLibrary } from './transfer/libraries';
 
 /**
  * @typedef {object} GpxPoint
@@ -78,7 +77,7 @@ function addPoint(document, { listName, attributes, texts, lineNumber }) {
  */
 export function createGpxParser() {
   const document = { waypoints: [], routePoints: [], trackPointCount: 0, invalidPoints: [] };
-  const parser = sax.parser(true);
+  const parser = loadXmlLibrary().parser(true);
   let hasRoot = false;
   let depth = 0;
   let point = null;

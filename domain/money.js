@@ -1,5 +1,4 @@
-import { findNumberError } from './formSchemas';
-import { parseDecimal } from './numbers';
+import { findNumberError, parseDecimal } from './numbers';
 import { RECORD_FIELDS } from './recordTypes';
 import { REGIONS } from './regions';
 

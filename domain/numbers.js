@@ -1,3 +1,5 @@
+import { formatNumber } from './text';
+
 // The Unicode minus, and the dashes that keyboards and documents substitute for a hyphen.
 const MINUS_SIGNS = /[\u2010-\u2015\u2212]/g;
 const UNGROUPED_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
@@ -48,6 +50,22 @@ export function describeDecimalError(text, label) {
   const asInteger = normalizedText.replace(',', '');
   const asFraction = normalizedText.replace(',', '.');
   return `${label} ${normalizedText} could mean ${asInteger} or ${asFraction}. Type one of those.`;
+}
+
+/**
+ * Returns the user's message for a typed number that is invalid, or null.
+ * @param {string} text
+ * @param {{ label: string, min: number, max: number, unit?: string, isInteger?: boolean,
+ *   isRequired?: boolean }} rule Limits in the unit that the user types.
+ */
+export function findNumberError(text, { label, min, max, unit, isInteger, isRequired }) {
+  if (text.trim() === '') return isRequired ? `${label} is required` : null;
+  const value = parseDecimal(text);
+  if (value === null) return describeDecimalError(text, label);
+  if (isInteger && !Number.isInteger(value)) return `${label} must be a whole number`;
+  if (value >= min && value <= max) return null;
+  const range = `${formatNumber(min)} and ${formatNumber(max)}`;
+  return `${label} must be between ${range}${unit ? ` ${unit}` : ''}`;
 }
 
 /** Formats `value` with no trailing zeros and no grouping, so that `parseDecimal` reads it back. */

@@ -1,6 +1,5 @@
-import { findNumberError } from './formSchemas';
 import { findVolumeError, parseLitres } from './fuelUnits';
-import { parseDecimal } from './numbers';
+import { findNumberError, parseDecimal } from './numbers';
 import { RECORD_FIELDS } from './recordTypes';
 import { formatNumber } from './text';
 

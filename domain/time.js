@@ -11,6 +11,8 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+/** How far ahead of the phone's clock a record's time may be. */
+export const MAX_FUTURE_MS = 5 * MINUTE_MS;
 
 const formattersByTimeZone = new Map();
 let lastReading = null;

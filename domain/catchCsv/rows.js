@@ -1,11 +1,10 @@
 import { getDateOnlyCaughtAt } from '../catchTime';
 import { parseCoordinates, parseLatitude, parseLongitude } from '../coordinates';
-import { MAX_FUTURE_MS } from '../formSchemas';
 import { getMoon, getTypicalIllumination, MOON_PHASES } from '../moon';
 import { parseDecimal } from '../numbers';
 import { RECORD_FIELDS } from '../recordTypes';
 import { collapseWhitespace } from '../text';
-import { getLocalDate, getTimeZone, isKnownTimeZone } from '../time';
+import { getLocalDate, getTimeZone, isKnownTimeZone, MAX_FUTURE_MS } from '../time';
 import { CSV_FIELDS } from './columns';
 import { parseDateCell, parseTimeCell, resolveTime } from './dates';
 import { parseMeasurement } from './measurements';

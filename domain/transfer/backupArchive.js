@@ -1,6 +1,5 @@
-import { strFromU8, strToU8, Zip, ZipPassThrough } from 'fflate';
-
 import { InvalidFileError } from './errors';
+import { loadZipLibrary } from './libraries';
 import { openZip, ZipError } from './zipReader';
 
 // docs/formats.md describes the layout.
@@ -26,6 +25,7 @@ function getPhotoPath(photoId) {
  * only one entry is in memory at a time.
  */
 export function createBackupWriter(writeBytes) {
+  const { strToU8, Zip, ZipPassThrough } = loadZipLibrary();
   const pages = [];
   const photoIds = [];
   const zip = new Zip((error, bytes) => {
@@ -87,6 +87,7 @@ function validateManifest(manifest) {
  * @param {import('./zipReader').ByteSource} source
  */
 export function openBackup(source) {
+  const { strFromU8 } = loadZipLibrary();
   const zip = translateErrors(() => openZip(source, MAX_ENTRY_SIZE));
   const readJson = (path) => translateErrors(() => JSON.parse(strFromU8(zip.read(path))));
   const manifest = zip.has(MANIFEST_PATH) ? readJson(MANIFEST_PATH) : null;

@@ -1,6 +1,5 @@
-import Papa from 'papaparse';
-
 import { InvalidFileError } from './errors';
+import { loadCsvLibrary } from './libraries';
 
 // Excel reads a CSV file as UTF-8 only if it starts with a byte-order mark.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -11,7 +10,8 @@ const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 const CHUNK_LENGTH = 64 * 1024;
 
 function formatLines(rows) {
-  return rows.length === 0 ? '' : `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+  if (rows.length === 0) return '';
+  return `${loadCsvLibrary().unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
 /**
@@ -34,7 +34,7 @@ function cleanCell(cell) {
 
 /** Parses the first `rowCount` rows of `text`, ignoring quoting errors. */
 export function previewCsvRows(text, delimiter, rowCount) {
-  const { data } = Papa.parse(text.slice(0, CHUNK_LENGTH), {
+  const { data } = loadCsvLibrary().parse(text.slice(0, CHUNK_LENGTH), {
     delimiter,
     newline: '\n',
     preview: rowCount,
@@ -50,7 +50,7 @@ export function previewCsvRows(text, delimiter, rowCount) {
 export function parseCsvRows(text, delimiter, reportProgress) {
   const rows = [];
   return new Promise((resolve, reject) => {
-    Papa.parse(text, {
+    loadCsvLibrary().parse(text, {
       delimiter,
       newline: '\n',
       chunkSize: CHUNK_LENGTH,

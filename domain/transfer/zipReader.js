@@ -1,4 +1,4 @@
-import { inflateSync, strFromU8, ZipPassThrough } from 'fflate';
+import { loadZipLibrary } from './libraries';
 
 /*
  * Reads a ZIP archive by random access, through its central directory (PKWARE APPNOTE 4.3).
@@ -88,7 +88,7 @@ function parseDirectory(directory) {
     const nameLength = directory.getUint16(offset + 28, true);
     const extraEnd = nameStart + nameLength + directory.getUint16(offset + 30, true);
     const entry = {
-      name: strFromU8(getBytes(directory, nameStart, nameLength)),
+      name: loadZipLibrary().strFromU8(getBytes(directory, nameStart, nameLength)),
       method: directory.getUint16(offset + 10, true),
       crc: directory.getInt32(offset + 16, true),
       compressedSize: directory.getUint32(offset + 20, true),
@@ -104,6 +104,7 @@ function parseDirectory(directory) {
 
 // fflate exposes its CRC-32 only as a property of an archive entry.
 function calculateCrc(bytes) {
+  const { ZipPassThrough } = loadZipLibrary();
   const entry = new ZipPassThrough('');
   entry.ondata = () => {};
   entry.push(bytes, true);
@@ -117,7 +118,7 @@ function readEntry(source, entry) {
   let bytes = stored;
   if (entry.method !== STORED_METHOD) {
     try {
-      bytes = inflateSync(stored, { out: new Uint8Array(entry.size) });
+      bytes = loadZipLibrary().inflateSync(stored, { out: new Uint8Array(entry.size) });
     } catch (error) {
       throw new ZipError('corrupt', `Entry ${entry.name} does not inflate: ${error.message}`);
     }

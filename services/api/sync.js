@@ -1,5 +1,3 @@
-import { strFromU8 } from 'fflate';
-
 import { createAuthorizationHeaders } from './auth';
 import { assertExpectedReply, assertReplyField } from './errors';
 
@@ -11,7 +9,7 @@ const TRANSFER_TIMEOUT_MS = 120_000;
 // An error reply to a download arrives as bytes too, and callers need its `code`.
 function parseJsonBytes(data, headers) {
   const isJson = headers['content-type']?.startsWith('application/json');
-  return isJson ? JSON.parse(strFromU8(new Uint8Array(data))) : data;
+  return isJson ? JSON.parse(new TextDecoder().decode(new Uint8Array(data))) : data;
 }
 
 /** The sync and photo routes for one login. Aborting `signal` cancels every request. */

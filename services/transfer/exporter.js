@@ -1,5 +1,3 @@
-import { strToU8 } from 'fflate';
-
 import { getFuelUnit } from '../../domain/fuelUnits';
 import { formatCsvHeader, formatCsvRecords } from '../../domain/transfer/csv';
 import { getCatchColumns, getFuelColumns, SERVICE_COLUMNS } from '../../domain/transfer/csvExports';
@@ -79,9 +77,10 @@ export function createExporter({ documents, database, records }) {
   async function writeFile(baseName, format, readRecords) {
     const fileName = `${baseName}.${format.extension}`;
     const uri = await writeDocument(documents, fileName, async (write) => {
-      write(strToU8(format.header));
-      await readRecords((page) => write(strToU8(format.formatRecords(page))));
-      write(strToU8(format.footer));
+      const writeText = (text) => write(new TextEncoder().encode(text));
+      writeText(format.header);
+      await readRecords((page) => writeText(format.formatRecords(page)));
+      writeText(format.footer);
     });
     return { uri, fileName, mimeType: format.mimeType, UTI: format.UTI };
   }
