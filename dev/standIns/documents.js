@@ -3,6 +3,7 @@ import { documents as phoneDocuments } from '../../platform/documents';
 /** Stands in for the cache directory with blobs. The real file picker works in a browser. */
 export const documents = {
   pick: phoneDocuments.pick,
+  copyToCache: async (uri) => uri,
 
   async openReader(uri) {
     const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());

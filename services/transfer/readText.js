@@ -4,8 +4,8 @@ const MAX_IMPORT_MEGABYTES = 25;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const CHUNK_SIZE = 32 * 1024;
 
-function assertImportableSize(size) {
-  if (size === 0) throw new InvalidFileError('This file is empty.');
+/** Throws an InvalidFileError if `size`, in bytes, is over the limit of a GPX or CSV import. */
+export function assertImportableSize(size) {
   if (size > MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw new InvalidFileError(
       `This file is ${Math.ceil(size / BYTES_PER_MEGABYTE)} MB, and the limit is ` +
@@ -21,6 +21,7 @@ function assertImportableSize(size) {
 export async function readTextChunks(documents, file, { onChunk, notTextMessage, reportProgress }) {
   const source = await documents.openReader(file.uri);
   try {
+    if (source.size === 0) throw new InvalidFileError('This file is empty.');
     assertImportableSize(source.size);
     const decoder = new TextDecoder('utf-8', { fatal: true });
     for (let offset = 0; offset < source.size; offset += CHUNK_SIZE) {

@@ -8,12 +8,14 @@ export function createFakeDocuments() {
 
     /** Stores `content`, text or bytes, as the file that the picker returns, and returns that file. */
     addFile(name, content) {
-      nextPick = { name, uri: `file:///cache/picked/${name}` };
-      contents.set(nextPick.uri, new Uint8Array(Buffer.from(content)));
+      const bytes = new Uint8Array(Buffer.from(content));
+      nextPick = { name, size: bytes.length, uri: `file:///cache/picked/${name}` };
+      contents.set(nextPick.uri, bytes);
       return nextPick;
     },
 
     pick: async () => nextPick,
+    copyToCache: async (uri) => uri,
 
     async openReader(uri) {
       const bytes = contents.get(uri);

@@ -6,6 +6,7 @@ import { files } from '../../platform/files';
 
 // expo-file-system is the in-memory mock that the library ships for jest-expo.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 const BYTES = Uint8Array.of(1, 2, 3, 4, 5);
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -68,6 +69,23 @@ describe('documents', () => {
     exportFile('later.gpx');
 
     expect(file.exists).toBe(expected);
+  });
+
+  test('the picker returns the size of a file, and makes no copy', async () => {
+    const file = { name: 'marks.gpx', size: 5, uri: 'content://downloads/document/1' };
+    getDocumentAsync.mockResolvedValue({ assets: [file] });
+
+    expect(await documents.pick()).toEqual(file);
+    expect(getDocumentAsync.mock.lastCall).toMatchObject([{ copyToCacheDirectory: false }]);
+  });
+
+  test('a cached copy outlives its original', async () => {
+    const originalUri = exportFile('original.gpx');
+
+    const uri = await documents.copyToCache(originalUri);
+    documents.remove(originalUri);
+
+    expect((await documents.openReader(uri)).read(0, 5)).toEqual(BYTES);
   });
 
   test('a dismissed picker gives no file', async () => {

@@ -39,7 +39,7 @@ export default function BackupScreen({ navigation }) {
       setDraft({ file, preview: await backups.preview(file, reportProgress) });
     });
 
-  // The picker's copy of a backup can take gigabytes.
+  // The cached copy of a backup can take gigabytes.
   function closeDraft() {
     setDraft(null);
     documents.remove(draft.file.uri);

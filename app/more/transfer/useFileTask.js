@@ -56,17 +56,24 @@ export function useFileTask() {
       });
   }
 
-  /** Opens the file picker, then runs `readFile(file, reportProgress)` as a task. */
-  async function chooseFile(readFile) {
+  /**
+   * Opens the file picker, then runs `readFile(file, reportProgress)` on a copy, as a task.
+   * @param {(size: ?number) => void} [assertSize] Refuses a file before it is copied.
+   */
+  async function chooseFile(readFile, assertSize) {
     if (isPickingRef.current) return;
     const failureTitle = 'Couldn’t open the file';
     isPickingRef.current = true;
     const file = await documents.pick().catch((error) => void showError(failureTitle, error));
     isPickingRef.current = false;
     if (!file) return;
-    await runTask({ label: `Reading ${file.name}`, failureTitle }, (reportProgress) =>
-      readFile(file, reportProgress),
-    );
+    await runTask({ label: `Reading ${file.name}`, failureTitle }, async (reportProgress) => {
+      assertSize?.(file.size);
+      const uri = await documents.copyToCache(file.uri);
+      // Throws if the task was cancelled during the copy.
+      await reportProgress(0);
+      return readFile({ name: file.name, uri }, reportProgress);
+    });
   }
 
   return {

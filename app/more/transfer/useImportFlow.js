@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { usePlatform, useServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
+import { assertImportableSize } from '../../../services/transfer/readText';
 import { useFileTask } from './useFileTask';
 
 /**
@@ -21,7 +22,7 @@ export function useImportFlow({ type, formatRecords }, readDraft) {
   const chooseFile = () =>
     task.chooseFile(async (file, reportProgress) => {
       setDraft({ file, ...(await readDraft(file, reportProgress)) });
-    });
+    }, assertImportableSize);
 
   /** Runs `saveRecords(reportProgress)`, which resolves to the import's summary. */
   function saveDraft({ newCount, duplicateCount, skipped }, saveRecords) {

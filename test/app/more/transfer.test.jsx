@@ -68,6 +68,13 @@ describe('importing marks', () => {
     expect(await screen.findByText(/This is not a GPX file/)).toBeVisible();
   });
 
+  test('a file over the limit is refused without being copied', async () => {
+    const copyToCache = jest.spyOn(platform.documents, 'copyToCache');
+    await chooseFile('Choose GPX File', Buffer.alloc(26 * 1024 * 1024));
+    expect(await screen.findByText(/the limit is 25 MB/)).toBeVisible();
+    expect(copyToCache).not.toHaveBeenCalled();
+  });
+
   test('a failed save is shown and keeps the preview', async () => {
     await chooseFile('Choose GPX File', formatGpx([REEF]));
     services.markImporter.save = () => Promise.reject(new Error('database or disk is full'));
