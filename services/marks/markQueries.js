@@ -11,6 +11,9 @@ import { createBoundsCondition, createPlaceholders } from '../database/sql';
 
 const MAX_VIEWPORT_MARKER_COUNT = 1000;
 const MERGE_CELLS_PER_SIDE = 32;
+const MAX_MERGED_CELL_COUNT = 400;
+// The lowest bit of a cell key's row and of its column.
+const BLOCK_KEY_MASK = 2 ** 32 + 1;
 const SEARCH_RADII_KM = [0.25, 1, 4, 16, 64, 256, 1024, 4096];
 const MAX_DISTANCE_KM = Math.PI * EARTH_RADIUS_KM;
 
@@ -125,6 +128,27 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
   }
 
   /**
+   * Returns one marker with a `count` for each occupied cell of a grid. When more than
+   * MAX_MERGED_CELL_COUNT are occupied, each 2 × 2 block of cells becomes one marker, in its fullest
+   * cell: with `max(count)`, SQLite takes the bare `markRowId` from the row that has the maximum.
+   */
+  function selectMergedMarkers({ table, markerColumns, condition, parameters }, cellDegrees) {
+    // `cellKey` packs the cell's row and column into one integer, which SQLite sorts fastest.
+    return database.getAll(
+      `WITH cells AS MATERIALIZED (
+         SELECT rowid AS markRowId, count(*) AS count,
+           (CAST((lat + 90) / ? AS INTEGER) << 32) + CAST((lon + 180) / ? AS INTEGER) AS cellKey
+         FROM ${table} WHERE ${condition} GROUP BY cellKey
+       ), blocks AS (
+         SELECT markRowId, max(count), sum(count) AS count FROM cells
+         GROUP BY iif((SELECT count(*) FROM cells) > ?, cellKey | ${BLOCK_KEY_MASK}, cellKey)
+       )
+       SELECT ${markerColumns}, blocks.count FROM blocks JOIN ${table} ON ${table}.rowid = markRowId`,
+      [cellDegrees, cellDegrees, ...parameters, MAX_MERGED_CELL_COUNT],
+    );
+  }
+
+  /**
    * Returns the markers for a map of `bounds`. Where a table has too many, the marks in each cell
    * of a grid are merged into one marker with a `count`.
    */
@@ -139,14 +163,7 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
         MAX_VIEWPORT_MARKER_COUNT,
       ]);
       if (!isCrowded) return database.getAll(`SELECT ${markerColumns} ${from}`, parameters);
-      // One integer names a cell, because SQLite sorts those fastest.
-      return database.getAll(
-        `SELECT ${markerColumns}, cells.count FROM (
-           SELECT rowid AS markRowId, count(*) AS count ${from}
-           GROUP BY (CAST((lat + 90) / ? AS INTEGER) << 32) + CAST((lon + 180) / ? AS INTEGER)
-         ) AS cells JOIN ${table} ON ${table}.rowid = markRowId`,
-        [...parameters, cellDegrees, cellDegrees],
-      );
+      return selectMergedMarkers(source, cellDegrees);
     });
   }
 

@@ -74,6 +74,40 @@ test('findMarkers merges a crowded viewport and still counts every mark', async 
   expect(markers.reduce((total, marker) => total + marker.count, 0)).toBe(1500);
 });
 
+describe('findMarkers with more than 1,000 marks, in cells of 1/32 degree', () => {
+  const BOUNDS = { minLat: -28, maxLat: -27, minLon: 153, maxLon: 154 };
+  const createMarkInCell = (row, column) =>
+    createMark({ lat: -28 + (row + 0.5) / 32, lon: 153 + (column + 0.5) / 32 });
+  const createMarksInEveryCell = () =>
+    Array.from({ length: 1024 }, (_, index) => createMarkInCell(index >> 5, index % 32));
+
+  test('keeps adjacent cells apart while few are occupied', async () => {
+    await saveMarks(Array.from({ length: 1200 }, (_, index) => createMarkInCell(0, index % 2)));
+
+    expect(await services.marks.findMarkers(BOUNDS)).toMatchObject([
+      { count: 600 },
+      { count: 600 },
+    ]);
+  });
+
+  test('merges blocks of four cells when most are occupied', async () => {
+    await saveMarks(createMarksInEveryCell());
+
+    const markers = await services.marks.findMarkers(BOUNDS);
+
+    expect(markers.map(({ count }) => count)).toEqual(Array(256).fill(4));
+  });
+
+  test('positions a block’s marker in its fullest cell', async () => {
+    const extraMark = createMarkInCell(1, 0);
+    await saveMarks([...createMarksInEveryCell(), extraMark]);
+
+    expect(await services.marks.findMarkers(BOUNDS)).toContainEqual(
+      expect.objectContaining({ count: 5, lat: extraMark.lat, lon: extraMark.lon }),
+    );
+  });
+});
+
 test('findNearest agrees with sorting every mark by distance', async () => {
   const coordinatesArbitrary = fc.record({
     lat: fc.integer({ min: -6000, max: 6000 }).map((value) => value / 100),
