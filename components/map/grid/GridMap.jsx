@@ -77,14 +77,13 @@ function MeasuredGridMap(props) {
 
   const gesture = createGridGesture(gridCamera, size, handlePress, handleLongPress);
 
+  const viewKey = `${view.center.lat} ${view.center.lon} ${view.zoom}`;
+  const canvasProps = { projection, liveCamera, overscan };
+
+  // Two canvases, so that the labels are above the land and below the symbols.
   const content = (
     <View testID="grid-map" style={[styles.map, { backgroundColor: colors.mapWater }]}>
-      <GridCanvas
-        key={`${view.center.lat} ${view.center.lon} ${view.zoom}`}
-        projection={projection}
-        liveCamera={liveCamera}
-        overscan={overscan}
-      >
+      <GridCanvas key={`shapes ${viewKey}`} {...canvasProps}>
         <GridShapes
           projection={projection}
           graticule={graticule}
@@ -93,13 +92,6 @@ function MeasuredGridMap(props) {
           selectedZoneId={props.selectedZoneId}
           courseLine={props.courseLine}
           track={props.track}
-        />
-        <GridSymbols
-          projection={projection}
-          symbols={symbols}
-          selectedMarker={selectedMarker}
-          position={props.position}
-          onSymbolPress={isInteractive ? handleSymbolPress : null}
         />
       </GridCanvas>
       {isInteractive && (
@@ -110,6 +102,15 @@ function MeasuredGridMap(props) {
           padding={props.padding}
         />
       )}
+      <GridCanvas key={`symbols ${viewKey}`} {...canvasProps}>
+        <GridSymbols
+          projection={projection}
+          symbols={symbols}
+          selectedMarker={selectedMarker}
+          position={props.position}
+          onSymbolPress={isInteractive ? handleSymbolPress : null}
+        />
+      </GridCanvas>
     </View>
   );
   return isInteractive ? <GestureDetector gesture={gesture}>{content}</GestureDetector> : content;
