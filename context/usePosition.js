@@ -8,7 +8,8 @@ const GOOD_ACCURACY_M = 20;
 const REFINEMENT_TIMEOUT_MS = 20_000;
 const MAX_FIX_AGE_MS = 60_000;
 
-function usePositionWatch(isEnabled, shouldPrompt) {
+/** Keeps the GPS on while the screen is focused. Re-renders when `status` changes, not on a fix. */
+export function usePositionWatch({ isEnabled = true, shouldPrompt }) {
   const { acquire, requestAccess } = useStores().position.getState();
   const isActive = useIsFocused() && isEnabled;
   useEffect(
@@ -26,7 +27,7 @@ function usePositionWatch(isEnabled, shouldPrompt) {
  *   status: 'locating' | 'ready' | 'unavailable' | 'undetermined' | 'denied' }}
  */
 export function useLivePosition({ isEnabled = true, shouldPrompt = true } = {}) {
-  const watch = usePositionWatch(isEnabled, shouldPrompt);
+  const watch = usePositionWatch({ isEnabled, shouldPrompt });
   const position = useFocusedStore('position', (state) => (isEnabled ? state.position : null));
   return { ...watch, position };
 }
@@ -48,7 +49,7 @@ export function useCurrentPosition({ isEnabled = true, shouldPrompt = true } = {
   const hasPosition = position !== null;
   const isSettled = hasPosition && (hasTimedOut || position.accuracyM <= GOOD_ACCURACY_M);
   const isWatching = isEnabled && !isSettled;
-  const watch = usePositionWatch(isWatching, shouldPrompt);
+  const watch = usePositionWatch({ isEnabled: isWatching, shouldPrompt });
 
   useEffect(() => {
     if (!isWatching) return undefined;

@@ -1,7 +1,7 @@
 import { useAppStore, useStores } from '../../context/AppContext';
 import { useOpenPage } from '../../context/useOpenPage';
-import { useLivePosition } from '../../context/usePosition';
-import { useStaleFixAge } from '../../context/useStaleFixAge';
+import { usePositionWatch } from '../../context/usePosition';
+import { useLatestStaleFixAge } from '../../context/useStaleFixAge';
 import { formatFixAge } from '../../domain/course';
 import Button from '../Button';
 
@@ -14,8 +14,8 @@ export default function ManOverboardButton({ isCompact = false }) {
   const store = useStores().course;
   const openPage = useOpenPage();
   const isActive = useAppStore('course', ({ course }) => Boolean(course?.manOverboard));
-  const { position } = useLivePosition({ shouldPrompt: false });
-  const staleAgeMs = useStaleFixAge(position);
+  usePositionWatch({ shouldPrompt: false });
+  const staleAgeMs = useLatestStaleFixAge();
   const ageText = staleAgeMs === null || isCompact ? '' : ` · fix ${formatFixAge(staleAgeMs)} old`;
 
   function handlePress() {

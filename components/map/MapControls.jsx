@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, shadows, spacing } from '../../config/theme';
@@ -8,9 +9,10 @@ import MapButton from './MapButton';
 const LONGITUDE_LABEL_CLEARANCE = 24;
 
 /** The zoom buttons and the satellite toggle, at the top right of a map. */
-export default function MapControls({ implementation, top, onZoom }) {
+function MapControls({ implementation, viewport, top, onCameraChange }) {
   const styles = useStyles(createStyles);
   const { isGridMap, isSatellite, toggleSatellite, canRetry, retry } = implementation;
+  const zoomBy = (step) => onCameraChange({ center: viewport.center, zoom: viewport.zoom + step });
   return (
     <View style={[styles.controls, { top: top + LONGITUDE_LABEL_CLEARANCE }]}>
       {!isGridMap && (
@@ -28,19 +30,22 @@ export default function MapControls({ implementation, top, onZoom }) {
         />
       )}
       <View style={styles.zoomButtons}>
-        <IconButton icon="add" label="Zoom in" color="text" size={22} onPress={() => onZoom(1)} />
+        <IconButton icon="add" label="Zoom in" color="text" size={22} onPress={() => zoomBy(1)} />
         <View style={styles.divider} />
         <IconButton
           icon="remove"
           label="Zoom out"
           color="text"
           size={22}
-          onPress={() => onZoom(-1)}
+          onPress={() => zoomBy(-1)}
         />
       </View>
     </View>
   );
 }
+
+// Memoised, because its map renders on each GPS fix.
+export default memo(MapControls);
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getRegionCamera } from '../../config/map';
@@ -56,7 +56,10 @@ function useActiveCamera(camera) {
     setPreviousCamera(camera);
     if (camera) setState({ activeCamera: camera, isFromButton: false });
   }
-  const setButtonCamera = (activeCamera) => setState({ activeCamera, isFromButton: true });
+  const setButtonCamera = useCallback(
+    (activeCamera) => setState({ activeCamera, isFromButton: true }),
+    [],
+  );
   return { ...state, setButtonCamera };
 }
 
@@ -83,10 +86,6 @@ export default function MapView({
   const land = useCoastline(viewport && getPrefetchBounds(viewport.bounds)).data;
   const isLandMissing = implementation.isGridMap && land?.length === 0;
   const { activeCamera, isFromButton, setButtonCamera } = useActiveCamera(camera);
-
-  function handleZoom(step) {
-    setButtonCamera({ center: viewport.center, zoom: viewport.zoom + step });
-  }
 
   function handleViewportChange(nextViewport) {
     setViewport(nextViewport);
@@ -131,7 +130,12 @@ export default function MapView({
             bottom={padding.bottom ?? 0}
             note={isLandMissing ? NO_LAND_NOTE : null}
           />
-          <MapControls implementation={implementation} top={padding.top ?? 0} onZoom={handleZoom} />
+          <MapControls
+            implementation={implementation}
+            viewport={viewport}
+            top={padding.top ?? 0}
+            onCameraChange={setButtonCamera}
+          />
         </>
       )}
     </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
@@ -10,7 +11,7 @@ import AppText from '../AppText';
  * The scale at the centre of `viewport`, at the bottom left of a map.
  * @param {string | null} note Shown above the bar.
  */
-export default function ScaleBar({ viewport, bottom, note }) {
+function ScaleBar({ viewport, bottom, note }) {
   const styles = useStyles(createStyles);
   const { width, label } = getScaleBar(viewport, useUnits());
   return (
@@ -29,6 +30,9 @@ export default function ScaleBar({ viewport, bottom, note }) {
     </View>
   );
 }
+
+// Memoised, because its map renders on each GPS fix.
+export default memo(ScaleBar);
 
 const createStyles = (colors) =>
   StyleSheet.create({

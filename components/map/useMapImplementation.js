@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useAppStore, useIsOnline, usePlatform } from '../../context/AppContext';
 import GridMap from './grid/GridMap';
@@ -21,13 +21,16 @@ export default function useMapImplementation() {
   }
 
   const Component = prefersGridMap || hasFailed ? GridMap : maps.MapView;
-  return {
-    Component,
-    isSatellite,
-    isGridMap: Component === GridMap,
-    canRetry: hasFailed && !prefersGridMap,
-    toggleSatellite: () => setIsSatellite(!isSatellite),
-    retry: () => setHasFailed(false),
-    handleLoadError: () => (isSatellite ? setIsSatellite(false) : setHasFailed(true)),
-  };
+  return useMemo(
+    () => ({
+      Component,
+      isSatellite,
+      isGridMap: Component === GridMap,
+      canRetry: hasFailed && !prefersGridMap,
+      toggleSatellite: () => setIsSatellite(!isSatellite),
+      retry: () => setHasFailed(false),
+      handleLoadError: () => (isSatellite ? setIsSatellite(false) : setHasFailed(true)),
+    }),
+    [Component, isSatellite, hasFailed, prefersGridMap],
+  );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -34,7 +35,7 @@ function EdgeLabel({ text, axis, worldValue, liveCamera, length, min, max, style
 }
 
 /** Longitudes along the top edge of the grid map and latitudes along its left edge. */
-export default function GraticuleLabels({ graticule, liveCamera, size, padding }) {
+function GraticuleLabels({ graticule, liveCamera, size, padding }) {
   const { top = 0, bottom = 0 } = padding;
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -67,6 +68,9 @@ export default function GraticuleLabels({ graticule, liveCamera, size, padding }
     </View>
   );
 }
+
+// Memoised, because its map renders on each GPS fix.
+export default memo(GraticuleLabels);
 
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
