@@ -7,6 +7,7 @@ import { createElement } from 'react';
 
 import App from './App';
 import GridMap from './components/map/grid/GridMap';
+import { createTimeOrderedId } from './domain/ids';
 import { alarm } from './platform/alarm';
 import { camera } from './platform/camera';
 import { clipboard } from './platform/clipboard';
@@ -30,7 +31,7 @@ const { mapboxToken, serverUrl } = Constants.expoConfig.extra;
 
 const platform = {
   serverUrl,
-  createId: randomUUID,
+  createId: () => createTimeOrderedId(randomUUID()),
   keyValueStorage: AsyncStorage,
   WebSocket,
   alarm,

@@ -6,6 +6,7 @@ import { captureRef } from 'react-native-view-shot';
 import { useStore } from 'zustand';
 
 import GridMap from '../components/map/grid/GridMap';
+import { createTimeOrderedId } from '../domain/ids';
 import { version } from '../package.json';
 import { alarm } from '../platform/alarm';
 import { camera } from '../platform/camera';
@@ -35,7 +36,7 @@ export async function createPreviewPlatform(simulator) {
   return {
     serverUrl: Constants.expoConfig.extra.serverUrl,
     httpAdapter: createHttpAdapter(simulator, getAdapter('xhr')),
-    createId: randomUUID,
+    createId: () => createTimeOrderedId(randomUUID()),
     keyValueStorage: AsyncStorage,
     WebSocket,
     alarm,

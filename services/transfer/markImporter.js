@@ -36,7 +36,7 @@ function assertHasPoints({ waypoints, routePoints, trackPointCount, invalidPoint
 }
 
 /** Imports the points of a GPX file as locations. */
-export function createMarkImporter({ createId, documents, database, importHistory }) {
+export function createMarkImporter({ documents, database, importHistory }) {
   async function loadMarkIndex(reportProgress) {
     const markIndex = createMarkIndex();
     const sql = 'SELECT rowid AS rowNumber, name, lat, lon FROM locations WHERE deleted = 0';
@@ -94,11 +94,8 @@ export function createMarkImporter({ createId, documents, database, importHistor
      * @param {Record<string, string>} kindsByGroup The kinds that the user chose, by group key.
      */
     save(file, candidates, kindsByGroup = {}, reportProgress = ignoreProgress) {
-      // Ascending ids keep the writes to the primary key's index together.
-      const ids = candidates.map(() => createId()).sort();
-      const locations = candidates.map(({ groupKey, location }, index) => ({
+      const locations = candidates.map(({ groupKey, location }) => ({
         ...location,
-        id: ids[index],
         kind: kindsByGroup[groupKey] ?? location.kind,
       }));
       return importHistory.saveImport('location', file.name, locations, reportProgress);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createHttpAdapter, createLocation, createNetwork } from '../../dev/standIns/sensors';
 import { createSimulator } from '../../dev/simulator';
+import { createTimeOrderedId } from '../../domain/ids';
 import { createFakeDocuments } from './createFakeDocuments';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeSqlite } from './createFakeSqlite';
@@ -41,7 +42,7 @@ export function createServicePlatform({
     serverUrl,
     httpAdapter: createHttpAdapter(simulator, sendRequest ?? refuseRequest),
     WebSocket,
-    createId: randomUUID,
+    createId: () => createTimeOrderedId(randomUUID()),
     keyValueStorage: createKeyValueStorage(),
     documents: createFakeDocuments(),
     files: createFakeFiles(),
