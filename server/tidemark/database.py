@@ -18,6 +18,9 @@ from starlette.requests import HTTPConnection
 BUSY_TIMEOUT_SECONDS = 20
 MIGRATION_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
+# Without an adapter, the driver searches each bound boolean for one, which slows a bulk write.
+sqlite3.register_adapter(bool, int)
+
 
 class DatabaseBusyError(Exception):
     """The write lock was not acquired within BUSY_TIMEOUT_SECONDS."""

@@ -3,16 +3,16 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from datetime import UTC, datetime
-from operator import itemgetter
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
-from sqlalchemy import Table, delete, func, select, update
-from sqlalchemy.dialects.sqlite import insert
+from pydantic_core import to_json
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
 from tidemark.auth.models import User
 from tidemark.database import Base
 from tidemark.photos.storage import queue_photo_file_deletion
+from tidemark.sync.bulk_sql import select_values, upsert_rows
 from tidemark.sync.models import CONTENT_TABLES, IS_FILE_MISSING, RecordVersion
 from tidemark.sync.records import PHOTO_TYPE, RECORD_SCHEMAS, Tombstone, VersionedModel
 from tidemark.sync.schemas import JsonRecordSet
@@ -41,7 +41,7 @@ class Change(NamedTuple):
 
     @classmethod
     def create(cls, record: VersionedModel, previous: Version | None) -> "Change":
-        return cls(record, len(record.model_dump_json(by_alias=True).encode()), previous)
+        return cls(record, len(to_json(record, by_alias=True)), previous)
 
     @property
     def added_bytes(self) -> int:
@@ -62,7 +62,7 @@ class RecordStore:
 
     def get_versions(self, record_type: str, record_ids: Collection[str]) -> dict[str, Version]:
         query = self._version_query.where(
-            RecordVersion.type == record_type, RecordVersion.id.in_(record_ids)
+            RecordVersion.type == record_type, RecordVersion.id.in_(select_values(record_ids))
         )
         return {row.id: Version(*row) for row in self.session.execute(query)}
 
@@ -99,7 +99,7 @@ class RecordStore:
             fields = RECORD_SCHEMAS[record_type].model_fields
             keys = [field.alias or name for name, field in fields.items()]
             query = select(*(table.c[name] for name in fields)).where(
-                table.c.user_id == self.user.id, table.c.id.in_(record_ids)
+                table.c.user_id == self.user.id, table.c.id.in_(select_values(record_ids))
             )
             rows = self.session.execute(query).all()
             records[record_type].extend(dict(zip(keys, row, strict=True)) for row in rows)
@@ -111,45 +111,21 @@ class RecordStore:
         received_at = datetime.now(UTC).strftime(SQLITE_DATETIME_FORMAT)
         version_rows, content_rows, purged_ids = [], [], []
         for revision, (record, json_bytes, _) in enumerate(changes, self.user.revision + 1):
-            is_tombstone = isinstance(record, Tombstone)
-            version_rows.append(
-                {
-                    "user_id": user_id,
-                    "type": record_type,
-                    "id": record.id,
-                    "revision": revision,
-                    "updated_at": record.updated_at,
-                    "received_at": received_at,
-                    "deleted": record.deleted,
-                    "purged": is_tombstone,
-                    "json_bytes": json_bytes,
-                }
-            )
+            is_tombstone = type(record) is Tombstone
+            key = (user_id, record_type, record.id)
+            state = (record.updated_at, received_at, record.deleted, is_tombstone, json_bytes)
+            version_rows.append((*key, revision, *state))
             if is_tombstone:
                 purged_ids.append(record.id)
             else:
-                content_rows.append({"user_id": user_id, **vars(record)})
+                content_rows.append((user_id, *vars(record).values()))
 
-        self._upsert_rows(VERSION_TABLE, version_rows)
-        self._upsert_rows(CONTENT_TABLES[record_type], content_rows)
+        upsert_rows(self.session, VERSION_TABLE, version_rows)
+        upsert_rows(self.session, CONTENT_TABLES[record_type], content_rows)
         if purged_ids:
             self._erase_content(record_type, purged_ids)
         self.user.revision += len(changes)
         self.user.stored_bytes += sum(change.added_bytes for change in changes)
-
-    def _upsert_rows(self, table: Table, rows: list[dict[str, Any]]) -> None:
-        if not rows:
-            return
-        statement = insert(table)
-        values = {
-            name: statement.excluded[name] for name in rows[0] if not table.c[name].primary_key
-        }
-        upsert = statement.on_conflict_do_update(index_elements=table.primary_key, set_=values)
-        # SQLAlchemy's per-row parameter processing would take longer than SQLite's writes.
-        connection = self.session.connection()
-        compiled = upsert.compile(connection, column_keys=list(rows[0]))
-        get_parameters = itemgetter(*compiled.positiontup or ())
-        connection.exec_driver_sql(str(compiled), [get_parameters(row) for row in rows])
 
     def _erase_content(self, record_type: str, record_ids: list[str]) -> None:
         table = CONTENT_TABLES[record_type]
