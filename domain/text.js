@@ -1,3 +1,5 @@
+const NON_ASCII_OR_DOUBLE_SPACE = /[^ -~]| {2}/;
+
 /** Trims `text` and collapses each run of white space to one space. */
 export function collapseWhitespace(text) {
   return text.trim().replace(/\s+/g, ' ');
@@ -5,6 +7,8 @@ export function collapseWhitespace(text) {
 
 /** Returns the form of `text` used for matching: lower case, with no accents or curly quotes. */
 export function normalizeText(text) {
+  // Most text needs none of the steps below, and they run for every record of a sync or an import.
+  if (!NON_ASCII_OR_DOUBLE_SPACE.test(text)) return text.trim().toLowerCase();
   return collapseWhitespace(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -20,7 +20,7 @@ async function recreateDatabase(sqlite) {
 /**
  * Opens the database of downloads. All of it can be downloaded again, so a damaged file is
  * replaced, whether the damage shows when it opens or in a later query.
- * @returns {Promise<import('./openDatabase').Database>}
+ * @returns {Promise<import('./serializeConnection').Database>}
  */
 export async function openCacheDatabase(sqlite) {
   let databasePromise = openDatabase(sqlite, DATABASE_NAME, CACHE_MIGRATIONS).catch((error) =>

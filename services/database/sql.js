@@ -1,6 +1,8 @@
 import { splitBounds } from '../../domain/geo';
 
 const MAX_ROWS_PER_STATEMENT = 500;
+// A longer statement takes longer to compile, and a shorter one needs more native calls.
+const ROWS_PER_INSERT = 100;
 const LAT_BANDS_PER_DEGREE = 20;
 
 /** Returns '?, ?, ?' with `count` placeholders. */
@@ -19,13 +21,19 @@ export function splitIntoBatches(items, batchSize = MAX_ROWS_PER_STATEMENT) {
 export async function insertRows(queries, table, columns, rows, conflictClause = '') {
   const columnList = columns.map((column) => `"${column}"`).join(', ');
   const tuple = `(${createPlaceholders(columns.length)})`;
-  for (const batch of splitIntoBatches(rows)) {
-    const tuples = Array(batch.length).fill(tuple).join(', ');
-    await queries.run(
+
+  async function insertBatches(batches) {
+    if (batches.length === 0) return;
+    const tuples = Array(batches[0].length).fill(tuple).join(', ');
+    await queries.runMany(
       `INSERT INTO ${table} (${columnList}) VALUES ${tuples} ${conflictClause}`,
-      [].concat(...batch),
+      batches.map((batch) => [].concat(...batch)),
     );
   }
+
+  const batches = splitIntoBatches(rows, ROWS_PER_INSERT);
+  await insertBatches(batches.filter((batch) => batch.length === ROWS_PER_INSERT));
+  await insertBatches(batches.filter((batch) => batch.length < ROWS_PER_INSERT));
 }
 
 /** Returns the integers from `first` to `last`, both included. */

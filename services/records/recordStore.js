@@ -6,7 +6,7 @@ import { convertRow, readRecordsById, upsertRecords } from './tables';
 /**
  * The writes of one transaction.
  * @typedef {object} RecordWriter
- * @property {import('../database/openDatabase').Queries} transaction
+ * @property {import('../database/serializeConnection').Queries} transaction
  * @property {(type: string, values: object) => Promise<object>} save Creates a record, or changes
  *   the given fields of the record with `values.id`.
  * @property {(type: string, valuesList: object[]) => Promise<object[]>} saveMany

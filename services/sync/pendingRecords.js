@@ -21,8 +21,6 @@ async function updateAllTables(queries, assignments, condition, parameters) {
   }
 }
 
-const createIdList = (records) => JSON.stringify(records.map(({ id }) => id));
-
 function getTextLength(row) {
   let length = 0;
   for (const name in row) if (typeof row[name] === 'string') length += row[name].length;
@@ -38,45 +36,80 @@ export function countPushableRecords(queries) {
 }
 
 /**
- * Marks one page of the pushable records of `types` as 'syncing', and returns them by type. It skips
- * those in `unsettledPages`, even if edited since: settling their page would mark the edit as synced.
+ * @typedef {object} PushPage
+ * @property {Record<string, object[]>} records By type.
+ * @property {Record<string, [number, number]>} rowIdRanges By type: the rowid after which the page
+ *   starts, and its last rowid.
  */
-export async function claimPage(transaction, types, unsettledPages, pageSize = MAX_PAGE_RECORDS) {
-  const recordsByType = {};
-  let recordCount = 0;
-  let textLength = 0;
-  for (const type of types) {
-    const columns = getFieldEntries(type).map(([name]) => `"${name}"`);
-    const rows = await transaction.getAll(
-      `SELECT ${columns.join(', ')} FROM ${TABLES[type].name}
-       WHERE ${IS_PUSHABLE} AND NOT ${IS_IN_ID_LIST} LIMIT ?`,
-      [createIdList(unsettledPages.flatMap((page) => page[type] ?? [])), pageSize - recordCount],
-    );
-    const records = [];
-    for (const row of rows) {
-      textLength += getTextLength(row);
-      if (textLength > MAX_PAGE_TEXT_LENGTH) break;
-      const record = convertRow(type, row);
-      records.push(isTombstone(record) ? createTombstone(record) : record);
-    }
-    if (records.length === 0) continue;
-    await transaction.run(
-      `UPDATE ${TABLES[type].name} SET syncState = 'syncing' WHERE ${IS_IN_ID_LIST}`,
-      [createIdList(records)],
-    );
-    recordsByType[type] = records;
-    recordCount += records.length;
-  }
-  return recordsByType;
+
+async function getRowId(queries, type, id) {
+  const sql = `SELECT rowid AS rowId FROM ${TABLES[type].name} WHERE id = ?`;
+  return (await queries.getFirst(sql, [id])).rowId;
 }
 
-/** Records the outcome of a push. A record edited meanwhile is 'local' again, and stays so. */
-export async function settleRecords(transaction, type, ids, syncState, syncError = null) {
+async function setStateInRange(transaction, type, rowIdRange, syncState, condition) {
+  const { name } = TABLES[type];
+  await transaction.run(
+    `UPDATE ${name} INDEXED BY ${name}Pending SET syncState = ?
+     WHERE ${IS_PUSHABLE} AND rowid > ? AND rowid <= ? AND ${condition}`,
+    [syncState, ...rowIdRange],
+  );
+}
+
+/**
+ * Returns a function that marks the next page of the pushable records of `types` as 'syncing', and
+ * returns it. It passes each row once, so a record that is edited while in flight is not claimed
+ * again: settling its first page would mark the edit as synced.
+ * @returns {(transaction: object) => Promise<PushPage>}
+ */
+export function createPageClaimer(types, pageSize = MAX_PAGE_RECORDS) {
+  const lastRowIds = Object.fromEntries(types.map((type) => [type, 0]));
+
+  return async function claimPage(transaction) {
+    const page = { records: {}, rowIdRanges: {} };
+    let recordCount = 0;
+    let textLength = 0;
+    for (const type of types) {
+      const { name } = TABLES[type];
+      const columns = getFieldEntries(type).map(([fieldName]) => `"${fieldName}"`);
+      const previousRowId = lastRowIds[type];
+      const rows = await transaction.getAll(
+        `SELECT ${columns.join(', ')} FROM ${name} INDEXED BY ${name}Pending
+         WHERE ${IS_PUSHABLE} AND rowid > ? ORDER BY rowid LIMIT ?`,
+        [previousRowId, pageSize - recordCount],
+      );
+      const records = [];
+      for (const row of rows) {
+        textLength += getTextLength(row);
+        if (textLength > MAX_PAGE_TEXT_LENGTH) break;
+        const record = convertRow(type, row);
+        records.push(isTombstone(record) ? createTombstone(record) : record);
+      }
+      if (records.length === 0) continue;
+      lastRowIds[type] = await getRowId(transaction, type, records[records.length - 1].id);
+      page.records[type] = records;
+      page.rowIdRanges[type] = [previousRowId, lastRowIds[type]];
+      await setStateInRange(transaction, type, page.rowIdRanges[type], 'syncing', 'TRUE');
+      recordCount += records.length;
+    }
+    return page;
+  };
+}
+
+/** Records why the server did not store a record, unless it was edited meanwhile. */
+export async function settleRejectedRecord(transaction, type, id, syncState, syncError = null) {
   await transaction.run(
     `UPDATE ${TABLES[type].name} SET syncState = ?, syncError = ?
-     WHERE ${IS_IN_ID_LIST} AND syncState = 'syncing'`,
-    [syncState, syncError, JSON.stringify(ids)],
+     WHERE id = ? AND syncState = 'syncing'`,
+    [syncState, syncError, id],
   );
+}
+
+/** Marks the records of `page` as synced. One edited meanwhile is 'local' again, and stays so. */
+export async function settlePage(transaction, page) {
+  for (const [type, rowIdRange] of Object.entries(page.rowIdRanges)) {
+    await setStateInRange(transaction, type, rowIdRange, 'synced', "syncState = 'syncing'");
+  }
 }
 
 /** Sets the state of every pushable record to 'local' or 'error' after a failed sync. */

@@ -1,11 +1,21 @@
 import { isValidRecord, RECORD_TYPES } from '../../domain/recordTypes';
 import { getCheckpoint, updateCheckpoint } from './checkpoint';
 import { isTombstone, mergeServerRecords } from './mergeRecords';
-import { claimPage, countPushableRecords, markAllPending, settleRecords } from './pendingRecords';
+import {
+  countPushableRecords,
+  createPageClaimer,
+  markAllPending,
+  settlePage,
+  settleRejectedRecord,
+} from './pendingRecords';
 import { applyMissingPhotoIds } from './photoSync';
 import { describeRejection } from './rejections';
 
-const countRecords = (recordsByType) => Object.values(recordsByType).flat().length;
+// A commit rewrites most pages of the phone's indexes. A crash repeats this many pages at most.
+const PAGES_PER_COMMIT = 10;
+
+const countRecords = (recordsByType) =>
+  Object.values(recordsByType).reduce((sum, records) => sum + records.length, 0);
 const sumValues = (counts) => Object.values(counts).reduce((sum, count) => sum + count, 0);
 
 /** Like `Promise.all`, but a failure leaves no work running after the sync has ended. */
@@ -45,13 +55,18 @@ export async function syncRecords({
     }
   }
 
-  /** Commits a page with its cursor. Returns false if it only learnt that the epoch changed. */
-  function commitReply(exchange, storePage) {
+  /**
+   * Stores a page that was requested with the cursor `since`, and its own cursor, atomically.
+   * Returns false, and stores no records, if the sync has to start again from the checkpoint.
+   */
+  function storeReply(since, exchange, storePage) {
     const { epoch, cursor, serverTime } = exchange.reply;
     const clockOffsetMs = clock.adjustToServer(serverTime);
-    return database.runTransaction(async (transaction) => {
-      const previousEpoch = (await getCheckpoint(transaction)).epoch;
-      if (previousEpoch !== null && previousEpoch !== epoch) {
+    return database.runBufferedTransaction(async (transaction) => {
+      const checkpoint = await getCheckpoint(transaction);
+      // Earlier pages were rolled back before their commit, and this cursor would skip them.
+      if (checkpoint.cursor !== since) return false;
+      if (checkpoint.epoch !== null && checkpoint.epoch !== epoch) {
         await markAllPending(transaction);
         await updateCheckpoint(transaction, { epoch, cursor: null, clockOffsetMs });
         return false;
@@ -66,32 +81,32 @@ export async function syncRecords({
     await storeServerRecords(transaction, winners);
     for (const rejection of rejections) {
       const { type, index, code } = rejection;
-      const ids = [page[type][index].id];
-      if (code === 'deferred') await settleRecords(transaction, type, ids, 'local');
-      else await settleRecords(transaction, type, ids, 'error', describeRejection(rejection));
+      const { id } = page.records[type][index];
+      if (code === 'deferred') await settleRejectedRecord(transaction, type, id, 'local');
+      else await settleRejectedRecord(transaction, type, id, 'error', describeRejection(rejection));
     }
-    for (const [type, records] of Object.entries(page)) {
-      const ids = records.map(({ id }) => id);
-      await settleRecords(transaction, type, ids, 'synced');
-    }
+    await settlePage(transaction, page);
   }
 
   /**
-   * Commits each page while the next one is in flight. Returns false if the epoch changed.
+   * Stores each page while the next one is in flight. Returns false if the sync has to start again.
    * `requestPage(cursor, previousExchange)` resolves to an exchange, `{ reply, ... }`, or to null
    * after the last page.
    */
-  async function exchangePages(requestPage, storePage, onCommit) {
-    let exchange = await requestPage((await getCheckpoint(database)).cursor, null);
-    while (exchange) {
-      const [next, commit] = await Promise.allSettled([
+  async function exchangePages(requestPage, storePage, onStore) {
+    let since = (await getCheckpoint(database)).cursor;
+    let exchange = await requestPage(since, null);
+    for (let pageNumber = 1; exchange; pageNumber += 1) {
+      const [next, stored] = await Promise.allSettled([
         requestPage(exchange.reply.cursor, exchange),
-        commitReply(exchange, storePage),
+        storeReply(since, exchange, storePage),
       ]);
-      if (commit.status === 'rejected') throw commit.reason;
-      if (!commit.value) return false;
-      onCommit(exchange);
+      if (stored.status === 'rejected') throw stored.reason;
+      if (!stored.value) return false;
+      if (pageNumber % PAGES_PER_COMMIT === 0) await database.flush();
+      onStore(exchange);
       if (next.status === 'rejected') throw next.reason;
+      since = exchange.reply.cursor;
       exchange = next.value;
     }
     return true;
@@ -102,24 +117,22 @@ export async function syncRecords({
     const totalCount = sumValues(counts);
     let completedCount = 0;
 
-    const claimNextPage = (unsettledPages) =>
-      database.runTransaction((transaction) =>
-        claimPage(transaction, types, unsettledPages, pageSize),
-      );
+    const claimPage = createPageClaimer(types, pageSize);
+    const claimNextPage = () => database.runBufferedTransaction(claimPage);
 
     // The next page is read from the database while this one is in flight.
     async function pushPage(cursor, previousExchange) {
-      const page = previousExchange?.nextPage ?? (await claimNextPage([]));
-      if (countRecords(page) === 0) return null;
+      const page = previousExchange?.nextPage ?? (await claimNextPage());
+      if (countRecords(page.records) === 0) return null;
       const [reply, nextPage] = await waitForAll([
-        syncApi.pushRecords(cursor, page),
-        claimNextPage([previousExchange?.page ?? {}, page]),
+        syncApi.pushRecords(cursor, page.records),
+        claimNextPage(),
       ]);
       return { reply, page, nextPage };
     }
 
     return exchangePages(pushPage, storePushResults, ({ page }) => {
-      completedCount = Math.min(completedCount + countRecords(page), totalCount);
+      completedCount = Math.min(completedCount + countRecords(page.records), totalCount);
       onProgress({ stage: 'push', completedCount, totalCount });
     });
   }
@@ -159,9 +172,13 @@ export async function syncRecords({
   await rewindAfterAppUpdate();
   // An edit during a push, or an epoch change, leaves records pending, so the push runs again.
   let isComplete = false;
-  while (!isComplete) {
-    const counts = await countPushableRecords(database);
-    if (sumValues(counts) > 0) await pushRecords(counts);
-    else isComplete = await pullRecords();
+  try {
+    while (!isComplete) {
+      const counts = await countPushableRecords(database);
+      if (sumValues(counts) > 0) await pushRecords(counts);
+      else isComplete = await pullRecords();
+    }
+  } finally {
+    await database.flush();
   }
 }

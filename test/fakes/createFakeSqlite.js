@@ -27,6 +27,13 @@ export function createFakeSqlite(directory) {
         runAsync: async (sql, parameters) => database.run(sql, parameters),
         getAllAsync: async (sql, parameters) => database.all(sql, parameters),
         getFirstAsync: async (sql, parameters) => database.get(sql, parameters),
+        async prepareAsync(sql) {
+          const statement = database.prepare(sql);
+          return {
+            executeAsync: async (parameters) => statement.run(parameters),
+            finalizeAsync: async () => statement.finalize(),
+          };
+        },
         isInTransactionAsync: async () => database.inTransaction,
         closeAsync: async () => {},
       };

@@ -175,6 +175,25 @@ describe('records', () => {
     expect((await getCheckpoint(phoneB.log.database)).cursor).toBeNull();
   });
 
+  test('pages that SQLite rolls back before their commit are pulled again', async () => {
+    await phoneA.log.records.write((writer) =>
+      writer.saveMany('catch', Array(501).fill(createCatch())),
+    );
+    await phoneA.sync();
+    const connection = phoneB.platform.sqlite.databases.get('log.db');
+    const onProgress = jest.fn().mockImplementationOnce(() => connection.exec('ROLLBACK'));
+    await phoneB.sync({ onProgress });
+    expect(await phoneB.log.catches.count()).toBe(501);
+  });
+
+  test('a sync that loses its connection commits the pages that it received', async () => {
+    await saveCatch(phoneA);
+    phoneA.sendRequest = (config) =>
+      config.method === 'post' ? server.sendRequest(config) : Promise.reject(new Error('Offline'));
+    await expect(phoneA.sync()).rejects.toThrow('Offline');
+    expect(phoneA.platform.sqlite.databases.get('log.db').inTransaction).toBe(false);
+  });
+
   test('a record that this version cannot read is pulled again after an update', async () => {
     await saveCatch(phoneA, { bottom: 'sand' });
     await phoneA.sync();
