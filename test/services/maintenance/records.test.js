@@ -1,6 +1,6 @@
-import { createInProcessServer } from '../../support/createInProcessServer';
 import { addVessel } from '../../support/maintenance';
 import { openTransferLog } from '../../support/openTransferLog';
+import { startRealServer } from '../../support/startRealServer';
 import { createEmail, createSyncPhone, requestCredentials } from '../../support/syncPhone';
 
 async function addVesselWithRecords(log) {
@@ -115,6 +115,7 @@ describe('on one phone', () => {
 });
 
 describe('on a second phone', () => {
+  let server;
   let phoneA;
   let phoneB;
   let vessel;
@@ -124,8 +125,12 @@ describe('on a second phone', () => {
     for (const phone of [phoneA, phoneB, phoneA]) await phone.sync();
   }
 
+  beforeAll(async () => {
+    server = await startRealServer();
+  });
+  afterAll(() => server.stop());
+
   beforeEach(async () => {
-    const server = createInProcessServer();
     const { token } = await requestCredentials(server, createEmail());
     phoneA = await createSyncPhone(server, token);
     phoneB = await createSyncPhone(server, token);
