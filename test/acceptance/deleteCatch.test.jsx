@@ -40,12 +40,12 @@ test('acceptance 10: a deleted catch leaves the lists, the map and, after reconn
   expect(await screen.findByText('No catches yet – tap Log Catch.')).toBeOnTheScreen();
   await openTab('Map');
   await waitFor(() => expect(listMapMarkerIds()).toEqual([]));
-  await secondPhone.sync();
+  await runAndSettle(secondPhone.sync);
   expect(await secondPhone.log.catches.count()).toBe(1);
 
   await openTab('More');
   await runAndSettle(() => platform.simulator.setState({ isOnline: true }));
   await screen.findByText('Everything is backed up');
-  await secondPhone.sync();
+  await runAndSettle(secondPhone.sync);
   expect(await secondPhone.log.catches.count()).toBe(0);
 });

@@ -1,8 +1,23 @@
 import { render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
+import { TABS } from '../../app/navigation/routes';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { launchApp, openTab, relaunchApp, runAndSettle, tap } from '../support/launchApp';
+
+/** Returns the strings in the rendered `node` that are outside every Text component. */
+function findRawText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findRawText);
+}
+
+test('no tab has text outside a Text component, which is an error on a phone', async () => {
+  await launchApp();
+
+  for (const { name } of TABS) await openTab(name);
+
+  expect([screen.toJSON()].flat().flatMap(findRawText)).toEqual([]);
+});
 
 describe('failures', () => {
   beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
