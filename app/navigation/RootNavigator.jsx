@@ -14,6 +14,8 @@ import { getLaunchState } from './getLaunchState';
 import { MODALS } from './routes';
 import TabNavigator from './TabNavigator';
 
+// Only a swipe from the edge closes a screen, so that a stray one cannot close Emergency on iOS 26.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const Stack = createNativeStackNavigator();
 
 function createNavigationTheme({ colors, isDark }) {
@@ -50,7 +52,7 @@ export default function RootNavigator() {
     >
       <FeedbackProvider>
         <BackgroundTasks />
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {/* Cards, not native modals: on iOS those would cover the app's dialogs and sheets. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
