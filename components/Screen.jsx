@@ -1,16 +1,18 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../config/theme';
+import { spacing } from '../config/theme';
 import { useStyles } from '../context/ThemeContext';
+import { useToastClearance } from './feedback/useToastClearance';
 import Header from './Header';
 import SosButton from './SosButton';
 
-const FOOTER_HEIGHT = sizes.button + 2 * spacing.md;
+// Measured from the caret, so it covers the lower edge of the field and its error line.
+const FIELD_CLEARANCE = 48;
 
 /**
  * The frame of every screen: header, padded scrolling content, and a footer that stays above the
@@ -37,6 +39,8 @@ export default function Screen({
   const isInTab = tabBarHeight !== undefined;
   const bottomInset = isInTab ? 0 : insets.bottom;
   const leaveButton = isInTab ? 'back' : 'close';
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footer ? footerHeight + (tabBarHeight ?? 0) : 0);
 
   return (
     <View style={styles.screen}>
@@ -47,7 +51,7 @@ export default function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={spacing.xl + (footer ? FOOTER_HEIGHT : 0)}
+          bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight - bottomInset : 0)}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           refreshControl={refreshControl}
@@ -63,7 +67,12 @@ export default function Screen({
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-          <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>{footer}</View>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}
+          >
+            {footer}
+          </View>
         </KeyboardStickyView>
       ) : null}
     </View>

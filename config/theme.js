@@ -31,9 +31,11 @@ export const lightColors = {
   primary: '#0073B0',
   onPrimary: '#FFFFFF',
   primaryTint: '#E6F7FF',
+  primaryTintBorder: '#BFE2F5',
   danger: '#C62828',
   onDanger: '#FFFFFF',
   dangerTint: '#FDECEC',
+  dangerTintBorder: '#F6CFCF',
   success: '#1B7A3D',
   successTint: '#E5F5EA',
   warning: '#9A4A07',
@@ -61,9 +63,11 @@ export const darkColors = {
   primary: '#44DBE9',
   onPrimary: '#06283D',
   primaryTint: '#123A4D',
+  primaryTintBorder: '#1A4D63',
   danger: '#FF8A80',
   onDanger: '#3A1B1F',
   dangerTint: '#3A1B1F',
+  dangerTintBorder: '#52262B',
   success: '#6FD795',
   successTint: '#12331F',
   warning: '#FFB868',
@@ -80,7 +84,7 @@ export const darkColors = {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { field: 8, card: 12, sheet: 20, full: 999 };
-export const sizes = { touchTarget: 48, button: 52, icon: 22 };
+export const sizes = { touchTarget: 48, button: 52, tabBar: 56, icon: 22 };
 
 export const shadows = {
   card: { boxShadow: '0 1px 3px rgba(6, 40, 61, 0.1)' },

@@ -4,13 +4,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../../components/Icon';
+import { sizes } from '../../config/theme';
 import { useAppStore } from '../../context/AppContext';
 import { QueriesEnabledContext } from '../../context/queries';
 import { useTheme } from '../../context/ThemeContext';
 import { isCourseUnderway } from '../../domain/course';
 import { PAGES, TABS } from './routes';
 
-const TAB_BAR_HEIGHT = 56;
 const BADGE_SIZE = 10;
 // On iOS 26 a swipe anywhere on a page goes back by default, which conflicts with panning a map.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
@@ -54,7 +54,7 @@ export default function TabNavigator() {
           height: BADGE_SIZE,
           backgroundColor: colors.primary,
         },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: sizes.tabBar + insets.bottom },
       }}
     >
       {TABS.map(({ name, icon }) => (

@@ -8,6 +8,7 @@ import { describeError } from '../../domain/errors';
 import Dialog from './Dialog';
 import { OverlayCountContext } from './Overlay';
 import Toast from './Toast';
+import { ToastClearanceContext } from './useToastClearance';
 
 const TOAST_DURATION_MS = 2500;
 
@@ -18,6 +19,8 @@ export default function FeedbackProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [overlayCount, setOverlayCount] = useState(0);
   const addToOverlayCount = useCallback((step) => setOverlayCount((count) => count + step), []);
+  const [toastClearance, setToastClearance] = useState(0);
+  const addToToastClearance = useCallback((step) => setToastClearance((sum) => sum + step), []);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -51,12 +54,12 @@ export default function FeedbackProvider({ children }) {
       <OverlayCountContext value={addToOverlayCount}>
         <PortalProvider shouldAddRootHost={false}>
           <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
-            {children}
+            <ToastClearanceContext value={addToToastClearance}>{children}</ToastClearanceContext>
             <PortalHost name="root" />
           </View>
           {dialog && <Dialog {...dialog.props} onAnswer={answerDialog} />}
           <PortalHost name="overlays" />
-          {toast && <Toast message={toast.message} />}
+          {toast && <Toast message={toast.message} clearance={toastClearance} />}
         </PortalProvider>
       </OverlayCountContext>
     </FeedbackContext>

@@ -1,26 +1,29 @@
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, shadows, spacing } from '../../config/theme';
+import { radius, shadows, sizes, spacing } from '../../config/theme';
 import { useStyles } from '../../context/ThemeContext';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
-const TAB_BAR_CLEARANCE = 72;
-
-/** A short confirmation above the tab bar. Touches pass through it. */
-export default function Toast({ message }) {
+/**
+ * A short confirmation above the tab bar and the keyboard. Touches pass through it.
+ * @param {number} clearance The height at the foot of the window that it must not cover.
+ */
+export default function Toast({ message, clearance }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const bottom = Math.max(clearance, insets.bottom + sizes.tabBar) + spacing.md;
   return (
-    <View style={[styles.container, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.container, { bottom }]}>
       <View testID="toast" style={styles.toast}>
         <Icon name="checkmark-circle" color="aqua" />
         <AppText variant="label" color="onSummary" style={styles.message}>
           {message}
         </AppText>
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
