@@ -2,12 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing } from '../config/theme';
 import { useTheme } from '../context/ThemeContext';
-import { useFontScale } from '../context/useFontScale';
+import { useIsTextLarge } from '../context/useFontScale';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const MAX_INLINE_FONT_SCALE = 1.4;
 const ICONS = {
   primary: 'information-circle',
   success: 'checkmark-circle',
@@ -21,13 +20,13 @@ const ICONS = {
  */
 export default function Banner({ tone = 'primary', icon, message, actionLabel, onAction, style }) {
   const { colors } = useTheme();
-  const layout = useFontScale() > MAX_INLINE_FONT_SCALE ? stackedStyles : inlineStyles;
+  const layout = useIsTextLarge() ? stackedStyles : inlineStyles;
   return (
     <View
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
-      <Icon name={icon ?? ICONS[tone]} color={tone} size={20} />
+      <Icon name={icon ?? ICONS[tone]} color={tone} size={20} style={layout.icon} />
       <View style={layout.content}>
         <AppText variant="label" color={tone} style={layout.message}>
           {message}
@@ -67,6 +66,7 @@ const inlineStyles = StyleSheet.create({
 });
 
 const stackedStyles = StyleSheet.create({
+  icon: { alignSelf: 'flex-start', marginTop: spacing.lg },
   content: { flex: 1, paddingVertical: spacing.sm },
   action: { alignSelf: 'flex-start' },
 });

@@ -2,21 +2,22 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { radius, sizes, spacing } from '../config/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useIsTextLarge } from '../context/useFontScale';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
-  secondary: { background: 'primaryTint', foreground: 'primary' },
+  secondary: { background: 'primaryTint', foreground: 'primary', border: 'primaryTintBorder' },
   danger: { background: 'danger', foreground: 'onDanger' },
-  dangerSecondary: { background: 'dangerTint', foreground: 'danger' },
+  dangerSecondary: { background: 'dangerTint', foreground: 'danger', border: 'dangerTintBorder' },
   text: { foreground: 'primary' },
   dangerText: { foreground: 'danger' },
 };
 
 /**
- * A labelled button.
+ * A labelled button. At large text the label takes the icon's width.
  * @param {keyof typeof VARIANTS} [variant]
  * @param {boolean} [isLoading] Shows a spinner and ignores presses.
  */
@@ -31,17 +32,23 @@ export default function Button({
   style,
 }) {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANTS[variant];
+  const { background, foreground, border } = VARIANTS[variant];
+  const isTextLarge = useIsTextLarge();
+  const hasIcon = Boolean(icon) && !isLoading && !isTextLarge;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled}
       onPress={() => !isLoading && onPress()}
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background], borderColor: colors[border] ?? 'transparent' },
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} color={foreground} />}
+      {hasIcon && <Icon name={icon} color={foreground} />}
       <AppText variant="strong" color={foreground} style={styles.label}>
         {label}
       </AppText>
@@ -56,8 +63,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.button,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md - 1,
+    paddingVertical: spacing.sm - 1,
+    borderWidth: 1,
     borderRadius: radius.field,
   },
   label: { flexShrink: 1, textAlign: 'center' },

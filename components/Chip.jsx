@@ -2,9 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, shadows, sizes, spacing } from '../config/theme';
 import { useStyles } from '../context/ThemeContext';
+import { useFontScale } from '../context/useFontScale';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+const MAX_WIDTH = 260;
 
 /**
  * A pill that filters or picks. Its touch target is taller than the pill.
@@ -21,8 +24,13 @@ export default function Chip({
 }) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onPrimary' : 'text';
+  const maxWidth = MAX_WIDTH * useFontScale();
   return (
-    <Touchable aria-selected={isSelected} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={[styles.target, { maxWidth }]}
+    >
       <View
         style={[styles.pill, isFloating && styles.floatingPill, isSelected && styles.selectedPill]}
       >
@@ -40,7 +48,7 @@ const createStyles = (colors) =>
   StyleSheet.create({
     target: {
       minHeight: sizes.touchTarget,
-      maxWidth: 260,
+      flexShrink: 1,
       justifyContent: 'center',
       paddingVertical: spacing.xs,
     },

@@ -12,6 +12,8 @@ import Touchable from './Touchable';
 export default function DetailRow({ icon, label, value, valueColor, isExpanded, onPress }) {
   const Container = onPress ? Touchable : View;
   const disclosureIcon = isExpanded ? 'chevron-up' : 'chevron-down';
+  // A muted label with nothing beside it would look disabled.
+  const isLink = Boolean(onPress) && value === undefined;
   return (
     <Container
       accessible
@@ -22,7 +24,7 @@ export default function DetailRow({ icon, label, value, valueColor, isExpanded, 
     >
       {icon && <Icon name={icon} size={20} />}
       <View style={styles.texts}>
-        <AppText variant="secondary" color="textMuted">
+        <AppText variant={isLink ? 'body' : 'secondary'} color={isLink ? 'text' : 'textMuted'}>
           {label}
         </AppText>
         <AppText color={valueColor} style={styles.value}>

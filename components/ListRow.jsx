@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../config/theme';
-import { useFontScale } from '../context/useFontScale';
+import { useIsTextLarge } from '../context/useFontScale';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
@@ -28,16 +28,17 @@ export default function ListRow({
   ...props
 }) {
   const Container = onPress ? Touchable : View;
-  const isTextLarge = useFontScale() > 1.4;
+  const isTextLarge = useIsTextLarge();
   const hasValue = Boolean(value || valueCaption);
   const hasChevron = Boolean(onPress) && !hasValue && trailing === undefined;
+  const picture = leading ?? (icon && <IconCircle icon={icon} tone={tone} />);
   return (
     <Container onPress={onPress && (() => onPress())} style={styles.row} {...props}>
-      {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
+      {picture ? <View style={isTextLarge && styles.topAligned}>{picture}</View> : null}
       <View style={styles.content}>
         <View style={styles.texts}>
           <View style={styles.titleLine}>
-            <AppText variant="strong" numberOfLines={2} style={styles.title}>
+            <AppText variant="strong" numberOfLines={isTextLarge ? 4 : 2} style={styles.title}>
               {title}
             </AppText>
             {badge}
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm + 2,
   },
+  topAligned: { alignSelf: 'flex-start' },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -82,7 +84,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   texts: { flex: 1, minWidth: '55%' },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
   title: { flexShrink: 1 },
   valuesBelow: {
     width: '100%',

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, shadows, sizes, spacing } from '../config/theme';
 import { useStyles } from '../context/ThemeContext';
+import { useIsTextLarge } from '../context/useFontScale';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -14,20 +15,23 @@ const CROWDED_WIDTH = 72;
  */
 export default function SegmentedControl({ options, value, onChange, role = 'tab', label }) {
   const styles = useStyles(createStyles);
-  const isCrowded = useWindowDimensions().width / Object.keys(options).length < CROWDED_WIDTH;
+  const optionCount = Object.keys(options).length;
+  const isCrowded = useWindowDimensions().width / optionCount < CROWDED_WIDTH;
+  // Four enlarged labels would otherwise wrap as three and one.
+  const isTwoColumns = useIsTextLarge() && optionCount === 4;
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {Object.entries(options).map(([optionValue, optionLabel], index) => {
         const isSelected = optionValue === value;
         // With nothing selected, the labels would read as one line of text.
-        const hasDivider = index > 0 && !(value in options);
+        const hasDivider = !(value in options) && (isTwoColumns ? index % 2 === 1 : index > 0);
         return (
           <Touchable
             key={optionValue}
             role={role}
             {...{ [role === 'tab' ? 'aria-selected' : 'aria-checked']: isSelected }}
             onPress={() => onChange(optionValue)}
-            style={styles.target}
+            style={[styles.target, isTwoColumns && styles.halfWidth]}
           >
             {hasDivider && <View style={styles.divider} />}
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
@@ -58,6 +62,7 @@ const createStyles = (colors) =>
       backgroundColor: colors.chip,
     },
     target: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+    halfWidth: { width: '49%' },
     segment: {
       flexGrow: 1,
       alignItems: 'center',

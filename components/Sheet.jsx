@@ -26,7 +26,7 @@ export default function Sheet({ title, isFullScreen = false, onClose, children }
             {children}
           </View>
         ) : (
-          <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
+          <View style={styles.panel}>
             <View style={styles.titleBar}>
               <AppText
                 variant="title"
@@ -38,7 +38,13 @@ export default function Sheet({ title, isFullScreen = false, onClose, children }
               </AppText>
               <IconButton icon="close" label="Close" color="textMuted" onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: spacing.lg + insets.bottom },
+              ]}
+            >
               {children}
             </ScrollView>
           </View>
@@ -54,6 +60,10 @@ const createStyles = (colors) =>
     fullScreen: { flex: 1, backgroundColor: colors.background },
     panel: {
       maxHeight: '88%',
+      // In the dark theme the panel and the scrim are nearly the same colour.
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor: colors.border,
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,
       backgroundColor: colors.background,

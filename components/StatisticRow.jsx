@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../config/theme';
+import { useIsTextLarge } from '../context/useFontScale';
 import AppText from './AppText';
 
 /**
@@ -12,8 +13,9 @@ import AppText from './AppText';
 export default function StatisticRow({ statistics, isOnSummary = false }) {
   const color = isOnSummary ? 'onSummary' : 'text';
   const mutedColor = isOnSummary ? 'onSummaryMuted' : 'textMuted';
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTextLarge && styles.spacedRow]}>
       {statistics.map(({ label, parts }) => {
         const text = parts?.map(({ value, unit = '' }) => `${value} ${unit}`.trim()).join(' ');
         return (
@@ -47,6 +49,7 @@ export default function StatisticRow({ statistics, isOnSummary = false }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  spacedRow: { columnGap: spacing.lg },
   cell: { flexGrow: 1, minWidth: '22%', justifyContent: 'space-between' },
   unit: { fontWeight: '400', lineHeight: 30 },
 });

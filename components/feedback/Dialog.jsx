@@ -1,6 +1,8 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../config/theme';
+import { useTheme } from '../../context/ThemeContext';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
@@ -15,11 +17,19 @@ export default function Dialog({
   isDestructive = false,
   onAnswer,
 }) {
+  const { colors } = useTheme();
+  const scrollRef = useRef(null);
   return (
     <Overlay onClose={() => onAnswer(false)} style={styles.overlay}>
-      <Card style={styles.card}>
-        <ScrollView contentContainerStyle={styles.group}>
-          <AppText variant="title" role="heading">
+      <Card style={[styles.card, { borderColor: colors.border }]}>
+        {/* The scroll bar shows that an enlarged message goes on. */}
+        <ScrollView
+          ref={scrollRef}
+          persistentScrollbar
+          onLayout={() => scrollRef.current?.flashScrollIndicators()}
+          contentContainerStyle={styles.group}
+        >
+          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
           {message ? <AppText color="textMuted">{message}</AppText> : null}
@@ -40,13 +50,14 @@ export default function Dialog({
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   card: {
     width: '100%',
     maxWidth: 360,
     maxHeight: '85%',
     padding: spacing.xl,
-    gap: spacing.xl,
+    gap: spacing.lg,
+    borderWidth: 1,
     borderRadius: radius.sheet,
   },
   group: { gap: spacing.sm },

@@ -1,7 +1,8 @@
 import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../config/theme';
+import { spacing, typography } from '../../config/theme';
+import { useFontScale } from '../../context/useFontScale';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import { ErrorViewsContext } from './useScrollToError';
@@ -10,6 +11,7 @@ import { ErrorViewsContext } from './useScrollToError';
 export default function FieldError({ message }) {
   const errorViews = useContext(ErrorViewsContext);
   const viewRef = useRef(null);
+  const lineHeight = typography.secondary.lineHeight * useFontScale();
 
   useEffect(() => {
     if (!message) return undefined;
@@ -21,7 +23,9 @@ export default function FieldError({ message }) {
   if (!message) return null;
   return (
     <View ref={viewRef} role="alert" style={styles.row}>
-      <Icon name="alert-circle" color="danger" size={16} style={styles.icon} />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon name="alert-circle" color="danger" size={16} />
+      </View>
       <AppText variant="secondary" color="danger" style={styles.message}>
         {message}
       </AppText>
@@ -31,6 +35,6 @@ export default function FieldError({ message }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { marginTop: 2 },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
 });

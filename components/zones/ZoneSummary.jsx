@@ -13,7 +13,7 @@ import ZoneIcon from './ZoneIcon';
  */
 export default function ZoneSummary({ zone }) {
   const navigation = useNavigation();
-  const openRules = () => navigation.push('WebPage', { url: zone.rulesUrl, title: 'Zone rules' });
+  const openRules = () => navigation.push('WebPage', { url: zone.rulesUrl, title: 'Zone Rules' });
   return (
     <>
       <View style={styles.heading}>
