@@ -9,6 +9,12 @@ async function saveForm(phone, buttonName) {
   await phone.page.getByTestId('toast').waitFor();
 }
 
+const deleteRecord = (page, type, { id }) =>
+  page.evaluate(
+    (args) => window.preview.services.records.save(...args),
+    [type, { id, deleted: true }],
+  );
+
 async function openBoatTab(phone, { hasSamples }) {
   await phone.launch({ isOnline: false });
   if (hasSamples) await phone.loadSampleData();
@@ -20,7 +26,7 @@ test('premix calculator', async ({ phone }) => {
   await phone.tap('Premix');
   await phone.capture('premix-empty');
   await phone.typeText('Litres', '7.5');
-  await phone.tap('25:1');
+  await phone.tap('25:1', 'radio');
   await phone.capture('premix');
   await phone.typeText('Litres', '600');
   await phone.capture('premix-invalid');
@@ -55,7 +61,10 @@ test('empty forms', async ({ phone }) => {
   await phone.capture('maintenance-fuel-form-empty');
   await phone.tap('Save Fill-up');
   await phone.capture('maintenance-fuel-form-invalid');
+  await phone.typeText('Litres', '20');
   await phone.tap('Close');
+  await phone.capture('maintenance-discard');
+  await phone.tap('Discard');
   await phone.tap('Service', 'tab');
   await phone.tap('Add Service');
   await phone.capture('maintenance-service-form-empty');
@@ -97,6 +106,31 @@ test('trips and totals', async ({ phone }) => {
   await phone.capture('maintenance-trip');
   await phone.tap('Edit');
   await phone.capture('maintenance-trip-form');
+});
+
+test('records that another phone deletes', async ({ phone, page }) => {
+  await openBoatTab(phone, { hasSamples: false });
+  const { fuelEntry, trip } = await page.evaluate(async () => {
+    const { records } = window.preview.services;
+    const vessel = await records.save('vessel', { name: 'Reel Time', engineType: 'diesel' });
+    const vesselId = vessel.id;
+    const start = '2026-03-13T20:00:00.000Z';
+    return {
+      fuelEntry: await records.save('fuelEntry', { vesselId, date: '2026-03-14', litres: 20 }),
+      trip: await records.save('trip', { vesselId, start, end: start, timeZone: 'UTC' }),
+    };
+  });
+  await phone.tap('Maintenance');
+  await phone.tap('Totals per Year');
+  await deleteRecord(page, 'fuelEntry', fuelEntry);
+  await phone.getText('Nothing spent yet').waitFor();
+  await phone.capture('maintenance-totals-empty');
+  await phone.tap('Back to Maintenance');
+  await phone.tap('Trips', 'tab');
+  await tapRow(phone, /Trip on/);
+  await deleteRecord(page, 'trip', trip);
+  await phone.getText('This trip has been deleted').waitFor();
+  await phone.capture('maintenance-trip-deleted');
 });
 
 test('service and due dates', async ({ phone }) => {

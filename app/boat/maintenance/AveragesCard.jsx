@@ -4,20 +4,20 @@ import StatisticRow from '../../../components/StatisticRow';
 import SummaryCard from '../../../components/SummaryCard';
 import { getRateStatistics } from './rateStatistics';
 
-/** The consumption of a trip or a vessel, per hour and per nautical mile. */
-export default function AveragesCard({ title, averages }) {
+/** The consumption of a trip, per hour and per nautical mile. */
+export default function AveragesCard({ averages }) {
   const { fuelUnit } = useMaintenanceUnits();
   const hasRate = averages.litresPerHour !== null || averages.litresPerNm !== null;
   return (
     <SummaryCard>
       <AppText variant="secondary" color="onSummaryMuted">
-        {title}
+        Trip average
       </AppText>
       {hasRate ? (
         <StatisticRow isOnSummary statistics={getRateStatistics(averages, fuelUnit)} />
       ) : (
         <AppText color="onSummary">
-          An average needs a linked fill-up, and engine hours or distance.
+          Add a fill-up, and engine hours or distance, to see what this trip burned.
         </AppText>
       )}
     </SummaryCard>

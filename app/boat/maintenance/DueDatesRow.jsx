@@ -4,6 +4,7 @@ import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import { getReminderTitle } from '../../../domain/maintenance/reminders';
 import { formatCalendarDate } from '../../../domain/time';
+import { getDueTone } from './getDueTone';
 import useReminders from './useReminders';
 
 /** Leads to Due Dates, and names the earliest one of `vesselId`. */
@@ -17,6 +18,7 @@ export default function DueDatesRow({ vesselId }) {
     <RowGroup>
       <ListRow
         icon="alarm-outline"
+        tone={getDueTone(earliest?.dueStatus)}
         title="Due dates"
         subtitle={subtitle}
         onPress={() => navigation.push('DueDates')}

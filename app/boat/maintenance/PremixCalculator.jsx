@@ -22,7 +22,7 @@ import RatioField from './RatioField';
 // The longest text that fits one line of the display size on a 320-point screen.
 const MAX_DISPLAY_LENGTH = 8;
 
-function OilResult({ premix, fuelUnit }) {
+function OilResult({ premix, fuelUnit, hint }) {
   const oilText = premix ? formatOil(premix.litres, premix.ratio, fuelUnit) : '–';
   const metricNote =
     premix && fuelUnit.fluidOunce ? ` (${formatOil(premix.litres, premix.ratio, LITRE)})` : '';
@@ -43,7 +43,7 @@ function OilResult({ premix, fuelUnit }) {
       <AppText color="onSummaryMuted" style={styles.centered}>
         {premix
           ? `for ${formatVolume(premix.litres, fuelUnit)} at ${premix.ratio}:1${metricNote}`
-          : 'Enter the fuel and the ratio'}
+          : hint}
       </AppText>
     </SummaryCard>
   );
@@ -57,6 +57,10 @@ export default function PremixCalculator({ vessel }) {
   const [typedRatioText, setTypedRatioText] = useState(null);
   const ratioText = typedRatioText ?? String(vessel?.defaultRatio ?? DEFAULT_RATIO);
   const premix = parsePremix(volumeText, ratioText, fuelUnit);
+  const volumeError = volumeText && findPremixVolumeError(volumeText, fuelUnit);
+  const ratioError = ratioText && findRatioError(ratioText);
+  const hint =
+    volumeError || ratioError ? 'Check the figures below' : 'Enter the fuel and the ratio';
 
   function openFuelEntryForm() {
     const startingValues = { volumeText, ratioText, isPremix: true };
@@ -65,22 +69,18 @@ export default function PremixCalculator({ vessel }) {
 
   return (
     <>
-      <OilResult premix={premix} fuelUnit={fuelUnit} />
-      <Card style={styles.fields}>
+      <OilResult premix={premix} fuelUnit={fuelUnit} hint={hint} />
+      <Card>
         <TextField
           label={fuelUnit.name}
-          placeholder="Fuel you are adding"
+          placeholder="Fresh fuel"
           unit={fuelUnit.symbol}
           inputMode="decimal"
           value={volumeText}
           onChangeText={setVolumeText}
-          error={volumeText && findPremixVolumeError(volumeText, fuelUnit)}
+          error={volumeError}
         />
-        <RatioField
-          value={ratioText}
-          onChange={setTypedRatioText}
-          error={ratioText && findRatioError(ratioText)}
-        />
+        <RatioField value={ratioText} onChange={setTypedRatioText} error={ratioError} />
       </Card>
       {vessel && premix && (
         <Button
@@ -102,5 +102,4 @@ const styles = StyleSheet.create({
   result: { alignItems: 'center', gap: spacing.xs },
   longAmount: { fontSize: 34 },
   centered: { textAlign: 'center' },
-  fields: { gap: spacing.md },
 });

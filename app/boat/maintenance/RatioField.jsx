@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import Chip from '../../../components/Chip';
-import ChipRow from '../../../components/ChipRow';
 import TextField from '../../../components/fields/TextField';
+import SegmentedControl from '../../../components/SegmentedControl';
 import { spacing } from '../../../config/theme';
 import { parseDecimal } from '../../../domain/numbers';
 import { COMMON_RATIOS } from '../../../domain/premix';
+
+const RATIO_LABELS = Object.fromEntries(COMMON_RATIOS.map((ratio) => [ratio, `${ratio}:1`]));
 
 /** A fuel-to-oil ratio as text: typed, or picked from the common ones. */
 export default function RatioField({ value, onChange, error }) {
@@ -20,20 +21,17 @@ export default function RatioField({ value, onChange, error }) {
         onChangeText={onChange}
         error={error}
       />
-      <ChipRow>
-        {COMMON_RATIOS.map((ratio) => (
-          <Chip
-            key={ratio}
-            label={`${ratio}:1`}
-            isSelected={ratio === parseDecimal(value)}
-            onPress={() => onChange(String(ratio))}
-          />
-        ))}
-      </ChipRow>
+      <SegmentedControl
+        role="radio"
+        label="Common ratios"
+        options={RATIO_LABELS}
+        value={String(parseDecimal(value))}
+        onChange={onChange}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.md },
+  field: { gap: spacing.sm },
 });

@@ -7,6 +7,7 @@ import IconButton from '../../../components/IconButton';
 import useMaintenanceUnits from '../../../components/maintenance/useMaintenanceUnits';
 import StatisticRow from '../../../components/StatisticRow';
 import { spacing } from '../../../config/theme';
+import { useIsHeightCompact } from '../../../context/useFontScale';
 import { formatCompactMoney } from '../../../domain/money';
 import { getRateStatistics } from './rateStatistics';
 import SpendingChart from './SpendingChart';
@@ -17,11 +18,13 @@ const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * A vessel's average, and its spending in `pickedYear` or else the latest year with entries.
- * Empty until the vessel has a fill-up or a service entry.
+ * Empty until the vessel has a fill-up or a service entry. Where the chart would push the logs out
+ * of the window, it is left to Totals per Year.
  */
 export default function SpendingCard({ summary, pickedYear, onPickYear, onShowTotals }) {
   const { fuelUnit, currency } = useMaintenanceUnits();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isHeightCompact = useIsHeightCompact();
   const { averages, yearlyTotals } = summary;
   if (yearlyTotals.length === 0) return null;
 
@@ -44,7 +47,9 @@ export default function SpendingCard({ summary, pickedYear, onPickYear, onShowTo
           getMoneyStatistic('Service', serviceCents),
         ]}
       />
-      <SpendingChart year={year} monthlyCents={monthlyCents} plotHeight={PLOT_HEIGHT} />
+      {!isHeightCompact && (
+        <SpendingChart year={year} monthlyCents={monthlyCents} plotHeight={PLOT_HEIGHT} />
+      )}
       <View style={styles.footer}>
         <View style={styles.stepper}>
           <IconButton

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
 import DetailRow from '../../../components/DetailRow';
 import IconButton from '../../../components/IconButton';
 import useMaintenanceUnits from '../../../components/maintenance/useMaintenanceUnits';
@@ -45,12 +44,24 @@ function TripFacts({ trip }) {
   );
 }
 
+function AddFuelEntryButton({ trip: { id, vesselId }, variant }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="Add Fill-up"
+      icon="add"
+      variant={variant}
+      onPress={() => navigation.navigate('FuelEntryForm', { vesselId, tripId: id })}
+    />
+  );
+}
+
 function TripDetail({ trip }) {
   const navigation = useNavigation();
-  const { id, vesselId, fuelEntries } = trip;
+  const { id, fuelEntries } = trip;
   return (
     <>
-      <AveragesCard title="Trip average" averages={calculateTripRates(trip)} />
+      <AveragesCard averages={calculateTripRates(trip)} />
       <TripFacts trip={trip} />
       {fuelEntries.length > 0 && <SectionHeader title="Fill-ups" />}
       <RowGroup>
@@ -58,15 +69,7 @@ function TripDetail({ trip }) {
           <FuelEntryRow key={entry.id} entry={{ ...entry, tripName: null }} />
         ))}
       </RowGroup>
-      <ButtonRow>
-        {trip.end === null && <EndTripButton trip={trip} />}
-        <Button
-          label="Add Fill-up"
-          icon="add"
-          variant={trip.end === null ? 'secondary' : 'primary'}
-          onPress={() => navigation.navigate('FuelEntryForm', { vesselId, tripId: id })}
-        />
-      </ButtonRow>
+      {trip.end === null && <AddFuelEntryButton trip={trip} variant="secondary" />}
       <DeleteRecordButton type="trip" recordId={id} onDeleted={navigation.goBack} />
     </>
   );
@@ -83,8 +86,13 @@ export default function TripDetailScreen({ navigation, route }) {
       onPress={() => navigation.navigate('TripForm', { recordId: tripId })}
     />
   );
+  const MainButton = query.data?.end === null ? EndTripButton : AddFuelEntryButton;
   return (
-    <Screen title={query.data?.name || 'Trip'} actions={editButton}>
+    <Screen
+      title={query.data?.name || 'Trip'}
+      actions={editButton}
+      footer={query.data && <MainButton trip={query.data} />}
+    >
       <QueryState query={query} missingTitle="This trip has been deleted.">
         {(trip) => <TripDetail trip={trip} />}
       </QueryState>

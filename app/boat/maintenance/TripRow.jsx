@@ -3,19 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import Badge from '../../../components/Badge';
 import ListRow from '../../../components/ListRow';
 import useMaintenanceUnits from '../../../components/maintenance/useMaintenanceUnits';
-import { formatRate } from '../../../domain/fuelUnits';
 import { calculateTripRates } from '../../../domain/maintenance/consumption';
 import { describeTrip, getTripTitle } from '../../../domain/maintenance/labels';
+import { formatRates } from './rateStatistics';
 
 /** A trip with whichever of its rates can be calculated. It opens the trip's detail. */
 export default function TripRow({ trip }) {
   const navigation = useNavigation();
   const { fuelUnit } = useMaintenanceUnits();
-  const { litresPerHour, litresPerNm } = calculateTripRates(trip);
-  const [value, valueCaption] = [
-    formatRate(litresPerHour, 'h', fuelUnit),
-    formatRate(litresPerNm, 'nm', fuelUnit),
-  ].filter(Boolean);
+  const [value, valueCaption] = formatRates(calculateTripRates(trip), fuelUnit);
   return (
     <ListRow
       icon="compass-outline"

@@ -7,11 +7,11 @@ import RowList from '../../../components/RowList';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { useLogQuery, usePagedLogQuery } from '../../../context/queries';
-import AveragesCard from './AveragesCard';
 import DueDatesRow from './DueDatesRow';
 import { LOGS } from './logs';
 import PremixCalculator from './PremixCalculator';
 import SpendingCard from './SpendingCard';
+import VesselAverageRow from './VesselAverageRow';
 import VesselPicker from './VesselPicker';
 
 const TAB_LABELS = { fuel: 'Fuel Log', trips: 'Trips', service: 'Service', premix: 'Premix' };
@@ -44,9 +44,7 @@ export default function VesselMaintenance({ vessel, tab, onTabChange }) {
         />
       )}
       <SegmentedControl label="Logs" options={TAB_LABELS} value={tab} onChange={onTabChange} />
-      {tab === 'trips' && logQuery.items.length > 0 && summary && (
-        <AveragesCard title="Average over finished trips" averages={summary.averages} />
-      )}
+      {tab === 'trips' && summary && <VesselAverageRow averages={summary.averages} />}
       {tab === 'service' && <DueDatesRow vesselId={vesselId} />}
     </>
   );

@@ -29,7 +29,7 @@ describe('the premix calculator', () => {
     await tap('Premix');
 
     await typeText('Litres', '0.1');
-    await tap('100:1');
+    await tap('100:1', 'radio');
 
     expect(screen.getByText('Less than 5 ml')).toBeOnTheScreen();
   });

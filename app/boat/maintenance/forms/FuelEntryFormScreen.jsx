@@ -32,7 +32,12 @@ function FuelFields() {
   return (
     <FieldCard>
       <FieldPair>
-        <FormTextField name="volumeText" label={fuelUnit.name} inputMode="decimal" />
+        <FormTextField
+          name="volumeText"
+          label={fuelUnit.name}
+          unit={fuelUnit.symbol}
+          inputMode="decimal"
+        />
         <CostField />
       </FieldPair>
       {/* Directly below the amount, so that the keyboard does not cover it. */}

@@ -1,0 +1,9 @@
+/** Replaces the spaces of a short `text` with no-break spaces, so that it wraps as one word. */
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0');
+}
+
+/** Adds a zero-width space before the "@" of `email`, so that a long address wraps there. */
+export function addEmailLineBreak(email) {
+  return email.replace('@', '\u200b@');
+}
