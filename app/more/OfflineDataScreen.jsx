@@ -1,8 +1,13 @@
+import { useState } from 'react';
+
 import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import QueryState from '../../components/QueryState';
+import RegionSheet from '../../components/RegionSheet';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import { useIsOnline, useRegionCode } from '../../context/AppContext';
@@ -10,12 +15,22 @@ import { useReferenceQuery } from '../../context/queries';
 import { useNow } from '../../context/useNow';
 import { useReferenceRefresh } from '../../context/useReferenceRefresh';
 import { getRegionName } from '../../domain/regions';
-import { formatNumber } from '../../domain/text';
+import { capitalizeText, formatNumber } from '../../domain/text';
 import { formatAge } from '../../domain/time';
 import { REFERENCE_TYPES } from '../../services/reference/referenceTypes';
 
 // Coastline tiles and park outlines are not things that an angler would count.
 const UNCOUNTED_TYPES = ['coastline', 'zone-coverage'];
+const ICONS = {
+  'emergency-contacts': 'call-outline',
+  species: 'fish-outline',
+  knots: 'infinite-outline',
+  'tide-stations': 'water-outline',
+  coastline: 'map-outline',
+  zones: 'leaf-outline',
+  'zone-coverage': 'scan-outline',
+  ramps: 'trail-sign-outline',
+};
 
 async function readCopy(reference, type, regionCode) {
   const copy = await reference.getCopy(type);
@@ -29,11 +44,27 @@ function describeCopy(copy, regionCode, now) {
   if (!copy.checkedAt) return 'Not downloaded yet';
   const age = `checked ${formatAge(now - Date.parse(copy.checkedAt)).toLowerCase()}`;
   if (copy.regionCode !== regionCode) return `For ${getRegionName(copy.regionCode)}, ${age}`;
-  return copy.recordCount === 0 ? `None for this region, ${age}` : `Downloaded, ${age}`;
+  return copy.recordCount === 0 ? `None for this region, ${age}` : capitalizeText(age);
+}
+
+function CopyRow({ copy, regionCode, now }) {
+  const { type, isBundled, recordCount } = copy;
+  const isAvailable = isBundled || (Boolean(copy.checkedAt) && copy.regionCode === regionCode);
+  const hasCount = recordCount > 0 && !UNCOUNTED_TYPES.includes(type);
+  return (
+    <ListRow
+      icon={ICONS[type]}
+      tone={isAvailable ? 'primary' : 'warning'}
+      title={REFERENCE_TYPES[type].label}
+      badge={hasCount && <Badge label={formatNumber(recordCount)} />}
+      subtitle={describeCopy(copy, regionCode, now)}
+      trailing={isAvailable && <Icon name="checkmark-circle" color="success" size={20} />}
+    />
+  );
 }
 
 function findProblem({ regionCode, isOnline, refresh }) {
-  if (!regionCode) return 'Choose your region in More to download its data.';
+  if (!regionCode) return 'Choose your region to download its data.';
   if (!isOnline) return 'You’re offline. This will update by itself when you have signal.';
   const hasFailed = refresh.data === false && !refresh.isFetching;
   return hasFailed ? 'The last update didn’t finish. What’s listed here still works.' : null;
@@ -54,28 +85,27 @@ export default function OfflineDataScreen() {
     { placeholderData: (previousData) => previousData },
   );
   const problem = findProblem({ regionCode, isOnline, refresh });
+  const [isRegionSheetOpen, setIsRegionSheetOpen] = useState(false);
 
   return (
     <Screen title="Offline Data">
       <AppText variant="secondary" color="textMuted">
-        Your catches, marks and boat records always live on this phone. These guides and maps
-        {regionCode && ` for ${getRegionName(regionCode)}`} work with no signal once they are here.
+        Your log always works with no signal. So do these guides and maps
+        {regionCode && ` for ${getRegionName(regionCode)}`}, once they are ticked.
       </AppText>
-      {problem && <Banner tone="warning" message={problem} />}
+      {problem && (
+        <Banner
+          tone="warning"
+          message={problem}
+          actionLabel="Choose"
+          onAction={regionCode ? undefined : () => setIsRegionSheetOpen(true)}
+        />
+      )}
       <QueryState query={query}>
         {(copies) => (
           <RowGroup>
             {copies.map((copy) => (
-              <ListRow
-                key={copy.type}
-                title={REFERENCE_TYPES[copy.type].label}
-                subtitle={describeCopy(copy, regionCode, now)}
-                value={
-                  copy.recordCount && !UNCOUNTED_TYPES.includes(copy.type)
-                    ? formatNumber(copy.recordCount)
-                    : null
-                }
-              />
+              <CopyRow key={copy.type} copy={copy} regionCode={regionCode} now={now} />
             ))}
           </RowGroup>
         )}
@@ -88,6 +118,7 @@ export default function OfflineDataScreen() {
         isDisabled={!isOnline || !regionCode}
         onPress={refresh.refetch}
       />
+      {isRegionSheetOpen && <RegionSheet onClose={() => setIsRegionSheetOpen(false)} />}
     </Screen>
   );
 }

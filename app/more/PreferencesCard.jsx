@@ -30,7 +30,7 @@ export default function PreferencesCard() {
   const regionName = regionCode ? getRegionName(regionCode) : 'Choose your region';
   return (
     <Card>
-      <Field label="Region" hint="Sets emergency numbers, fishing rules, zones and currency.">
+      <Field label="Region" hint="Sets emergency numbers, rules, zones and currency.">
         <FieldBox aria-label={`Region, ${regionName}`} onPress={() => setIsRegionSheetOpen(true)}>
           <AppText style={styles.value}>{regionName}</AppText>
           <Icon name="chevron-down" color="textMuted" size={18} />

@@ -15,7 +15,7 @@ export const REFERENCE_TYPES = {
   },
   coastline: { label: 'Coastline' },
   zones: { label: 'Marine park zones' },
-  'zone-coverage': { label: 'Marine parks' },
+  'zone-coverage': { label: 'Marine park outlines' },
   ramps: { label: 'Boat ramps' },
 };
 

@@ -24,6 +24,8 @@ test('signing in', async ({ phone }) => {
   await phone.capture('account-signed-out');
   await phone.tap('Sign In');
   await phone.capture('account-email');
+  await phone.tap('Email Me a Code');
+  await phone.capture('account-email-invalid');
   await phone.tap('Close');
   await requestCode(phone, email);
   await phone.typeText('6-digit code', '4821');
@@ -97,4 +99,6 @@ test('an account that was deleted elsewhere', async ({ phone, page }) => {
   await phone.typeText('6-digit code', await fetchCode(email));
   await phone.getText('Keep your old log?').waitFor();
   await phone.capture('account-earlier-log');
+  await phone.tap('Erase Old Log');
+  await phone.capture('account-earlier-log-erase');
 });

@@ -9,6 +9,7 @@ import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import { spacing } from '../../../config/theme';
 import { useAppStore, usePlatform } from '../../../context/AppContext';
+import { addEmailLineBreak } from '../../../domain/lineBreaks';
 import SyncStatus from './SyncStatus';
 
 /** The account section of More: an invitation to sign in, or the account and its backup. */
@@ -25,7 +26,7 @@ export default function AccountCard() {
         <ListRow
           icon="person-outline"
           title="Account"
-          subtitle={email}
+          subtitle={addEmailLineBreak(email)}
           onPress={() => navigation.push('Account')}
         />
         <SyncStatus />
@@ -39,7 +40,7 @@ export default function AccountCard() {
         <View style={styles.texts}>
           <AppText variant="strong">Your log is only on this phone</AppText>
           <AppText variant="secondary" color="textMuted">
-            Sign in to back up your catches, marks and photos, and see them on your other phones.
+            Sign in to back it up, and to see it on your other phones.
           </AppText>
         </View>
       </View>
@@ -49,6 +50,6 @@ export default function AccountCard() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   texts: { flex: 1 },
 });

@@ -13,6 +13,7 @@ import { useAppStore, useStores } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useLogQuery } from '../../../context/queries';
 import { UserError } from '../../../domain/errors';
+import { addEmailLineBreak } from '../../../domain/lineBreaks';
 import { describeRecordCounts, describeUnsyncedRecords } from '../../../domain/syncSummary';
 import { formatNumber } from '../../../domain/text';
 import { describeAccountError } from '../../../services/accounts/accountErrors';
@@ -22,30 +23,30 @@ import { useBacklog } from './useBacklog';
 
 const STATISTIC_LABELS = { catch: 'Catches', location: 'Marks', photo: 'Photos' };
 
-function createSignOutDialog(email, unsyncedText) {
+function createSignOutDialog(unsyncedText) {
   return unsyncedText
     ? {
         title: 'Sign out before backing up?',
-        message: `Not backed up yet: ${unsyncedText}. Your log stays on this phone, hidden, and backup carries on when you next sign in here as ${email}.`,
+        message: `Not backed up yet: ${unsyncedText}. Your log stays on this phone, hidden, until you sign in again with this email.`,
         confirmLabel: 'Sign Out Anyway',
         cancelLabel: 'Stay Signed In',
         isDestructive: true,
       }
     : {
         title: 'Sign out?',
-        message: `Nothing is deleted. Your log will be hidden on this phone until you sign in again as ${email}.`,
+        message:
+          'Nothing is deleted. Your log is hidden on this phone until you sign in again with this email.',
         confirmLabel: 'Sign Out',
       };
 }
 
-function createDeletionDialog(email) {
-  return {
-    title: 'Delete your account?',
-    message: `This erases every catch, mark, boat record and photo of ${email} from the backup and from this phone. It can’t be undone. To keep a copy, first save a backup file from More.`,
-    confirmLabel: 'Delete Everything',
-    isDestructive: true,
-  };
-}
+const DELETION_DIALOG = {
+  title: 'Delete your account?',
+  message:
+    'This can’t be undone. It erases your whole log and its photos, here and in the backup. To keep a copy, first save a backup file from More.',
+  confirmLabel: 'Delete Everything',
+  isDestructive: true,
+};
 
 function LogSummary({ email }) {
   const { data: counts } = useLogQuery(['liveCounts'], ({ database }) =>
@@ -57,8 +58,8 @@ function LogSummary({ email }) {
   }));
   return (
     <SummaryCard>
-      <AppText variant="section" color="onSummary">
-        {email}
+      <AppText variant="strong" color="onSummary">
+        {addEmailLineBreak(email)}
       </AppText>
       <StatisticRow statistics={statistics} isOnSummary />
     </SummaryCard>
@@ -103,11 +104,11 @@ export default function AccountScreen() {
 
   async function confirmSignOut() {
     const unsyncedText = describeUnsyncedRecords(backlog);
-    if (await confirm(createSignOutDialog(email, unsyncedText))) signingOut.mutate();
+    if (await confirm(createSignOutDialog(unsyncedText))) signingOut.mutate();
   }
 
   async function confirmDeletion() {
-    if (await confirm(createDeletionDialog(email))) deletion.mutate();
+    if (await confirm(DELETION_DIALOG)) deletion.mutate();
   }
 
   return (

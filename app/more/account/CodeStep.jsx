@@ -9,6 +9,7 @@ import Screen from '../../../components/Screen';
 import { sizes, spacing, typography } from '../../../config/theme';
 import { useServices } from '../../../context/AppContext';
 import { useFeedback } from '../../../context/FeedbackContext';
+import { addEmailLineBreak } from '../../../domain/lineBreaks';
 import { describeAccountError } from '../../../services/accounts/accountErrors';
 import { requestCode, verifyCode } from '../../../services/api/auth';
 import { getErrorCode } from '../../../services/api/errors';
@@ -84,7 +85,7 @@ export default function CodeStep({ email, isSigningIn, onVerified, onChangeEmail
     >
       <StepIntroduction icon="mail-outline" title="Check your email">
         We sent a code to{'\n'}
-        <AppText variant="strong">{email}</AppText>
+        <AppText variant="strong">{addEmailLineBreak(email)}</AppText>
       </StepIntroduction>
       <TextField
         label="6-digit code"

@@ -1,6 +1,7 @@
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import { useFeedback } from '../../../context/FeedbackContext';
+import { addEmailLineBreak } from '../../../domain/lineBreaks';
 import StepIntroduction from './StepIntroduction';
 
 /**
@@ -22,9 +23,9 @@ export default function EarlierLogStep({ email, recordsText, isBusy, onChoose })
 
   const footer = (
     <>
-      <Button label="Keep It and Back It Up" isLoading={isBusy} onPress={() => onChoose(false)} />
+      <Button label="Keep and Back Up" isLoading={isBusy} onPress={() => onChoose(false)} />
       <Button
-        label="Erase It from This Phone"
+        label="Erase Old Log"
         variant="dangerSecondary"
         isDisabled={isBusy}
         onPress={confirmErasure}
@@ -34,8 +35,8 @@ export default function EarlierLogStep({ email, recordsText, isBusy, onChoose })
   return (
     <Screen title="Sign In" footer={footer}>
       <StepIntroduction icon="archive-outline" tone="warning" title="Keep your old log?">
-        This phone holds {recordsText} from an earlier account for {email}, which is no longer on
-        the server.
+        This phone holds {recordsText} from an earlier account for {addEmailLineBreak(email)}, which
+        is no longer on the server.
       </StepIntroduction>
     </Screen>
   );

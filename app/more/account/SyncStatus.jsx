@@ -79,6 +79,6 @@ export default function SyncStatus({ hasSyncNow = false }) {
 
 const styles = StyleSheet.create({
   status: { padding: spacing.md, gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   texts: { flex: 1 },
 });
