@@ -16,6 +16,8 @@ test('Back office', async ({ page }) => {
   await capture('home');
   await page.goto(`${BACK_OFFICE_URL}species/list`);
   await capture('species-list');
+  await page.goto(`${BACK_OFFICE_URL}ramp/list?search=nowhere`);
+  await capture('ramp-list-no-match');
 
   for (const [identity, searchText] of [
     ['species', 'Snapper'],

@@ -17,10 +17,34 @@
   --tidemark-gradient: linear-gradient(#06283d, #075e8f);
   --tidemark-tint: #e6f7ff;
   --tidemark-border: #e2e8f0;
+  --tidemark-field-border: #c5cfdb;
 }
 
 .card {
   --tblr-card-border-radius: 12px;
+}
+
+.btn-link {
+  color: var(--tblr-primary);
+}
+
+.form-check-input:not(:checked) {
+  border-color: var(--tblr-secondary);
+}
+
+:is(.form-control, .form-select):not(:focus, .is-invalid) {
+  border-color: var(--tidemark-field-border);
+}
+
+/* Save stays in view on a long form, and a focused field scrolls clear of it. */
+.form-actions {
+  position: sticky;
+  bottom: 0;
+  background: #fff;
+}
+
+html {
+  scroll-padding-bottom: 96px;
 }
 
 .navbar-vertical {

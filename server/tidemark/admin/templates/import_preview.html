@@ -3,7 +3,7 @@
 {% block content %}
 <div class="col-12 col-xl-7 align-items-start">
   <form class="card" method="POST" data-once>
-    <table class="table table-sm card-table">
+    <table class="table card-table">
       {% for label, value in summary %}
       <tr><th scope="row">{{ label }}</th><td>{{ value }}</td></tr>
       {% endfor %}

@@ -18,7 +18,7 @@
       {% endif %}
       {{ render_fields(form) }}
     </div>
-    <div class="card-footer btn-list">
+    <div class="card-footer btn-list form-actions">
       <input type="submit" name="save" value="Save" class="btn btn-primary">
       <input type="submit" name="save" value="Save and continue editing" class="btn">
       <a class="btn btn-link" href="{{ url_for('admin:list', identity=model_view.identity) }}">Cancel</a>
