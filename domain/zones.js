@@ -17,17 +17,22 @@ const ZONE_WARNING_DISTANCE_KM = 0.2;
 
 /** The kinds of zone, strictest first. */
 export const ZONE_KINDS = {
-  'no-entry': { label: 'No entry', phrase: 'a pink zone', warning: 'No entry.', tone: 'danger' },
+  'no-entry': {
+    label: 'No entry',
+    phrase: 'a pink zone',
+    warning: 'No\u00a0entry.',
+    tone: 'danger',
+  },
   'no-take': {
     label: 'No fishing',
     phrase: 'a green zone',
-    warning: 'No fishing.',
+    warning: 'No\u00a0fishing.',
     tone: 'danger',
   },
   research: {
     label: 'Research only',
     phrase: 'an orange research zone',
-    warning: 'No fishing.',
+    warning: 'No\u00a0fishing.',
     tone: 'danger',
   },
   'trolling-only': {

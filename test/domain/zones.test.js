@@ -20,7 +20,9 @@ function listMessages(coordinates, zones) {
 }
 
 test('a position in a green zone is told not to fish', () => {
-  expect(listMessages(CENTER, [greenZone])).toEqual(['You are inside a green zone. No fishing.']);
+  expect(listMessages(CENTER, [greenZone])).toEqual([
+    'You are inside a green zone. No\u00a0fishing.',
+  ]);
 });
 
 test('a position on an island within a zone is not inside it', () => {
@@ -33,7 +35,7 @@ test('the strictest of overlapping zones gives the warning', () => {
   const pinkZone = createZone(BOUNDS, { kind: 'no-entry' });
 
   expect(listMessages(CENTER, [yellowZone, pinkZone, greenZone])).toEqual([
-    'You are inside a pink zone. No entry.',
+    'You are inside a pink zone. No\u00a0entry.',
   ]);
 });
 

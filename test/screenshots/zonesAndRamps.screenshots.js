@@ -17,7 +17,12 @@ test('Green Zones', async ({ phone }) => {
   await phone.tap('Green Zones');
   await expect(phone.getText('outside the park’s restricted zones')).toBeVisible();
   await phone.capture('zones-clear');
+  await phone.page.getByLabel('Map of zones').click();
+  await expect(phone.getText('Not in a restricted zone')).toBeVisible();
+  await phone.capture('zones-unzoned-spot');
+  await phone.tap('Back');
   await phone.simulate({ position: IN_YELLOW_BESIDE_GREEN });
+  await phone.tap('Green Zones');
   await phone.capture('zones-yellow');
   await phone.simulate({ position: IN_PINK_ZONE });
   await phone.tap('Zones within 25 km');
@@ -42,6 +47,7 @@ test('Green Zones with location denied', async ({ phone }) => {
   await phone.tap('Green Zones');
   await phone.capture('zones-denied');
   await phone.tap('Choose Area');
+  await phone.capture('zones-area-picker');
   await phone.tap('Coordinates', 'tab');
   await phone.typeText('Latitude and longitude', '-27.268, 153.32');
   await phone.tap('Use This Area');

@@ -16,6 +16,7 @@ import Screen from '../../../components/Screen';
 import { spacing } from '../../../config/theme';
 import { useReferenceQuery } from '../../../context/queries';
 import { useStyles } from '../../../context/ThemeContext';
+import { useIsHeightCompact } from '../../../context/useFontScale';
 import { getBoundsOfPoints } from '../../../domain/geo';
 import {
   describeRamp,
@@ -28,10 +29,11 @@ import { formatKilometres } from '../../../domain/units';
 import { findRampsNear } from '../../../services/reference/findRampsNear';
 
 const FRAMED_RAMP_COUNT = 5;
-const RANGE = `within ${NEAR_RAMP_RADIUS_KM} km`;
+const RANGE = `within ${NEAR_RAMP_RADIUS_KM}\u00a0km`;
 
 function RampMap({ ramps, center, position, onSelect }) {
   const styles = useStyles(createStyles);
+  const isHeightCompact = useIsHeightCompact();
   const markers = useMemo(() => ramps.map(toRampMarker), [ramps]);
   const camera = useMemo(
     () => ({ bounds: getBoundsOfPoints([center, ...ramps.slice(0, FRAMED_RAMP_COUNT)]) }),
@@ -44,7 +46,7 @@ function RampMap({ ramps, center, position, onSelect }) {
       position={position}
       camera={camera}
       onMarkerPress={(marker) => onSelect(ramps.find((ramp) => ramp.id === marker.id))}
-      style={styles.map}
+      style={[styles.map, isHeightCompact && styles.compactMap]}
     />
   );
 }
@@ -69,7 +71,7 @@ export default function BoatRampsScreen({ navigation }) {
       message="There may be ramps here that Tidemark doesn’t have."
     >
       <ReferenceGapNotice type="ramps" noun="ramps" />
-      <Button label="Try Another Area" variant="secondary" onPress={areaState.chooseArea} />
+      <Button label="Try Another Area" onPress={areaState.chooseArea} />
     </EmptyState>
   );
   const header = ramps.length > 0 && (
@@ -113,4 +115,5 @@ const createStyles = (colors) =>
       backgroundColor: colors.surface,
     },
     map: { flexGrow: 0, height: '38%' },
+    compactMap: { height: '30%' },
   });

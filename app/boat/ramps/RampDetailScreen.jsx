@@ -13,6 +13,7 @@ import { spacing } from '../../../config/theme';
 import { useReferenceQuery } from '../../../context/queries';
 import { formatLatitude, formatLongitude } from '../../../domain/coordinates';
 import { getBoundsAround } from '../../../domain/geo';
+import { preventLineBreaks } from '../../../domain/lineBreaks';
 import { toRampMarker } from '../../../domain/ramps';
 
 const SEARCH_RADIUS_KM = 1;
@@ -42,7 +43,7 @@ export default function RampDetailScreen({ navigation, route }) {
       <AppText variant="title" role="heading">
         {name}
       </AppText>
-      <MiniMap marker={marker} height={190} onPress={null} />
+      <MiniMap marker={marker} height={150} onPress={null} />
       <RowGroup>
         {ramp.name && ramp.locality && (
           <DetailRow icon="map-outline" label="Area" value={ramp.locality} />
@@ -50,7 +51,7 @@ export default function RampDetailScreen({ navigation, route }) {
         <DetailRow
           icon="location-outline"
           label="Position"
-          value={`${formatLatitude(lat)}  ${formatLongitude(lon)}`}
+          value={[formatLatitude(lat), formatLongitude(lon)].map(preventLineBreaks).join('  ')}
         />
         <DetailRow
           icon="partly-sunny-outline"

@@ -8,6 +8,7 @@ import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import { spacing } from '../../../config/theme';
 import { useStyles } from '../../../context/ThemeContext';
+import { useIsHeightCompact } from '../../../context/useFontScale';
 import { useLivePosition } from '../../../context/usePosition';
 import { getBoundsAround } from '../../../domain/geo';
 import { NEAR_ZONE_RADIUS_KM } from '../../../domain/zones';
@@ -26,6 +27,8 @@ export default function GreenZonesScreen() {
   // The boat drifts, so the banner follows the GPS, while the map stays on the first fix.
   const gps = useLivePosition({ isEnabled: isNearMe, shouldPrompt: false });
   const mapState = useZoneMapState(center);
+  // An open sheet leaves a compact window too little map to keep the selector as well.
+  const isSelectorHidden = useIsHeightCompact() && mapState.selection !== null;
 
   if (!center) {
     return (
@@ -47,7 +50,7 @@ export default function GreenZonesScreen() {
   return (
     <Screen title="Green Zones" isScrollable={false} actions={listButton}>
       <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
-        <AreaSelector areaState={areaState} />
+        {!isSelectorHidden && <AreaSelector areaState={areaState} />}
         <ZoneNotices
           spot={spot}
           isNearMe={isNearMe}

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import Divider from '../../../components/Divider';
 import ListRow from '../../../components/ListRow';
 import QueryState from '../../../components/QueryState';
 import ZoneIcon from '../../../components/zones/ZoneIcon';
@@ -12,7 +13,7 @@ import { formatKilometres } from '../../../domain/units';
 import { getZoneTitle, NEAR_ZONE_RADIUS_KM, ZONE_KINDS } from '../../../domain/zones';
 
 function describeResult({ zones, parkNames }) {
-  const range = `within ${NEAR_ZONE_RADIUS_KM} km`;
+  const range = `within ${NEAR_ZONE_RADIUS_KM}\u00a0km`;
   if (zones.length > 0) return `${formatCount(zones.length, 'zone')} ${range}`;
   if (parkNames.length === 0) return `No zone data ${range}`;
   return `${parkNames.join(' and ')}: no restricted zones ${range}`;
@@ -34,15 +35,17 @@ export default function NearbyZones({ origin, onSelect }) {
             {describeResult(result)}
           </AppText>
           <View style={styles.rows}>
-            {result.zones.map((zone) => (
-              <ListRow
-                key={zone.id}
-                leading={<ZoneIcon kind={zone.kind} />}
-                title={getZoneTitle(zone)}
-                subtitle={ZONE_KINDS[zone.kind].label}
-                value={zone.distanceKm === 0 ? 'Inside' : formatKilometres(zone.distanceKm)}
-                onPress={() => onSelect(zone)}
-              />
+            {result.zones.map((zone, index) => (
+              <Fragment key={zone.id}>
+                {index > 0 && <Divider />}
+                <ListRow
+                  leading={<ZoneIcon kind={zone.kind} />}
+                  title={getZoneTitle(zone)}
+                  subtitle={ZONE_KINDS[zone.kind].label}
+                  value={zone.distanceKm === 0 ? 'Inside' : formatKilometres(zone.distanceKm)}
+                  onPress={() => onSelect(zone)}
+                />
+              </Fragment>
             ))}
           </View>
         </>

@@ -5,6 +5,7 @@ import ReferenceGapNotice from '../../../components/ReferenceGapNotice';
 import { spacing } from '../../../config/theme';
 import { ZONE_STYLES } from '../../../config/zoneStyles';
 import { useStyles } from '../../../context/ThemeContext';
+import { useIsHeightCompact } from '../../../context/useFontScale';
 import { getParkName, ZONE_KINDS } from '../../../domain/zones';
 
 const SWATCH_ALPHA = '55';
@@ -22,6 +23,34 @@ function LegendEntry({ kind }) {
   );
 }
 
+/** Wrapped lines, or in a compact window one line that scrolls sideways. */
+function LegendEntries({ zones }) {
+  const styles = useStyles(createStyles);
+  const isHeightCompact = useIsHeightCompact();
+  const kinds = Object.keys(ZONE_KINDS).filter((kind) => zones.some((zone) => zone.kind === kind));
+  const parkNames = [...new Set(zones.map(getParkName))];
+  const entries = kinds.map((kind) => <LegendEntry key={kind} kind={kind} />);
+  const sourceNote = (
+    <AppText variant="caption" color="textMuted">
+      Zones from {parkNames.join(' and ')} only.
+    </AppText>
+  );
+  if (isHeightCompact) {
+    return (
+      <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.line}>
+        {entries}
+        {sourceNote}
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <View style={styles.entries}>{entries}</View>
+      {sourceNote}
+    </>
+  );
+}
+
 /**
  * The colours and parks of the `zones` on the map, or why there may be none. It lies over the map:
  * resizing the map would change the zones in view, and with them this panel, in a loop.
@@ -29,24 +58,12 @@ function LegendEntry({ kind }) {
 export default function ZoneLegend({ zones, onLayout }) {
   const styles = useStyles(createStyles);
   if (!zones) return null;
-  const kinds = Object.keys(ZONE_KINDS).filter((kind) => zones.some((zone) => zone.kind === kind));
-  const parkNames = [...new Set(zones.map(getParkName))];
-
   return (
     <ScrollView onLayout={onLayout} style={styles.panel} contentContainerStyle={styles.content}>
       {zones.length === 0 ? (
         <ReferenceGapNotice type="zones" noun="zones" />
       ) : (
-        <>
-          <View style={styles.entries}>
-            {kinds.map((kind) => (
-              <LegendEntry key={kind} kind={kind} />
-            ))}
-          </View>
-          <AppText variant="caption" color="textMuted">
-            Zones from {parkNames.join(' and ')} only.
-          </AppText>
-        </>
+        <LegendEntries zones={zones} />
       )}
     </ScrollView>
   );
@@ -59,10 +76,12 @@ const createStyles = (colors) =>
       left: 0,
       right: 0,
       bottom: 0,
-      maxHeight: '35%',
+      maxHeight: '50%',
       backgroundColor: colors.surface,
     },
     content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.xs },
+    scroller: { marginHorizontal: -spacing.lg },
+    line: { gap: spacing.md, paddingHorizontal: spacing.lg },
     entries: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
     entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     swatch: { width: 14, height: 14, borderRadius: spacing.xs, borderWidth: 1.5 },
