@@ -3,7 +3,7 @@
 import sqlite3
 import threading
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from datetime import UTC, datetime
 from pathlib import Path
 from typing import Annotated, Any, ClassVar
@@ -16,6 +16,8 @@ from sqlalchemy.orm import DeclarativeBase, Session
 from starlette.requests import HTTPConnection
 
 BUSY_TIMEOUT_SECONDS = 20
+# Short, because writers wait for as long as a checkpoint waits for readers.
+CHECKPOINT_TIMEOUT_SECONDS = 1
 MIGRATION_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 # Without an adapter, the driver searches each bound boolean for one, which slows a bulk write.
@@ -57,6 +59,8 @@ def configure_connection(connection: sqlite3.Connection, _record: object) -> Non
     # FULL syncs the log at each commit, so an acknowledged write survives a power failure.
     connection.execute("PRAGMA synchronous = FULL")
     connection.execute("PRAGMA cache_size = -16000")
+    # A first sync rewrites the same pages in each commit, so checkpoints are 16 MB apart.
+    connection.execute("PRAGMA wal_autocheckpoint = 4000")
     connection.execute("PRAGMA foreign_keys = ON")
     # Purged records and deleted accounts must not remain readable in free pages.
     connection.execute("PRAGMA secure_delete = ON")
@@ -67,6 +71,7 @@ class Database:
 
     def __init__(self, path: Path) -> None:
         path.parent.mkdir(parents=True, exist_ok=True)
+        self._path = path
         self.engine = create_engine(
             URL.create("sqlite", database=str(path)),
             connect_args={"timeout": BUSY_TIMEOUT_SECONDS},
@@ -96,6 +101,14 @@ class Database:
                 yield session
         finally:
             self._write_lock.release()
+
+    def truncate_log(self) -> None:
+        """Empty the write-ahead log, which holds old copies of erased rows.
+
+        A long read, such as a backup, prevents this, and leaves it to the next call.
+        """
+        with closing(sqlite3.connect(self._path, CHECKPOINT_TIMEOUT_SECONDS)) as connection:
+            connection.execute("PRAGMA wal_checkpoint(TRUNCATE)")
 
     def migrate(self) -> None:
         """Upgrade the schema to the latest Alembic revision."""

@@ -23,6 +23,7 @@ def delete_expired_data(
     purge_deleted_records(database, now)
     delete_queued_files(database, settings)
     delete_stale_staged_files(settings, now)
+    database.truncate_log()
 
 
 def start_scheduler(database: Database, settings: StorageSettings) -> BackgroundScheduler:

@@ -4,6 +4,7 @@ import jwt
 import pytest
 from sqlalchemy import func, select
 
+from tests.database_files import read_database_files
 from tests.phone import Phone, create_location
 from tidemark.auth.tokens import TOKEN_LIFETIME
 from tidemark.database import Base
@@ -87,6 +88,14 @@ def test_account_deletion_erases_rows_and_files(phone, database, settings):
         for table in [*tables, *CONTENT_TABLES.values()]:
             assert session.scalar(select(func.count()).select_from(table)) == 0
     assert list(settings.photo_directory.iterdir()) == []
+
+
+def test_account_deletion_leaves_no_content_in_the_database_files(phone, settings):
+    phone.push(location=[create_location(name="Secret ledge")])
+
+    phone.request("DELETE", "/account")
+
+    assert b"Secret ledge" not in read_database_files(settings)
 
 
 def test_account_deletion_keeps_other_accounts(phone, sign_in):

@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import select
 
+from tests.database_files import read_database_files
 from tests.phone import LATER, create_image, create_location, create_record, create_tombstone
 from tidemark.auth.models import User
 from tidemark.jobs import delete_expired_data
@@ -45,6 +46,14 @@ def test_purge_erases_content(phone, run_job_after, database):
 
     with database.read() as session:
         assert session.execute(select(CONTENT_TABLES["location"])).all() == []
+
+
+def test_purge_leaves_no_content_in_the_database_files(phone, run_job_after, settings):
+    phone.push(location=[create_location(name="Secret ledge", deleted=True)])
+
+    run_job_after(days=30)
+
+    assert b"Secret ledge" not in read_database_files(settings)
 
 
 def test_purge_deletes_the_photo_file_and_frees_its_storage(

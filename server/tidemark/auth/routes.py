@@ -110,4 +110,5 @@ def delete_account(
         queue_account_file_deletion(session, user.id)
         session.delete(user)
     delete_queued_files(database, settings)
+    database.truncate_log()
     background_tasks.add_task(notifier.notify_user, caller.user_id)
