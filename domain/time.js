@@ -14,8 +14,11 @@ export const DAY_MS = 24 * HOUR_MS;
 /** How far ahead of the phone's clock a record's time may be. */
 export const MAX_FUTURE_MS = 5 * MINUTE_MS;
 
+// Shorter than the time between any two changes of a zone's offset since 1970, which is a week.
+const OFFSET_PERIOD_MS = 4 * DAY_MS;
+
 const formattersByTimeZone = new Map();
-let lastReading = null;
+const periodOffsetsByTimeZone = new Map();
 
 // The options are limited to those that Hermes supports on both platforms.
 function createFormatter(timeZone) {
@@ -48,23 +51,41 @@ function resolveTimeZone(timeZone) {
 }
 
 /**
- * Reads the wall clock of `timeZone`. `formatInTimeZone` of date-fns-tz is unsuitable: it passes
- * through the device's zone, so it is an hour off inside the device's own daylight-saving gap.
+ * Reads the offset from the wall clock of `timeZone`. date-fns-tz is unsuitable: it passes through
+ * the device's zone, so it is an hour off inside the device's own daylight-saving gap.
  */
-function readWallClock(time, timeZone) {
-  const text = formattersByTimeZone.get(resolveTimeZone(timeZone)).format(new Date(time));
+function readOffsetMinutes(epochMs, timeZone) {
+  const text = formattersByTimeZone.get(timeZone).format(new Date(epochMs));
   const [month, day, year, hour, minute] = text.match(/\d+/g);
   // With `hour12: false`, the first hour of a day is formatted as 24.
-  return { year, month, day, hour: hour === '24' ? '00' : hour.padStart(2, '0'), minute };
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClockMs / MINUTE_MS - Math.floor(epochMs / MINUTE_MS);
 }
 
-// Intl is slow, and a date and a clock time are usually requested together.
-function getWallClockFields(time, timeZone) {
-  const epochMs = new Date(time).getTime();
-  if (lastReading?.epochMs !== epochMs || lastReading.timeZone !== timeZone) {
-    lastReading = { epochMs, timeZone, fields: readWallClock(epochMs, timeZone) };
+function getOffsetAtPeriodStart(periodIndex, timeZone) {
+  if (!periodOffsetsByTimeZone.has(timeZone)) periodOffsetsByTimeZone.set(timeZone, new Map());
+  const offsets = periodOffsetsByTimeZone.get(timeZone);
+  if (!offsets.has(periodIndex)) {
+    offsets.set(periodIndex, readOffsetMinutes(periodIndex * OFFSET_PERIOD_MS, timeZone));
   }
-  return lastReading.fields;
+  return offsets.get(periodIndex);
+}
+
+/** Returns the offset of `timeZone` from UTC at `time`, in minutes, positive in the east. */
+export function getUtcOffsetMinutes(time, timeZone) {
+  const epochMs = new Date(time).getTime();
+  const knownTimeZone = resolveTimeZone(timeZone);
+  // Intl is slow, so it reads the two ends of a period once, and `time` only if they differ.
+  const periodIndex = Math.floor(epochMs / OFFSET_PERIOD_MS);
+  const startOffset = getOffsetAtPeriodStart(periodIndex, knownTimeZone);
+  const endOffset = getOffsetAtPeriodStart(periodIndex + 1, knownTimeZone);
+  return startOffset === endOffset ? startOffset : readOffsetMinutes(epochMs, knownTimeZone);
+}
+
+/** Returns a Date whose UTC fields are those of the wall clock in `timeZone`. */
+function getWallClock(time, timeZone) {
+  const epochMs = new Date(time).getTime();
+  return new Date(epochMs + getUtcOffsetMinutes(epochMs, timeZone) * MINUTE_MS);
 }
 
 /** Returns the IANA time zone at `{ lat, lon }`, without a network. */
@@ -79,14 +100,12 @@ export function getDeviceTimeZone() {
 
 /** Returns the calendar date, 'YYYY-MM-DD', of `time` in `timeZone`. */
 export function getLocalDate(time, timeZone) {
-  const { year, month, day } = getWallClockFields(time, timeZone);
-  return `${year}-${month}-${day}`;
+  return getWallClock(time, timeZone).toISOString().slice(0, 10);
 }
 
 /** Formats `time` in `timeZone` as '06:42'. Seconds are truncated, as on a clock. */
 export function formatClockTime(time, timeZone) {
-  const { hour, minute } = getWallClockFields(time, timeZone);
-  return `${hour}:${minute}`;
+  return getWallClock(time, timeZone).toISOString().slice(11, 16);
 }
 
 /** Formats a predicted `time`, such as a sunrise, as '06:42', rounded to the nearest minute. */
@@ -94,13 +113,6 @@ export function formatEventTime(time, timeZone) {
   const rounded = formatClockTime(new Date(time).getTime() + MINUTE_MS / 2, timeZone);
   // Rounding 23:59:30 up would move the event to the start of its day.
   return rounded === '00:00' ? formatClockTime(time, timeZone) : rounded;
-}
-
-/** Returns the offset of `timeZone` from UTC at `time`, in minutes, positive in the east. */
-export function getUtcOffsetMinutes(time, timeZone) {
-  const { year, month, day, hour, minute } = getWallClockFields(time, timeZone);
-  const wallClockMs = Date.UTC(year, month - 1, day, hour, minute);
-  return wallClockMs / MINUTE_MS - Math.floor(new Date(time).getTime() / MINUTE_MS);
 }
 
 /** Formats `date` ('YYYY-MM-DD') with a date-fns `pattern`, by default as '14 Mar 2026'. */

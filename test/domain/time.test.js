@@ -75,6 +75,18 @@ test.each([
   expect((end - start) / HOUR_MS).toBe(expectedHours);
 });
 
+// The clocks of Boa Vista were ahead for one week only, from 8 October 2000.
+test.each([
+  ['Australia/Sydney', '2026-09-28'],
+  ['Australia/Lord_Howe', '2026-03-30'],
+  ['America/Boa_Vista', '2000-10-04'],
+])('each hour around a clock change in %s agrees with Intl', (timeZone, firstDate) => {
+  const formatter = new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' });
+  const times = Array.from({ length: 360 }, (_, hour) => Date.parse(firstDate) + hour * HOUR_MS);
+
+  expect(times.map((time) => formatClockTime(time, timeZone))).toEqual(times.map(formatter.format));
+});
+
 test('parsing a formatted time gives the same wall clock', () => {
   const times = fc.integer({ min: Date.UTC(2000, 0), max: Date.UTC(2040, 0) });
   const timeZones = fc.constantFrom(BRISBANE, 'Australia/Lord_Howe', 'America/New_York');
