@@ -32,8 +32,19 @@ export function createSyncApi(api, getToken, signal) {
     /** @returns {Promise<Schemas['PullReply']>} */
     pullRecords: (since) => sendSyncRequest({ params: { since } }),
 
-    /** @returns {Promise<Schemas['PushReply']>} */
-    pushRecords: (since, records) => sendSyncRequest({ method: 'post', data: { since, records } }),
+    /**
+     * @param {string} recordsJson A `Schemas['RecordSet']`, serialised while the previous request
+     *   was in flight.
+     * @returns {Promise<Schemas['PushReply']>}
+     */
+    pushRecords: (since, recordsJson) =>
+      sendSyncRequest({
+        method: 'post',
+        data: `{"since":${JSON.stringify(since)},"records":${recordsJson}}`,
+        headers: { 'Content-Type': 'application/json' },
+        // The default transform would parse the text again.
+        transformRequest: [],
+      }),
 
     /** @param {object} file The result of `platform.files.createFormFile`. */
     async uploadPhoto(id, file) {

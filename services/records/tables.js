@@ -66,20 +66,24 @@ export async function readRecordsById(queries, type, ids) {
   return recordsById;
 }
 
-/** Stores complete `records` as they are, replacing those with the same ids. */
-export async function upsertRecords(queries, type, records, syncState) {
+/**
+ * Stores complete `records` as they are, replacing those with the same ids.
+ * @param {string} [replaceCondition] SQL on the stored row and the `excluded` new one.
+ */
+export async function upsertRecords(queries, type, records, syncState, replaceCondition = 'TRUE') {
   const { name: table, derivedColumns = {} } = TABLES[type];
   const fieldNames = getFieldEntries(type).map(([name]) => name);
   const deriveFunctions = Object.values(derivedColumns);
   const columns = [...fieldNames, ...Object.keys(derivedColumns), 'syncState', 'syncError'];
-  const rows = records.map((record) => [
-    ...fieldNames.map((name) => record[name] ?? null),
-    ...deriveFunctions.map((derive) => (record.deleted ? null : derive(record))),
-    syncState,
-    null,
-  ]);
+  const rows = records.map((record) => {
+    const row = fieldNames.map((name) => record[name] ?? null);
+    for (const derive of deriveFunctions) row.push(record.deleted ? null : derive(record));
+    row.push(syncState, null);
+    return row;
+  });
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `"${column}" = excluded."${column}"`);
-  await insertRows(queries, table, columns, rows, `ON CONFLICT (id) DO UPDATE SET ${assignments}`);
+  const conflictClause = `ON CONFLICT (id) DO UPDATE SET ${assignments} WHERE ${replaceCondition}`;
+  await insertRows(queries, table, columns, rows, conflictClause);
 }

@@ -1,5 +1,4 @@
-import { createPlaceholders, splitIntoBatches } from '../database/sql';
-import { TABLES, upsertRecords } from '../records/tables';
+import { readRecordsById, upsertRecords } from '../records/tables';
 
 /** Returns whether `record` is what remains after a purge: only id, updatedAt and deleted. */
 export function isTombstone(record) {
@@ -10,35 +9,10 @@ export function createTombstone({ id, updatedAt }) {
   return { id, updatedAt, deleted: true };
 }
 
-async function mergeRecords(transaction, type, records, syncState, shouldReplace) {
-  const mergedRecords = [];
-  for (const batch of splitIntoBatches(records)) {
-    const rows = await transaction.getAll(
-      `SELECT id, updatedAt, syncState FROM ${TABLES[type].name}
-       WHERE id IN (${createPlaceholders(batch.length)})`,
-      batch.map(({ id }) => id),
-    );
-    const storedById = new Map(rows.map((row) => [row.id, row]));
-    const winners = batch.filter((record) => {
-      const stored = storedById.get(record.id);
-      if (stored && !shouldReplace(stored, record)) return false;
-      storedById.set(record.id, { updatedAt: record.updatedAt, syncState });
-      return true;
-    });
-    await upsertRecords(transaction, type, winners, syncState);
-    mergedRecords.push(...winners);
-  }
-  return mergedRecords;
-}
-
-/**
- * Stores the server's copies. Each replaces the local one unless that is pending and strictly newer.
- * @returns {Promise<object[]>} The records that were stored.
- */
+/** Stores the server's copies. Each replaces the local one unless that is pending and strictly newer. */
 export function mergeServerRecords(transaction, type, records) {
-  const shouldReplace = (stored, record) =>
-    stored.syncState === 'synced' || stored.updatedAt <= record.updatedAt;
-  return mergeRecords(transaction, type, records, 'synced', shouldReplace);
+  const replaceCondition = "syncState = 'synced' OR updatedAt <= excluded.updatedAt";
+  return upsertRecords(transaction, type, records, 'synced', replaceCondition);
 }
 
 /**
@@ -46,7 +20,17 @@ export function mergeServerRecords(transaction, type, records) {
  * replaces the local one only if it is strictly newer.
  * @returns {Promise<object[]>} The records that were stored.
  */
-export function mergeNewerRecords(transaction, type, records) {
-  const shouldReplace = (stored, record) => stored.updatedAt < record.updatedAt;
-  return mergeRecords(transaction, type, records, 'local', shouldReplace);
+export async function mergeNewerRecords(transaction, type, records) {
+  const latestById = await readRecordsById(
+    transaction,
+    type,
+    records.map(({ id }) => id),
+  );
+  const newerRecords = records.filter((record) => {
+    if (latestById.get(record.id)?.updatedAt >= record.updatedAt) return false;
+    latestById.set(record.id, record);
+    return true;
+  });
+  await upsertRecords(transaction, type, newerRecords, 'local');
+  return newerRecords;
 }

@@ -38,6 +38,7 @@ export function countPushableRecords(queries) {
 /**
  * @typedef {object} PushPage
  * @property {Record<string, object[]>} records By type.
+ * @property {string} json `records`, serialised.
  * @property {Record<string, [number, number]>} rowIdRanges By type: the rowid after which the page
  *   starts, and its last rowid.
  */
@@ -92,7 +93,7 @@ export function createPageClaimer(types, pageSize = MAX_PAGE_RECORDS) {
       await setStateInRange(transaction, type, page.rowIdRanges[type], 'syncing', 'TRUE');
       recordCount += records.length;
     }
-    return page;
+    return { ...page, json: JSON.stringify(page.records) };
   };
 }
 

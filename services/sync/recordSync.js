@@ -125,7 +125,7 @@ export async function syncRecords({
       const page = previousExchange?.nextPage ?? (await claimNextPage());
       if (countRecords(page.records) === 0) return null;
       const [reply, nextPage] = await waitForAll([
-        syncApi.pushRecords(cursor, page.records),
+        syncApi.pushRecords(cursor, page.json),
         claimNextPage(),
       ]);
       return { reply, page, nextPage };

@@ -71,7 +71,9 @@ describe.each([
 
   async function signIn(address = email) {
     const credentials = await requestCredentials(server, address);
-    return { ...credentials, ...createSyncApi(api, () => credentials.token) };
+    const syncApi = createSyncApi(api, () => credentials.token);
+    const pushRecords = (since, records) => syncApi.pushRecords(since, JSON.stringify(records));
+    return { ...credentials, ...syncApi, pushRecords };
   }
 
   async function addPhoto() {
