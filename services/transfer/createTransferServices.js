@@ -6,14 +6,11 @@ import { createImportHistory } from './importHistory';
 import { createMarkImporter } from './markImporter';
 
 /** Creates the services that move records into and out of one log. */
-export function createTransferServices(
-  { createId, documents, files },
-  { database, records, photos },
-) {
+export function createTransferServices({ documents, files }, { database, records, photos }) {
   const importHistory = createImportHistory({ database, records });
   return {
     importHistory,
-    markImporter: createMarkImporter({ createId, documents, database, importHistory }),
+    markImporter: createMarkImporter({ documents, database, importHistory }),
     catchImporter: createCatchImporter({ documents, database, importHistory }),
     exporter: createExporter({ documents, database, records }),
     backups: createBackups({ documents, files, database, records, photos }),
