@@ -17,7 +17,10 @@ export function splitIntoBatches(items, batchSize = MAX_ROWS_PER_STATEMENT) {
   );
 }
 
-/** Inserts `rows`, arrays of values in the order of `columns`, with few statements. */
+/**
+ * Inserts `rows`, arrays of values in the order of `columns`. Call it in a transaction: `OR FAIL`
+ * spares SQLite a copy of each page that a statement changes, but keeps the rows before an error.
+ */
 export async function insertRows(queries, table, columns, rows, conflictClause = '') {
   const columnList = columns.map((column) => `"${column}"`).join(', ');
   const tuple = `(${createPlaceholders(columns.length)})`;
@@ -26,7 +29,7 @@ export async function insertRows(queries, table, columns, rows, conflictClause =
     if (batches.length === 0) return;
     const tuples = Array(batches[0].length).fill(tuple).join(', ');
     await queries.runMany(
-      `INSERT INTO ${table} (${columnList}) VALUES ${tuples} ${conflictClause}`,
+      `INSERT OR FAIL INTO ${table} (${columnList}) VALUES ${tuples} ${conflictClause}`,
       batches.map((batch) => [].concat(...batch)),
     );
   }

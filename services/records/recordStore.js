@@ -1,7 +1,7 @@
 import { UserError } from '../../domain/errors';
 import { applyFieldDefaults, isValidRecord, validateRecord } from '../../domain/recordTypes';
 import { createEmitter } from '../createEmitter';
-import { convertRow, readRecordsById, upsertRecords } from './tables';
+import { convertRow, insertRecords, readRecordsById, upsertRecords } from './tables';
 
 /**
  * The writes of one transaction.
@@ -47,7 +47,9 @@ export function createRecordStore({ database, createId, getTime = Date.now }) {
       const records = valuesList.map((values) =>
         stampRecord(type, storedById.get(values.id), values),
       );
-      await upsertRecords(transaction, type, records, 'local');
+      // An import has only new ids, and a plain insert is quicker.
+      const storeRecords = ids.length === 0 ? insertRecords : upsertRecords;
+      await storeRecords(transaction, type, records, 'local');
       return records;
     }
 

@@ -66,24 +66,34 @@ export async function readRecordsById(queries, type, ids) {
   return recordsById;
 }
 
-/**
- * Stores complete `records` as they are, replacing those with the same ids.
- * @param {string} [replaceCondition] SQL on the stored row and the `excluded` new one.
- */
-export async function upsertRecords(queries, type, records, syncState, replaceCondition = 'TRUE') {
+function getColumns(type) {
+  const fieldNames = getFieldEntries(type).map(([name]) => name);
+  const derivedNames = Object.keys(TABLES[type].derivedColumns ?? {});
+  return [...fieldNames, ...derivedNames, 'syncState', 'syncError'];
+}
+
+/** Stores complete `records` as they are. Without `conflictClause`, their ids must be new. */
+export function insertRecords(queries, type, records, syncState, conflictClause) {
   const { name: table, derivedColumns = {} } = TABLES[type];
   const fieldNames = getFieldEntries(type).map(([name]) => name);
   const deriveFunctions = Object.values(derivedColumns);
-  const columns = [...fieldNames, ...Object.keys(derivedColumns), 'syncState', 'syncError'];
   const rows = records.map((record) => {
     const row = fieldNames.map((name) => record[name] ?? null);
     for (const derive of deriveFunctions) row.push(record.deleted ? null : derive(record));
     row.push(syncState, null);
     return row;
   });
-  const assignments = columns
+  return insertRows(queries, table, getColumns(type), rows, conflictClause);
+}
+
+/**
+ * Stores complete `records` as they are, replacing those with the same ids.
+ * @param {string} [replaceCondition] SQL on the stored row and the `excluded` new one.
+ */
+export function upsertRecords(queries, type, records, syncState, replaceCondition = 'TRUE') {
+  const assignments = getColumns(type)
     .filter((column) => column !== 'id')
     .map((column) => `"${column}" = excluded."${column}"`);
   const conflictClause = `ON CONFLICT (id) DO UPDATE SET ${assignments} WHERE ${replaceCondition}`;
-  await insertRows(queries, table, columns, rows, conflictClause);
+  return insertRecords(queries, type, records, syncState, conflictClause);
 }

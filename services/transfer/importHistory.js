@@ -2,7 +2,7 @@ import { deleteValue, getValue, setValue } from '../database/keyValues';
 import { readRecordsById } from '../records/tables';
 import { forEachBatch, ignoreProgress } from './progress';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 500;
 
 const getSummaryKey = (type) => `lastImport:${type}`;
 const getIdsKey = (type) => `lastImportIds:${type}`;
