@@ -20,6 +20,8 @@ const PYTHON_PATH = path.join(
   process.platform === 'win32' ? '.venv/Scripts/python.exe' : '.venv/bin/python',
 );
 
+export const MAINTAINER_EMAIL = 'maintainer@example.com';
+
 /** The axios adapter that makes real HTTP requests. */
 export const sendHttpRequest = axios.getAdapter('http');
 
@@ -63,6 +65,7 @@ export async function startRealServer() {
       TIDEMARK_SMTP_HOST: HOST,
       TIDEMARK_SMTP_PORT: String(await listenOnFreePort(mailSink)),
       TIDEMARK_SMTP_SECURITY: 'none',
+      TIDEMARK_MAINTAINER_EMAILS: JSON.stringify([MAINTAINER_EMAIL]),
       TIDEMARK_CODE_REQUESTS_PER_CLIENT_PER_HOUR: '100000',
     },
   };
