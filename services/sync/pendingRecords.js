@@ -11,7 +11,6 @@ const MAX_PAGE_RECORDS = 500;
 const MAX_PAGE_TEXT_LENGTH = 1_000_000;
 
 export const IS_PENDING = "syncState != 'synced'";
-export const IS_IN_ID_LIST = 'id IN (SELECT value FROM json_each(?))';
 const IS_PUSHABLE = `${IS_PENDING} AND syncError IS NULL`;
 
 async function updateAllTables(queries, assignments, condition, parameters) {
