@@ -31,7 +31,7 @@ export default function EmptyState({ icon, tone, picture, title, message, childr
 const styles = StyleSheet.create({
   card: { padding: spacing.xl, gap: spacing.lg },
   summary: { alignItems: 'center', gap: 6 },
-  centered: { textAlign: 'center' },
+  centered: { alignSelf: 'stretch', textAlign: 'center' },
   title: { marginTop: spacing.md - 2 },
   actions: { gap: spacing.sm },
 });

@@ -11,6 +11,7 @@ import Touchable from './Touchable';
  * A list row: a picture or icon, a title over a subtitle, and a value over its caption.
  * @param {import('react').ReactNode} [leading] Shown instead of `icon`.
  * @param {import('react').ReactNode} [badge] Shown after the title.
+ * @param {boolean} [isValueBelow] Puts the value under the subtitle, as large text does.
  * @param {import('react').ReactNode} [trailing] Shown last; by default a chevron on a row that has
  *   `onPress` and no value. Other props go to the row's container.
  */
@@ -23,6 +24,7 @@ export default function ListRow({
   subtitle,
   value,
   valueCaption,
+  isValueBelow = false,
   trailing,
   onPress,
   ...props
@@ -50,7 +52,7 @@ export default function ListRow({
           ) : null}
         </View>
         {hasValue && (
-          <View style={isTextLarge ? styles.valuesBelow : styles.values}>
+          <View style={isValueBelow || isTextLarge ? styles.valuesBelow : styles.values}>
             {value ? <AppText variant="strong">{value}</AppText> : null}
             {valueCaption ? (
               <AppText variant="secondary" color="textMuted">

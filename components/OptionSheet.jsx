@@ -5,7 +5,8 @@ import Sheet from './Sheet';
 
 /**
  * A sheet that picks one option and closes. Its children follow the options.
- * @param {{ value: any, label: string, description?: string }[]} options
+ * @param {{ value: any, label: string, description?: string,
+ *   leading?: import('react').ReactNode }[]} options
  */
 export default function OptionSheet({ title, options, value, onSelect, onClose, children }) {
   return (
@@ -16,6 +17,7 @@ export default function OptionSheet({ title, options, value, onSelect, onClose, 
             key={String(option.value)}
             role="radio"
             aria-checked={option.value === value}
+            leading={option.leading}
             title={option.label}
             subtitle={option.description}
             trailing={option.value === value && <Icon name="checkmark-circle" />}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { radius, spacing } from '../config/theme';
 import { usePlatform } from '../context/AppContext';
 import StoredPhoto from './StoredPhoto';
 import Touchable from './Touchable';
@@ -45,6 +46,12 @@ export default function PhotoGallery({ photos }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnails: { flexDirection: 'row', gap: 2, marginTop: 2 },
-  thumbnail: { flex: 1, height: 80 },
+  thumbnails: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, paddingBottom: 0 },
+  thumbnail: {
+    flex: 1,
+    maxWidth: '23%',
+    aspectRatio: 1,
+    borderRadius: radius.field,
+    overflow: 'hidden',
+  },
 });

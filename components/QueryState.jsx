@@ -1,7 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { describeError } from '../domain/errors';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import LoadingState from './LoadingState';
+
+function MissingState({ title }) {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="trash-outline"
+      title={title}
+      message="Recently Deleted, in More, can bring it back for 30 days."
+    >
+      <Button label="Go Back" variant="secondary" onPress={navigation.goBack} />
+    </EmptyState>
+  );
+}
 
 /**
  * Shows a query's loading or error state, or else `children(data)`.
@@ -21,8 +36,6 @@ export default function QueryState({ query, missingTitle, children }) {
     );
   }
   if (query.isPending) return <LoadingState />;
-  if (query.data === null && missingTitle) {
-    return <EmptyState icon="trash-outline" title={missingTitle} />;
-  }
+  if (query.data === null && missingTitle) return <MissingState title={missingTitle} />;
   return children(query.data);
 }

@@ -17,14 +17,17 @@ export default function SegmentedControl({ options, value, onChange, role = 'tab
   const styles = useStyles(createStyles);
   const optionCount = Object.keys(options).length;
   const isCrowded = useWindowDimensions().width / optionCount < CROWDED_WIDTH;
+  const isTextLarge = useIsTextLarge();
   // Four enlarged labels would otherwise wrap as three and one.
-  const isTwoColumns = useIsTextLarge() && optionCount === 4;
+  const isTwoColumns = isTextLarge && optionCount === 4;
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {Object.entries(options).map(([optionValue, optionLabel], index) => {
         const isSelected = optionValue === value;
-        // With nothing selected, the labels would read as one line of text.
-        const hasDivider = !(value in options) && (isTwoColumns ? index % 2 === 1 : index > 0);
+        // With nothing selected, the labels would read as one line of text. Enlarged ones may
+        // wrap, which would start a line with a divider, so they get outlines.
+        const hasDivider = index > 0 && !(value in options) && !isTextLarge;
+        const hasOutline = !(value in options) && isTextLarge;
         return (
           <Touchable
             key={optionValue}
@@ -34,7 +37,13 @@ export default function SegmentedControl({ options, value, onChange, role = 'tab
             style={[styles.target, isTwoColumns && styles.halfWidth]}
           >
             {hasDivider && <View style={styles.divider} />}
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            <View
+              style={[
+                styles.segment,
+                hasOutline && styles.outlinedSegment,
+                isSelected && styles.selectedSegment,
+              ]}
+            >
               <AppText
                 variant={isCrowded ? 'caption' : 'label'}
                 color={isSelected ? 'primary' : 'textMuted'}
@@ -78,6 +87,7 @@ const createStyles = (colors) =>
       width: 1,
       backgroundColor: colors.fieldBorder,
     },
+    outlinedSegment: { marginHorizontal: 2, borderWidth: 1, borderColor: colors.fieldBorder },
     selectedSegment: { backgroundColor: colors.raised, ...shadows.card },
     label: { fontWeight: '600' },
   });

@@ -23,7 +23,7 @@ export default function StatisticRow({ statistics, isOnSummary = false }) {
             key={label}
             accessible
             aria-label={`${label}, ${text ?? 'none'}`}
-            style={styles.cell}
+            style={[styles.cell, isTextLarge && styles.halfCell]}
           >
             <AppText variant="statistic" color={parts ? color : mutedColor}>
               {parts?.map(({ value, unit }, index) => (
@@ -49,7 +49,8 @@ export default function StatisticRow({ statistics, isOnSummary = false }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  spacedRow: { columnGap: spacing.lg },
+  spacedRow: { gap: spacing.lg },
   cell: { flexGrow: 1, minWidth: '22%', justifyContent: 'space-between' },
+  halfCell: { minWidth: '45%' },
   unit: { fontWeight: '400', lineHeight: 30 },
 });

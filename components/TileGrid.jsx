@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, shadows, spacing } from '../config/theme';
 import { useStyles } from '../context/ThemeContext';
-import { useFontScale } from '../context/useFontScale';
+import { useFontScale, useIsTextLarge } from '../context/useFontScale';
 import AppText from './AppText';
 import IconCircle from './IconCircle';
 import Touchable from './Touchable';
@@ -15,7 +15,8 @@ const PERCENT_WITHOUT_GAPS = 94;
  */
 export default function TileGrid({ tiles, columnCount = 3 }) {
   const styles = useStyles(createStyles);
-  const minWidth = `${Math.floor(PERCENT_WITHOUT_GAPS / columnCount)}%`;
+  const isTextLarge = useIsTextLarge();
+  const minWidth = `${Math.floor(PERCENT_WITHOUT_GAPS / (isTextLarge ? 2 : columnCount))}%`;
   // Equal widths keep the columns aligned; enlarged labels size their own tiles.
   const flexBasis = useFontScale() > 1 ? 'auto' : minWidth;
   return (

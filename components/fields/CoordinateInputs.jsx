@@ -1,3 +1,4 @@
+import { useIsTextLarge } from '../../context/useFontScale';
 import { typePositionInput } from '../../domain/positionInput';
 import TextField from './TextField';
 
@@ -9,11 +10,12 @@ const INPUT_PROPS = { autoCorrect: false, keyboardType: 'numbers-and-punctuation
  * @param {{ latError?: string, lonError?: string } | null} errors
  */
 export default function CoordinateInputs({ input, errors, onChange }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <>
       <TextField
         label="Latitude"
-        placeholder="27 21.480 S or −27.358"
+        placeholder={isTextLarge ? '27 21.480 S' : '27 21.480 S or −27.358'}
         value={input.latText}
         error={errors?.latError}
         onChangeText={(latText) => onChange(typePositionInput(input, { latText }))}
@@ -21,7 +23,7 @@ export default function CoordinateInputs({ input, errors, onChange }) {
       />
       <TextField
         label="Longitude"
-        placeholder="153 17.100 E or 153.285"
+        placeholder={isTextLarge ? '153 17.100 E' : '153 17.100 E or 153.285'}
         value={input.lonText}
         error={errors?.lonError}
         onChangeText={(lonText) => onChange(typePositionInput(input, { lonText }))}

@@ -2,9 +2,9 @@ import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../config/theme';
-import { useServices } from '../../context/AppContext';
+import { usePlatform, useServices } from '../../context/AppContext';
 import { useStyles } from '../../context/ThemeContext';
-import AppText from '../AppText';
+import Banner from '../Banner';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Icon from '../Icon';
@@ -21,6 +21,7 @@ import { usePhotoPicker } from './usePhotoPicker';
 export default function PhotoField({ maxCount, saveDraft, onOrigin }) {
   const styles = useStyles(createStyles);
   const services = useServices();
+  const { system } = usePlatform();
   const { getValues } = useFormContext();
   const { value: photos, onChange } = useController({ name: 'photos' }).field;
   const picker = usePhotoPicker((photo, origin) => {
@@ -74,9 +75,13 @@ export default function PhotoField({ maxCount, saveDraft, onOrigin }) {
         </ButtonRow>
       )}
       {picker.isCameraDenied && photos.length < maxCount && (
-        <AppText variant="caption" color="textMuted">
-          The camera is off for Tidemark. You can allow it in More, under Permissions.
-        </AppText>
+        <Banner
+          tone="warning"
+          icon="camera-outline"
+          message="The camera is off for Tidemark."
+          actionLabel="Settings"
+          onAction={() => saveDraft().then(system.openSettings)}
+        />
       )}
     </View>
   );

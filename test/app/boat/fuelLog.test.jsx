@@ -191,6 +191,16 @@ describe('a trip', () => {
     expect(screen.getByLabelText('Average, 5.0 L/h')).toBeOnTheScreen();
   });
 
+  test('deleted while it is open leads back to the list', async () => {
+    const trip = await runAndSettle(() => vessel.addTrip());
+    await tap(/Mud Island run/);
+    await runAndSettle(() => app.services.records.remove('trip', trip.id));
+
+    await tap('Go Back');
+
+    expect(screen.getByText('No trips yet')).toBeOnTheScreen();
+  });
+
   test('says that its fill-ups stay, and is deleted without them', async () => {
     await addLinkedFillUp();
     await tap(/Mud Island run/);
