@@ -58,7 +58,9 @@ function CopyRow({ copy, regionCode, now }) {
       title={REFERENCE_TYPES[type].label}
       badge={hasCount && <Badge label={formatNumber(recordCount)} />}
       subtitle={describeCopy(copy, regionCode, now)}
-      trailing={isAvailable && <Icon name="checkmark-circle" color="success" size={20} />}
+      trailing={
+        isAvailable && recordCount > 0 && <Icon name="checkmark-circle" color="success" size={20} />
+      }
     />
   );
 }
@@ -90,8 +92,8 @@ export default function OfflineDataScreen() {
   return (
     <Screen title="Offline Data">
       <AppText variant="secondary" color="textMuted">
-        Your log always works with no signal. So do these guides and maps
-        {regionCode && ` for ${getRegionName(regionCode)}`}, once they are ticked.
+        Your log works with no signal, and so do the ticked guides and maps
+        {regionCode && ` for ${getRegionName(regionCode)}`}.
       </AppText>
       {problem && (
         <Banner

@@ -68,6 +68,15 @@ describe('Green Zones', () => {
     expect(screen.getByText(/Test Agency.*Zoning Plan 2019/)).toBeVisible();
   });
 
+  test('a tapped point in no zone is marked on the map', async () => {
+    await openGreenZones();
+    const point = { lat: -27.2, lon: 153.2 };
+
+    await pressMap(point);
+
+    expect(getMap().props.markers).toEqual([expect.objectContaining(point)]);
+  });
+
   test('lists the zones within 25 km', async () => {
     await openGreenZones();
 

@@ -10,10 +10,7 @@ async function saveForm(phone, buttonName) {
 }
 
 const deleteRecord = (page, type, { id }) =>
-  page.evaluate(
-    (args) => window.preview.services.records.save(...args),
-    [type, { id, deleted: true }],
-  );
+  page.evaluate((args) => window.preview.services.records.remove(...args), [type, id]);
 
 async function openBoatTab(phone, { hasSamples }) {
   await phone.launch({ isOnline: false });

@@ -24,7 +24,7 @@ function YearlyTotals({ yearlyTotals }) {
       <EmptyState
         icon="bar-chart-outline"
         title="Nothing spent yet"
-        message="Fill-ups and servicing add up here, year by year."
+        message="Fill-ups and servicing add up here."
       >
         <Button label="Back to Maintenance" onPress={navigation.goBack} />
       </EmptyState>

@@ -115,5 +115,5 @@ const createStyles = (colors) =>
       backgroundColor: colors.surface,
     },
     map: { flexGrow: 0, height: '38%' },
-    compactMap: { height: '30%' },
+    compactMap: { height: '30%', minHeight: 160 },
   });

@@ -44,7 +44,7 @@ export default function GreenZonesScreen() {
     <IconButton
       icon="list-outline"
       label={`Zones within ${NEAR_ZONE_RADIUS_KM} km`}
-      onPress={() => mapState.select({ isList: true })}
+      onPress={() => mapState.select({ isList: true, camera: { center: spot } })}
     />
   );
   return (

@@ -29,9 +29,14 @@ export default function ZoneMap({ center, spot, isNearMe, mapState }) {
   const [legendHeight, setLegendHeight] = useState(0);
   const bottom = Math.max(sheetHeight, legendHeight);
   const padding = useMemo(() => ({ bottom }), [bottom]);
+  const tappedPoint = selection?.coordinates;
   const markers = useMemo(
-    () => (isNearMe ? [] : [{ ...center, id: 'area', kind: 'location' }]),
-    [center, isNearMe],
+    () =>
+      [
+        !isNearMe && { ...center, id: 'area', kind: 'location' },
+        tappedPoint && { ...tappedPoint, id: 'tappedPoint', kind: 'location' },
+      ].filter(Boolean),
+    [center, isNearMe, tappedPoint],
   );
 
   const selectZone = (zone) => select({ zone, camera: { bounds: zone.bounds } });
@@ -40,7 +45,7 @@ export default function ZoneMap({ center, spot, isNearMe, mapState }) {
     try {
       const { currentZone, parkName } = await services.zones.getStatus(coordinates);
       if (currentZone) selectZone(currentZone);
-      else select({ parkName });
+      else select({ parkName, coordinates });
     } catch (error) {
       showError('The zones didn’t load', error);
     }

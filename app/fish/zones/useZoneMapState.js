@@ -6,8 +6,8 @@ const AREA_ZOOM = 9.2;
 /**
  * What the zone map's sheet shows, and where its camera is.
  *
- * A selection is `{ zone, camera }`, `{ parkName }` for a point that is in no zone, or
- * `{ isList: true }`. A zone's camera keeps it in view above the sheet.
+ * A selection is `{ zone, camera }`, `{ parkName, coordinates }` for a point that is in no zone, or
+ * `{ isList: true, camera }`. Its camera keeps its subject in view above the sheet.
  */
 export default function useZoneMapState(center) {
   const areaCamera = useMemo(() => ({ center, zoom: AREA_ZOOM }), [center]);

@@ -163,6 +163,15 @@ html {
   white-space: normal;
 }
 
+/* sqladmin's list template has no empty state, and no block for one. */
+.table-responsive:not(:has(tbody tr))::after {
+  content: 'No records to show.';
+  display: block;
+  padding: 32px;
+  color: var(--tblr-secondary);
+  text-align: center;
+}
+
 textarea.form-control {
   field-sizing: content;
   min-height: 64px;
