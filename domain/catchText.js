@@ -1,4 +1,5 @@
 import { hasRecordedTime } from './catchTime';
+import { joinWithDots } from './lineBreaks';
 import { MOON_PHASE_LABELS } from './moon';
 import { capitalizeText, formatCatchCount } from './text';
 import { formatClockTime, formatDate, formatEventTime, formatRelativeDate } from './time';
@@ -50,15 +51,16 @@ export function formatSizes({ weightKg, lengthCm }, units) {
 export function formatSpeciesSummary(summary, units) {
   const [bestSize] = formatSizes(summary, units);
   const count = formatCatchCount(summary.catchCount);
-  return bestSize ? `${count} · best ${bestSize}` : count;
+  return bestSize ? joinWithDots([count, `best ${bestSize}`]) : count;
 }
 
 /** Returns the caption of a shared catch. It leaves out the position and the notes. */
 export function createShareCaption(record, units) {
   return {
     title: record.count > 1 ? `${record.count} × ${record.speciesName}` : record.speciesName,
-    details: [...formatSizes(record, units), formatDate(record.caughtAt, record.timeZone)].join(
-      ' · ',
-    ),
+    details: joinWithDots([
+      ...formatSizes(record, units),
+      formatDate(record.caughtAt, record.timeZone),
+    ]),
   };
 }

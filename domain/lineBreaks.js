@@ -3,6 +3,11 @@ export function preventLineBreaks(text) {
   return text.replaceAll(' ', '\u00a0');
 }
 
+/** Joins short `phrases` with middle dots. A line can break only after a dot. */
+export function joinWithDots(phrases) {
+  return phrases.map(preventLineBreaks).join('\u00a0· ');
+}
+
 /** Adds a zero-width space before the "@" of `email`, so that a long address wraps there. */
 export function addEmailLineBreak(email) {
   return email.replace('@', '\u200b@');

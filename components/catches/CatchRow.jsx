@@ -1,35 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useUnits } from '../../context/AppContext';
-import { formatCatchTime, formatMethodDetail, formatSizes } from '../../domain/catchText';
+import { formatMethodDetail } from '../../domain/catchText';
 import { formatKilometres } from '../../domain/units';
-import Badge from '../Badge';
-import ListRow from '../ListRow';
-import SpeciesThumbnail from '../species/SpeciesThumbnail';
+import Touchable from '../Touchable';
+import CatchRowContent from './CatchRowContent';
 
 /**
- * A catch from a search, as a row that opens its detail.
+ * A catch from a search, as a row that opens its detail. A search by area adds its distance.
  * @param {boolean} [isMethodShown] Adds a line that names the lure, bait or fly.
  */
 export default function CatchRow({ record, isMethodShown = false }) {
   const navigation = useNavigation();
-  const [primarySize, secondarySize] = formatSizes(record, useUnits());
-  const distance = record.distanceKm !== undefined && formatKilometres(record.distanceKm);
-  const subtitleLines = [formatCatchTime(record), isMethodShown && formatMethodDetail(record)];
+  const details = [
+    isMethodShown && formatMethodDetail(record),
+    record.distanceKm !== undefined && `${formatKilometres(record.distanceKm)} away`,
+  ];
   return (
-    <ListRow
+    <Touchable
       testID="catch-row"
-      leading={<SpeciesThumbnail speciesId={record.speciesId} photoUri={record.photoUri} />}
-      title={record.count > 1 ? `${record.speciesName} × ${record.count}` : record.speciesName}
-      badge={
-        record.isPersonalBest ? (
-          <Badge label="PB" tone="warning" accessibilityLabel="Personal best" />
-        ) : null
-      }
-      subtitle={subtitleLines.filter(Boolean).join('\n')}
-      value={primarySize}
-      valueCaption={distance || secondarySize}
       onPress={() => navigation.push('CatchDetail', { catchId: record.id })}
-    />
+    >
+      <CatchRowContent record={record} detail={details.filter(Boolean).join(' · ')} />
+    </Touchable>
   );
 }

@@ -1,10 +1,8 @@
 import Banner from '../../../components/Banner';
+import CatchRowContent from '../../../components/catches/CatchRowContent';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import SectionHeader from '../../../components/SectionHeader';
-import SpeciesThumbnail from '../../../components/species/SpeciesThumbnail';
-import { useUnits } from '../../../context/AppContext';
-import { formatCatchTime, formatSizes } from '../../../domain/catchText';
 import { formatCount } from '../../../domain/text';
 
 const SAMPLE_COUNT = 3;
@@ -15,7 +13,6 @@ export default function CatchPreview({
   mapping,
   onChangeColumns,
 }) {
-  const units = useUnits();
   if (catches.length === 0) {
     return (
       <RowGroup>
@@ -27,19 +24,9 @@ export default function CatchPreview({
     <>
       <SectionHeader title="Look right?" actionLabel="Change columns" onAction={onChangeColumns} />
       <RowGroup>
-        {catches.slice(0, SAMPLE_COUNT).map((record, index) => {
-          const [primarySize, secondarySize] = formatSizes(record, units);
-          return (
-            <ListRow
-              key={index}
-              leading={<SpeciesThumbnail speciesId={record.speciesId} />}
-              title={record.speciesName}
-              subtitle={formatCatchTime(record)}
-              value={primarySize}
-              valueCaption={secondarySize}
-            />
-          );
-        })}
+        {catches.slice(0, SAMPLE_COUNT).map((record, index) => (
+          <CatchRowContent key={index} record={record} />
+        ))}
       </RowGroup>
       {dateOnlyCount > 0 && (
         <Banner

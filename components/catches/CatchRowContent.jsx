@@ -1,0 +1,90 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { useUnits } from '../../context/AppContext';
+import { useFontScale, useIsTextLarge } from '../../context/useFontScale';
+import { formatCatchTime, formatSizes } from '../../domain/catchText';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import SpeciesThumbnail from '../species/SpeciesThumbnail';
+
+// The window width, at normal text size, that fits a name, the badge and a weight on one line.
+const MIN_INLINE_BADGE_WIDTH = 390;
+
+/**
+ * A catch's picture, species, time and sizes. Each size shares a line with its own text rather than
+ * a column with the other size, which leaves a long name or date the most width.
+ * @param {string} [detail] A further line, such as the lure or the distance.
+ */
+export default function CatchRowContent({ record, detail }) {
+  const [primarySize, secondarySize] = formatSizes(record, useUnits());
+  const isTextLarge = useIsTextLarge();
+  const isBadgeInline = useWindowDimensions().width / useFontScale() >= MIN_INLINE_BADGE_WIDTH;
+  const { speciesName, count } = record;
+
+  const badge = Boolean(record.isPersonalBest) && (
+    <Badge label="PB" tone="warning" accessibilityLabel="Personal best" />
+  );
+  const primaryText = primarySize && <AppText variant="strong">{primarySize}</AppText>;
+  const secondaryText = secondarySize && (
+    <AppText variant="secondary" color="textMuted">
+      {secondarySize}
+    </AppText>
+  );
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.picture, isTextLarge && styles.topAligned]}>
+        <SpeciesThumbnail speciesId={record.speciesId} photoUri={record.photoUri} />
+        {badge && !isBadgeInline && <View style={styles.pictureBadge}>{badge}</View>}
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <View style={styles.title}>
+            <AppText variant="strong" numberOfLines={isTextLarge ? 4 : 2} style={styles.name}>
+              {count > 1 ? `${speciesName} ×\u00a0${count}` : speciesName}
+            </AppText>
+            {isBadgeInline && badge}
+          </View>
+          {!isTextLarge && primaryText}
+        </View>
+        <View style={styles.line}>
+          <AppText variant="secondary" color="textMuted" style={styles.time}>
+            {formatCatchTime(record)}
+          </AppText>
+          {!isTextLarge && secondaryText}
+        </View>
+        {detail ? (
+          <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+            {detail}
+          </AppText>
+        ) : null}
+        {isTextLarge && (
+          <View style={styles.sizes}>
+            {primaryText}
+            {secondaryText}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm + 2,
+  },
+  picture: { alignItems: 'center' },
+  topAligned: { alignSelf: 'flex-start' },
+  pictureBadge: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
+  texts: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+  time: { flex: 1 },
+  sizes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+});
