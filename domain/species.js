@@ -70,6 +70,11 @@ export function getNoTakeRules(species, regionCode) {
   );
 }
 
+/** Returns whether every fish of `species` must be released, whatever its sex or origin. */
+export function mustRelease(species, regionCode) {
+  return getNoTakeRules(species, regionCode).some((rule) => !rule.appliesTo);
+}
+
 /**
  * Returns the page for each rule topic in `regionCode`. A topic with no page of its own gets the
  * region's general rules page and `isGeneral`; if there is none either, its `url` is null.

@@ -39,7 +39,7 @@ export default function EmptyLog({ logCatchButton }) {
           <SpeciesPicture speciesId="coral-trout" width={176} />
         </View>
       }
-      title="No catches yet – tap Log Catch."
+      title={'No catches yet – tap\u00a0Log\u00a0Catch.'}
       message="Time, place and moon fill themselves in, with or without signal."
     >
       {logCatchButton}

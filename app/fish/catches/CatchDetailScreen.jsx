@@ -77,9 +77,9 @@ function CatchDetail({ record }) {
           <AppText selectable>{record.notes}</AppText>
         </Card>
       )}
-      <SpeciesGuideLink speciesId={record.speciesId} speciesName={speciesName} />
       {marker && <MiniMap marker={marker} />}
       {isNavigationPrimary ? renderRepeatButton('secondary') : renderNavigateButton('secondary')}
+      <SpeciesGuideLink speciesId={record.speciesId} speciesName={speciesName} />
       <Button
         label="Delete Catch"
         icon="trash-outline"

@@ -17,6 +17,8 @@ export default function CatchFacts({ record }) {
   const methodLabel = METHOD_LABELS[record.methodType];
   const methodDetail = formatMethodDetail(record);
   const rows = [
+    // A typed name can be longer than the header shows.
+    { icon: 'fish-outline', label: 'Species', value: !record.speciesId && record.speciesName },
     {
       icon: 'color-wand-outline',
       label: (methodDetail && methodLabel) || 'Method',

@@ -58,12 +58,12 @@ export default function CatchForm({ title, createValues }) {
         <PhotoOriginOffer origin={photoOrigin} form={form} onApplied={() => setPhotoOrigin(null)} />
       )}
       <Card>
-        <SpeciesField />
+        <SpeciesField form={form} />
         <MeasurementFields units={form.initialValues.units} errors={errors} />
         <MethodFields form={form} />
       </Card>
       <ConditionsFields form={form} errors={errors} />
-      <DetailsFields errors={errors} />
+      <DetailsFields form={form} errors={errors} />
     </FormScreen>
   );
 }

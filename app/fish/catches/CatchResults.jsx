@@ -1,12 +1,15 @@
 import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
 import CatchRow from '../../../components/catches/CatchRow';
 import EmptyState from '../../../components/EmptyState';
 import RowList from '../../../components/RowList';
 import { useLogQuery, usePagedLogQuery } from '../../../context/queries';
 import { formatCatchCount } from '../../../domain/text';
 
-function NoMatchState({ message = 'Try fewer words, or another tab.' }) {
-  return <EmptyState icon="search-outline" title="No catches match." message={message} />;
+function describeNoMatch({ text, area, methodType }) {
+  if (area) return 'Try a wider circle, or another area.';
+  if (text) return 'Search looks in the species, lure, technique, bottom and notes.';
+  return methodType ? `You haven’t logged a catch on ${methodType} yet.` : undefined;
 }
 
 // A text or area search is not counted ahead, since that would read the whole log.
@@ -18,7 +21,7 @@ function describeCount(filter, query, totalCount) {
 }
 
 /** The catches that match `filter`, loaded a page at a time, below the controls in `header`. */
-export default function CatchResults({ filter, header }) {
+export default function CatchResults({ filter, header, onClearText }) {
   const { speciesName, methodType } = filter;
   const query = usePagedLogQuery(['catches', filter], ({ catches }, offset) =>
     catches.search(filter, offset),
@@ -27,21 +30,34 @@ export default function CatchResults({ filter, header }) {
     ['catchCount', speciesName, methodType],
     ({ catches }) => catches.count({ speciesName, methodType }),
   );
+  const countText = query.items.length > 0 && (
+    <AppText variant="secondary" color="textMuted">
+      {describeCount(filter, query, totalCount)}
+    </AppText>
+  );
   return (
     <RowList
       query={query}
       header={
-        <>
-          {header}
-          {query.items.length > 0 && (
-            <AppText variant="secondary" color="textMuted">
-              {describeCount(filter, query, totalCount)}
-            </AppText>
-          )}
-        </>
+        (header || countText) && (
+          <>
+            {header}
+            {countText}
+          </>
+        )
       }
       renderRow={(record) => <CatchRow record={record} isMethodShown={Boolean(methodType)} />}
-      emptyState={<NoMatchState message={filter.area && 'Try a wider circle, or another area.'} />}
+      emptyState={
+        <EmptyState
+          icon="search-outline"
+          title="No catches match."
+          message={describeNoMatch(filter)}
+        >
+          {filter.text ? (
+            <Button label="Clear Search" variant="secondary" onPress={onClearText} />
+          ) : null}
+        </EmptyState>
+      }
     />
   );
 }

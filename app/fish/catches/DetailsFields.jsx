@@ -7,6 +7,7 @@ import RowGroup from '../../../components/RowGroup';
 import { formatMethodDetail, METHOD_LABELS } from '../../../domain/catchText';
 import { RECORD_FIELDS } from '../../../domain/recordTypes';
 import { capitalizeText } from '../../../domain/text';
+import RecentMethodChips from './RecentMethodChips';
 
 const BOTTOM_OPTIONS = [
   { value: null, label: 'Not recorded' },
@@ -15,7 +16,7 @@ const BOTTOM_OPTIONS = [
 const TYPE_EXAMPLES = { lure: 'Soft plastic', bait: 'Pilchard', fly: 'Clouser' };
 
 /** The folded rows of the catch form: the lure, bait or fly, then bottom, technique and notes. */
-export default function DetailsFields({ errors }) {
+export default function DetailsFields({ form, errors }) {
   const [methodType, methodColour, methodDetail] = useWatch({
     name: ['methodType', 'methodColour', 'methodDetail'],
   });
@@ -29,6 +30,10 @@ export default function DetailsFields({ errors }) {
         valueColor={methodSummary ? 'text' : 'textMuted'}
         needsAttention={Boolean(errors.methodColour || errors.methodDetail)}
       >
+        <RecentMethodChips
+          method={{ methodType, methodColour, methodDetail }}
+          editValue={form.editValue}
+        />
         <FormTextField name="methodDetail" label="Type" placeholder={TYPE_EXAMPLES[methodType]} />
         <FormTextField name="methodColour" label="Colour" />
       </ExpandableRow>

@@ -12,7 +12,7 @@ import CatchResults from './CatchResults';
 const RADII_KM = [1, 5, 10, 25, 100];
 
 /** The Location tab: the catches within a radius of the user or of a chosen area. */
-export default function LocationSearch({ text, initialArea }) {
+export default function LocationSearch({ text, initialArea, onClearText }) {
   const areaState = useArea({ initialArea });
   const [radiusKm, setRadiusKm] = useState(10);
   const { center } = areaState;
@@ -37,6 +37,7 @@ export default function LocationSearch({ text, initialArea }) {
         <CatchResults
           filter={{ text, area: { center: { lat: center.lat, lon: center.lon }, radiusKm } }}
           header={radiusChips}
+          onClearText={onClearText}
         />
       ) : (
         <ScrollView contentContainerStyle={styles.prompt}>

@@ -10,7 +10,10 @@ import { parseDecimal } from '../../../domain/numbers';
 import { RECORD_FIELDS } from '../../../domain/recordTypes';
 
 const { min: MIN_COUNT, max: MAX_COUNT } = RECORD_FIELDS.catch.count;
-const FIELD_WIDTH = 88;
+// A field is its padding plus its text, and only the text grows with the font scale.
+const FIELD_PADDING = 20;
+const FIELD_TEXT_WIDTH = 60;
+const STEP_BUTTONS_EXTRA_WIDTH = 40;
 const MEASUREMENTS = {
   metric: [
     { name: 'weightText', label: 'Weight', unit: 'kg' },
@@ -55,7 +58,7 @@ function CountField({ style, isInvalid }) {
 
 /** Weight, length and count on one line. Their errors follow at full width. */
 export default function MeasurementFields({ units, errors }) {
-  const fieldWidth = FIELD_WIDTH * useFontScale();
+  const fieldWidth = FIELD_PADDING + FIELD_TEXT_WIDTH * useFontScale();
   const names = [...MEASUREMENTS[units].map(({ name }) => name), 'countText'];
   return (
     <>
@@ -73,7 +76,7 @@ export default function MeasurementFields({ units, errors }) {
         ))}
         <CountField
           isInvalid={Boolean(errors.countText)}
-          style={[styles.field, { flexBasis: fieldWidth + 32 }]}
+          style={[styles.field, { flexBasis: fieldWidth + STEP_BUTTONS_EXTRA_WIDTH }]}
         />
       </View>
       {names.map((name) => (

@@ -6,7 +6,7 @@ import { METHOD_LABELS } from '../../../domain/catchText';
 
 const OUTCOME_LABELS = { kept: 'Kept', released: 'Released' };
 
-/** The catch form's method, and whether the fish was kept. */
+/** Whether the fish was kept, and the catch form's method. */
 export default function MethodFields({ form: { initialValues, getValues, editValue } }) {
   const [methodType, released] = useWatch({ name: ['methodType', 'released'] });
 
@@ -22,14 +22,7 @@ export default function MethodFields({ form: { initialValues, getValues, editVal
   }
 
   return (
-    <Field label="Method">
-      <SegmentedControl
-        role="radio"
-        label="Method"
-        options={METHOD_LABELS}
-        value={methodType}
-        onChange={selectMethod}
-      />
+    <>
       <SegmentedControl
         role="radio"
         label="Kept or released"
@@ -37,6 +30,15 @@ export default function MethodFields({ form: { initialValues, getValues, editVal
         value={released ? 'released' : 'kept'}
         onChange={(outcome) => editValue('released', outcome === 'released')}
       />
-    </Field>
+      <Field label="Method">
+        <SegmentedControl
+          role="radio"
+          label="Method"
+          options={METHOD_LABELS}
+          value={methodType}
+          onChange={selectMethod}
+        />
+      </Field>
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { METHOD_LABELS } from '../../../domain/catchText';
 import CatchResults from './CatchResults';
 
 /** The Method tab: the catches on lure, bait or fly. */
-export default function MethodSearch({ text }) {
+export default function MethodSearch({ text, onClearText }) {
   const [methodType, setMethodType] = useState('lure');
   const header = (
     <ChipRow>
@@ -20,5 +20,5 @@ export default function MethodSearch({ text }) {
       ))}
     </ChipRow>
   );
-  return <CatchResults filter={{ text, methodType }} header={header} />;
+  return <CatchResults filter={{ text, methodType }} header={header} onClearText={onClearText} />;
 }

@@ -57,6 +57,7 @@ export default function MyCatchesScreen({ navigation, route }) {
     );
   }
 
+  const clearText = () => setTypedText('');
   const insightsButton = (
     <IconButton
       icon="stats-chart-outline"
@@ -78,12 +79,20 @@ export default function MyCatchesScreen({ navigation, route }) {
         <SegmentedControl label="Find by" options={TAB_LABELS} value={tab} onChange={setTab} />
       </View>
       {tab === 'species' && (
-        <SpeciesSearch text={text} speciesName={speciesName} onSelectSpecies={setSpeciesName} />
+        <SpeciesSearch
+          text={text}
+          speciesName={speciesName}
+          onSelectSpecies={setSpeciesName}
+          onClearText={clearText}
+        />
       )}
-      {tab === 'location' && <LocationSearch text={text} initialArea={params.area} />}
-      {tab === 'method' && <MethodSearch text={text} />}
-      {tab === 'recent' && <CatchResults filter={{ text, order: 'recent' }} />}
-      {tab === 'largest' && <CatchResults filter={{ text, order: 'largest' }} />}
+      {tab === 'location' && (
+        <LocationSearch text={text} initialArea={params.area} onClearText={clearText} />
+      )}
+      {tab === 'method' && <MethodSearch text={text} onClearText={clearText} />}
+      {(tab === 'recent' || tab === 'largest') && (
+        <CatchResults key={tab} filter={{ text, order: tab }} onClearText={clearText} />
+      )}
     </Screen>
   );
 }

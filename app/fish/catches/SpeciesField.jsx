@@ -11,14 +11,22 @@ import Icon from '../../../components/Icon';
 import Sheet from '../../../components/Sheet';
 import UrgentNotices from '../../../components/species/UrgentNotices';
 import SpeciesPicture from '../../../components/species/SpeciesPicture';
-import { useLogQuery } from '../../../context/queries';
+import { spacing } from '../../../config/theme';
+import { useRegionCode } from '../../../context/AppContext';
+import { useLogQuery, useReferenceRecords } from '../../../context/queries';
+import { mustRelease } from '../../../domain/species';
 import { normalizeText } from '../../../domain/text';
 import SpeciesPicker from './SpeciesPicker';
 
 const RECENT_SPECIES_COUNT = 6;
 
-/** The catch form's species: a box that opens the picker, and a chip for each recent species. */
-export default function SpeciesField() {
+/**
+ * The catch form's species: a box that opens the picker, and a chip for each recent species.
+ * Choosing a no-take species sets a new catch to released.
+ */
+export default function SpeciesField({ form: { initialValues, editValue } }) {
+  const regionCode = useRegionCode();
+  const { data: guideSpecies = [] } = useReferenceRecords('species');
   const idField = useController({ name: 'speciesId' }).field;
   const { field: nameField, fieldState } = useController({ name: 'speciesName' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -30,6 +38,10 @@ export default function SpeciesField() {
     setIsPickerOpen(false);
     idField.onChange(speciesId);
     nameField.onChange(speciesName);
+    const species = guideSpecies.find(({ id }) => id === speciesId);
+    if (initialValues.isNew && species && mustRelease(species, regionCode)) {
+      editValue('released', true);
+    }
   }
 
   return (
@@ -74,5 +86,5 @@ export default function SpeciesField() {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: spacing.xs },
 });

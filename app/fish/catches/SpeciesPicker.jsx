@@ -51,7 +51,7 @@ export default function SpeciesPicker({ loggedSpecies, onSelect }) {
       <View style={styles.search}>
         <SearchField
           label="Species name"
-          placeholder="Search, or type any name"
+          placeholder="Type any name"
           autoFocus
           value={text}
           maxLength={NAME_MAX_LENGTH}

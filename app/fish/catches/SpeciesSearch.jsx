@@ -9,7 +9,7 @@ import { formatSpeciesSummary } from '../../../domain/catchText';
 import CatchResults from './CatchResults';
 
 /** The Species tab: the species in the log, then the catches of the one that is tapped. */
-export default function SpeciesSearch({ text, speciesName, onSelectSpecies }) {
+export default function SpeciesSearch({ text, speciesName, onSelectSpecies, onClearText }) {
   const units = useUnits();
   const query = useLogQuery(['speciesSummaries'], ({ catches }) => catches.getSpeciesSummaries());
 
@@ -20,7 +20,9 @@ export default function SpeciesSearch({ text, speciesName, onSelectSpecies }) {
         <Chip label={speciesName} icon="close" isSelected onPress={() => onSelectSpecies(null)} />
       </ChipRow>
     );
-    return <CatchResults filter={{ text, speciesName }} header={header} />;
+    return (
+      <CatchResults filter={{ text, speciesName }} header={header} onClearText={onClearText} />
+    );
   }
   return (
     <RowList

@@ -10,12 +10,16 @@ import SpeciesThumbnail from '../../../components/species/SpeciesThumbnail';
 import { useSpecies } from '../../../components/species/useSpecies';
 import Touchable from '../../../components/Touchable';
 import { spacing } from '../../../config/theme';
+import { useIsTextLarge } from '../../../context/useFontScale';
 
 function LookAlikeRow({ lookAlike }) {
   const navigation = useNavigation();
   const species = useSpecies(lookAlike.speciesId);
+  const isTextLarge = useIsTextLarge();
+  const thumbnail = species && <SpeciesThumbnail speciesId={species.id} />;
   const texts = (
     <View style={styles.texts}>
+      {isTextLarge && thumbnail}
       <View style={styles.titleLine}>
         <AppText variant="strong">{lookAlike.name}</AppText>
         {species && <SpeciesBadge species={species} />}
@@ -32,7 +36,7 @@ function LookAlikeRow({ lookAlike }) {
       style={styles.row}
     >
       {texts}
-      <SpeciesThumbnail speciesId={species.id} />
+      {!isTextLarge && thumbnail}
       <Icon name="chevron-forward" color="textMuted" size={18} />
     </Touchable>
   );

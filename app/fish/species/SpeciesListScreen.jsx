@@ -12,10 +12,12 @@ import { useRegionCode } from '../../../context/AppContext';
 import { useReferenceRecords } from '../../../context/queries';
 import { isWithinRegion } from '../../../domain/regions';
 import { HABITAT_LABELS, searchSpecies } from '../../../domain/species';
+import { NAME_MAX_LENGTH } from '../../../domain/recordFields';
+import { capitalizeText, collapseWhitespace } from '../../../domain/text';
 import SpeciesRow from './SpeciesRow';
 
 /** The species guide: every species, searchable by any name and filtered by habitat. */
-export default function SpeciesListScreen() {
+export default function SpeciesListScreen({ navigation }) {
   const query = useReferenceRecords('species');
   const regionCode = useRegionCode();
   const [text, setText] = useState('');
@@ -28,11 +30,16 @@ export default function SpeciesListScreen() {
     setHabitat(null);
   }
 
+  function logTypedSpecies() {
+    navigation.navigate('CatchForm', { speciesName: capitalizeText(collapseWhitespace(text)) });
+  }
+
   const header = (
     <>
       <SearchField
         label="Search species"
         placeholder="Any name: squire, jewie, GT"
+        maxLength={NAME_MAX_LENGTH}
         value={text}
         onChangeText={setText}
       />
@@ -62,8 +69,9 @@ export default function SpeciesListScreen() {
     <EmptyState
       icon="search-outline"
       title="No species match."
-      message="Try another name. You can log a fish that isn’t in the guide by typing its name in Log Catch."
+      message="Try another name, or log your fish under this one."
     >
+      <Button label="Log Catch" icon="add-circle-outline" onPress={logTypedSpecies} />
       <Button label="Show All Species" variant="secondary" onPress={clearFilters} />
     </EmptyState>
   );

@@ -7,23 +7,25 @@ import SpeciesPicture from '../../../components/species/SpeciesPicture';
 import Touchable from '../../../components/Touchable';
 import { radius, spacing } from '../../../config/theme';
 import { useStyles } from '../../../context/ThemeContext';
+import { useIsTextLarge } from '../../../context/useFontScale';
 import { findMatchingOtherName } from '../../../domain/species';
 
 /** A species in the guide's list, with a drawing large enough to recognise the fish by. */
 export default function SpeciesRow({ species, searchText }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const otherName = findMatchingOtherName(species, searchText);
   return (
     <Touchable
       testID="species-row"
       onPress={() => navigation.push('SpeciesDetail', { speciesId: species.id })}
-      style={styles.row}
+      style={isTextLarge ? styles.stackedRow : styles.row}
     >
-      <View style={styles.picture}>
+      <View style={[styles.picture, isTextLarge && styles.stackedPicture]}>
         <SpeciesPicture speciesId={species.id} width="100%" />
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isTextLarge && styles.inlineTexts]}>
         <AppText variant="strong">{species.commonName}</AppText>
         <AppText variant="secondary" color="textMuted" style={!otherName && styles.scientificName}>
           {otherName ? `Also called ${otherName}` : species.scientificName}
@@ -37,6 +39,7 @@ export default function SpeciesRow({ species, searchText }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+    stackedRow: { gap: spacing.sm, padding: spacing.md },
     picture: {
       width: '38%',
       maxWidth: 160,
@@ -45,6 +48,8 @@ const createStyles = (colors) =>
       borderRadius: radius.field,
       backgroundColor: colors.primaryTint,
     },
-    texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
+    stackedPicture: { width: 160 },
+    texts: { alignItems: 'flex-start', gap: 2 },
+    inlineTexts: { flex: 1 },
     scientificName: { fontStyle: 'italic' },
   });

@@ -48,6 +48,35 @@ describe('logging', () => {
     });
   });
 
+  test.each([
+    ['Barramundi cod', true],
+    ['Blue swimmer crab', false],
+  ])('%s, which has a no-take rule, starts with released %s', async (name, expectedReleased) => {
+    const { services } = await launchApp();
+    await tap('Log Catch');
+    await chooseSpecies(name);
+
+    const record = await saveForm(services);
+
+    expect(record.released).toBe(expectedReleased);
+  });
+
+  test('a chip fills in the colour and type of an earlier lure', async () => {
+    const { services } = await launchApp();
+    const earlierLure = { methodType: 'lure', methodColour: 'White', methodDetail: 'popper' };
+    await saveCatches(services, [
+      { ...earlierLure, caughtAt: '2020-01-01T00:00:00.000Z' },
+      { methodType: 'lure', methodDetail: 'slug', caughtAt: '2020-01-02T00:00:00.000Z' },
+    ]);
+    await tap('Log Catch');
+    await tap('Snapper');
+
+    await tap(/^Lure, /);
+    await tap('White popper');
+
+    expect(await saveForm(services)).toMatchObject(earlierLure);
+  });
+
   test('every typed field appears on the detail screen', async () => {
     await openSnapperForm();
     await typeText('Weight', '3,5');

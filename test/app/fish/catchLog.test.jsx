@@ -65,6 +65,12 @@ describe('Catch Detail', () => {
     expect(firstButton).toHaveAccessibleName(expectedLabel);
   });
 
+  test('a species that the guide lacks is named in full', async () => {
+    await openCatch({ speciesId: null, speciesName: 'Snapper with a very long nose' });
+
+    expect(screen.getByLabelText('Species, Snapper with a very long nose')).toBeOnTheScreen();
+  });
+
   test('a catch with no position offers to add one', async () => {
     await openCatch({});
 
@@ -185,6 +191,15 @@ describe('My Catches', () => {
     await typeText('Search catches', 'marlin');
 
     expect(screen.getByText('No catches match.')).toBeOnTheScreen();
+  });
+
+  test('Clear Search brings the catches back', async () => {
+    await openMyCatches([{}]);
+    await typeText('Search catches', 'marlin');
+
+    await tap('Clear Search');
+
+    expect(screen.getAllByTestId('catch-row')).toHaveLength(1);
   });
 
   test('weights follow the units chosen in More', async () => {

@@ -271,3 +271,20 @@ describe('In-app browser', () => {
     expect(platform.system.openUrl).toHaveBeenCalledWith('https://www.qld.gov.au/recreation');
   });
 });
+
+test('a name that the guide lacks can be logged from the search', async () => {
+  await openGuide();
+  await typeText('Search species', 'marlin');
+
+  await tap('Log Catch');
+
+  expect(screen.getByRole('button', { name: 'Species, Marlin' })).toBeOnTheScreen();
+});
+
+test('a no-take species is logged from its page as released', async () => {
+  await openSpecies('Red bass');
+
+  await tap('Log Catch');
+
+  expect(screen.getByRole('radio', { name: 'Released' })).toBeChecked();
+});
