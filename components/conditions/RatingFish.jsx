@@ -4,7 +4,7 @@ import { MAX_RATING } from '../../domain/almanac';
 import Icon from '../Icon';
 
 /** A fishing rating as a row of five fish, for a `SummaryCard`. */
-export default function RatingFish({ value, size = 18 }) {
+export default function RatingFish({ value, size = 16 }) {
   return (
     <View accessible role="img" aria-label={`Rated ${value} of ${MAX_RATING}`} style={styles.row}>
       {Array.from({ length: MAX_RATING }, (_, index) => (
@@ -21,6 +21,6 @@ export default function RatingFish({ value, size = 18 }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 2 },
+  row: { flexDirection: 'row', gap: 1 },
   unearned: { opacity: 0.45 },
 });

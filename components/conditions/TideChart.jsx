@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
+import { spacing } from '../../config/theme';
 import { useUnits } from '../../context/AppContext';
 import { useTheme } from '../../context/ThemeContext';
 import { getNightIntervals } from '../../domain/astronomy';
@@ -46,7 +47,11 @@ export default function TideChart({ day, tide, now, height = 124, isOnSummary = 
   const nights = isOnSummary ? [] : getNightIntervals(day);
 
   function getLabelPosition({ time, heightM, type }) {
-    const left = Math.min(Math.max(getX(time) - LABEL_WIDTH / 2, 0), width - LABEL_WIDTH);
+    const inset = isOnSummary ? spacing.sm : 0;
+    const left = Math.min(
+      Math.max(getX(time) - LABEL_WIDTH / 2, inset),
+      width - LABEL_WIDTH - inset,
+    );
     return { left, top: getY(heightM) + (type === 'high' ? -LABEL_HEIGHT - 7 : 7) };
   }
 

@@ -3,7 +3,9 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useReferenceQuery } from '../../context/queries';
 import { formatDistanceAway } from '../../domain/describeTide';
 import AppText from '../AppText';
+import ExpandableRow from '../fields/ExpandableRow';
 import OptionSheet from '../OptionSheet';
+import RowGroup from '../RowGroup';
 
 const MAX_OPTION_COUNT = 30;
 
@@ -40,9 +42,13 @@ export default function TideStationSheet({ coordinates: { lat, lon }, station, o
         The nearest station may be across a headland or up a river. The one you pick is used around
         here, for the tide of your catches too.
       </AppText>
-      <AppText variant="caption" color="textMuted">
-        {station.attribution}
-      </AppText>
+      <RowGroup>
+        <ExpandableRow icon="ribbon-outline" label="Source and licence">
+          <AppText variant="caption" color="textMuted" selectable>
+            {station.attribution}
+          </AppText>
+        </ExpandableRow>
+      </RowGroup>
     </OptionSheet>
   );
 }

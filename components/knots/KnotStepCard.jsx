@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import bundledImages from '../../assets/knots';
-import { radius, spacing } from '../../config/theme';
+import { radius, spacing, typography } from '../../config/theme';
 import { usePlatform } from '../../context/AppContext';
 import { useStyles, useTheme } from '../../context/ThemeContext';
+import { useFontScale } from '../../context/useFontScale';
 import AppText from '../AppText';
 import Card from '../Card';
 import Touchable from '../Touchable';
@@ -17,6 +18,7 @@ export default function KnotStepCard({ step, stepNumber, stepCount }) {
   const { colors } = useTheme();
   const { PhotoViewer } = usePlatform();
   const source = useReferenceImageSource(step.imageUrl, bundledImages);
+  const discSize = typography.strong.lineHeight * useFontScale() + spacing.sm;
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   return (
@@ -35,8 +37,8 @@ export default function KnotStepCard({ step, stepNumber, stepCount }) {
         aria-label={`Step ${stepNumber} of ${stepCount}. ${step.text}`}
         style={styles.instruction}
       >
-        <View style={styles.disc}>
-          <AppText variant="strong" color="onPrimary" maxFontSizeMultiplier={1.3}>
+        <View style={[styles.disc, { width: discSize, height: discSize }]}>
+          <AppText variant="strong" color="onPrimary">
             {stepNumber}
           </AppText>
         </View>
@@ -57,17 +59,15 @@ const createStyles = (colors) =>
   StyleSheet.create({
     instruction: {
       flexDirection: 'row',
-      alignItems: 'center',
+      alignItems: 'flex-start',
       gap: spacing.md,
       padding: spacing.lg,
     },
     disc: {
-      minWidth: 30,
-      aspectRatio: 1,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radius.full,
       backgroundColor: colors.primary,
     },
-    text: { flex: 1 },
+    text: { flex: 1, alignSelf: 'center' },
   });

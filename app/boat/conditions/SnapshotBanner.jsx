@@ -17,7 +17,8 @@ export default function SnapshotBanner({ snapshot, view: { status, coordinates, 
     return `Showing the forecast saved ${formatAge(now - Date.parse(snapshot.fetchedAt))}${origin}.`;
   }
 
-  if (status === 'offline') {
+  // With no snapshot, the weather card says that the phone is offline.
+  if (status === 'offline' && snapshot) {
     return (
       <Banner
         tone="warning"

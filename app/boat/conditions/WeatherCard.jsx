@@ -29,7 +29,7 @@ import WeatherIcon from './WeatherIcon';
 const TREND_LABELS = { rising: 'Rising', falling: 'Falling', steady: 'Steady' };
 const NO_DATA_HINTS = {
   loading: 'Getting the weather for this place.',
-  offline: 'The weather for this place arrives once you have signal.',
+  offline: 'The weather arrives once you have signal. Tides, moon and sun still work.',
   failed: 'The weather didn’t arrive. Pull down to try again.',
   ready: 'The server has no weather for this place right now.',
 };

@@ -18,7 +18,7 @@ export default function WindPanel({ view }) {
     >
       <WindBars peaks={peaks} timeZone={timeZone} />
       <AppText variant="caption" color="textMuted">
-        The strongest in each 3 hours. Pale tops are gusts.
+        The strongest in each 3 hours. Faded tops are gusts.
       </AppText>
     </ForecastPanel>
   );

@@ -6,6 +6,7 @@ import Touchable from '../../../components/Touchable';
 import { radius, shadows, sizes, spacing } from '../../../config/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { MAX_RATING, WEEK_DAY_COUNT } from '../../../domain/almanac';
+import { preventLineBreaks } from '../../../domain/lineBreaks';
 import { addCalendarDays, formatCalendarDate } from '../../../domain/time';
 
 // Seven days must fit the narrowest phone, so their text grows less than other text.
@@ -47,7 +48,7 @@ export default function WeekStrip({ days, selectedDate, today, onSelectDate }) {
       <View style={styles.header}>
         <AppText variant="strong" role="heading" style={styles.title}>
           {isToday
-            ? `Today, ${formatCalendarDate(today, 'd MMMM')}`
+            ? `Today, ${preventLineBreaks(formatCalendarDate(today, 'd MMMM'))}`
             : formatCalendarDate(selectedDate, 'EEE d MMM yyyy')}
         </AppText>
         {!isToday && (
@@ -92,7 +93,7 @@ const createStyles = (colors) =>
       marginTop: -spacing.sm,
       marginRight: -spacing.sm,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: spacing.sm },
     todayButton: {
       minHeight: sizes.touchTarget,
       justifyContent: 'center',
