@@ -2,12 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/theme';
 import { useStyles } from '../../context/ThemeContext';
+import { useFontScale } from '../../context/useFontScale';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
+
+const LABEL_WIDTH = 52;
+const VALUE_WIDTH = 28;
 
 /** Level bars, one a row, the longest of them highlighted. Takes the `bars` of `BarChart`. */
 export default function BarList({ bars }) {
   const styles = useStyles(createStyles);
+  const fontScale = useFontScale();
   const maxValue = Math.max(...bars.map(({ value }) => value));
   return (
     <View style={styles.list}>
@@ -22,15 +27,19 @@ export default function BarList({ bars }) {
             onPress={onPress && (() => onPress())}
             style={styles.row}
           >
-            <AppText variant="secondary" color="textMuted" style={styles.label}>
-              {label}
-            </AppText>
+            <View style={{ width: LABEL_WIDTH * fontScale }}>
+              <AppText variant="secondary" color="textMuted">
+                {label}
+              </AppText>
+            </View>
             <View style={styles.track}>
               <View style={[styles.bar, value < maxValue && styles.mutedBar, { width }]} />
             </View>
-            <AppText variant="label" style={styles.value}>
-              {valueText || '0'}
-            </AppText>
+            <View style={{ minWidth: VALUE_WIDTH * fontScale }}>
+              <AppText variant="label" style={styles.value}>
+                {valueText || '0'}
+              </AppText>
+            </View>
           </Row>
         );
       })}
@@ -47,9 +56,8 @@ const createStyles = (colors) =>
       gap: spacing.sm,
       minHeight: sizes.touchTarget,
     },
-    label: { minWidth: 56 },
     track: { flex: 1 },
     bar: { height: 16, borderRadius: spacing.xs, backgroundColor: colors.primary },
     mutedBar: { opacity: 0.35 },
-    value: { minWidth: 28, fontWeight: '700', textAlign: 'right' },
+    value: { fontWeight: '700', textAlign: 'right' },
   });

@@ -1,8 +1,8 @@
 import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
 import BarChart from '../../../components/charts/BarChart';
 import BarList from '../../../components/charts/BarList';
 import MoonDisc from '../../../components/conditions/MoonDisc';
+import Panel from '../../../components/conditions/Panel';
 import { TIDE_STATE_LABELS } from '../../../domain/catchText';
 import { countCatches } from '../../../domain/insights';
 import { getTypicalIllumination, MOON_PHASE_LABELS, MOON_PHASES } from '../../../domain/moon';
@@ -16,7 +16,7 @@ const formatBarValue = (count) => (count < 1000 ? String(count) : `${Math.round(
 // Each bar has the conditions that it counts, its axis label and the title of its list of catches.
 const TIME_BARS = Array.from({ length: 12 }, (_, index) => index * 2).map((hour) => ({
   conditions: { hours: [hour, hour + 1] },
-  label: hour % 4 === 0 ? String(hour) : '',
+  label: hour % 4 === 0 ? formatHour(hour) : '',
   title: `${formatHour(hour)} to ${formatHour(hour + 2)}`,
 }));
 const TIDE_BARS = Object.entries(TIDE_STATE_LABELS).map(([tideState, label]) => ({
@@ -33,20 +33,17 @@ const MONTH_BARS = Array.from({ length: 12 }, (_, index) => index + 1).map((mont
   return { conditions: { month }, label: title[0], title };
 });
 
-function ChartCard({ title, Chart, bars, catchCount, missingText }) {
+function ChartCard({ title, hint, Chart, bars, catchCount, missingText }) {
   const chartedCount = bars.reduce((total, { value }) => total + value, 0);
   return (
-    <Card>
-      <AppText variant="strong" role="heading">
-        {title}
-      </AppText>
+    <Panel title={title} status={chartedCount > 0 && hint}>
       {chartedCount > 0 && <Chart bars={bars} />}
       {chartedCount < catchCount && (
         <AppText variant="caption" color="textMuted">
           {formatCatchCount(catchCount - chartedCount)} {missingText}
         </AppText>
       )}
-    </Card>
+    </Panel>
   );
 }
 
@@ -88,6 +85,7 @@ export default function InsightCharts({ summary, onOpenCatches }) {
     <>
       <ChartCard
         title="Time of day"
+        hint="Tap a bar for its catches"
         Chart={BarChart}
         bars={createBars(TIME_BARS, countInConditions)}
         catchCount={catchCount}

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import IconCircle from '../../../components/IconCircle';
+import Icon from '../../../components/Icon';
 import SpeciesPicture from '../../../components/species/SpeciesPicture';
-import Touchable from '../../../components/Touchable';
-import { spacing } from '../../../config/theme';
+import SummaryCard from '../../../components/SummaryCard';
+import { useIsTextLarge } from '../../../context/useFontScale';
 import {
   findStrongestPattern,
   MIN_PATTERN_CATCH_COUNT,
@@ -32,30 +31,32 @@ export default function PatternCard({ summary, onOpenCatches }) {
   const { conditionCounts, dayCount, species } = summary;
   const pattern = findStrongestPattern(conditionCounts, dayCount, species?.speciesName ?? null);
   const { headline, detail } = pattern ?? describeMissingPattern(summary);
-  const Container = pattern ? Touchable : View;
+  const isTextLarge = useIsTextLarge();
+  const picture = species?.speciesId ? (
+    <SpeciesPicture speciesId={species.speciesId} width={88} />
+  ) : (
+    <Icon name="bulb-outline" color="aqua" size={36} />
+  );
   return (
-    <Card isFlush>
-      <Container
-        onPress={pattern ? () => onOpenCatches(pattern.title, pattern.conditions) : undefined}
-        style={styles.row}
-      >
-        {species?.speciesId ? (
-          <SpeciesPicture speciesId={species.speciesId} width={104} />
-        ) : (
-          <IconCircle icon="bulb-outline" size={52} />
-        )}
-        <View style={styles.texts}>
-          <AppText variant="strong">{headline}</AppText>
-          <AppText variant="secondary" color="textMuted">
-            {detail}
-          </AppText>
-        </View>
-      </Container>
-    </Card>
+    <SummaryCard
+      onPress={pattern ? () => onOpenCatches(pattern.title, pattern.conditions) : undefined}
+      style={styles.card}
+    >
+      {!isTextLarge && picture}
+      <View style={styles.texts}>
+        <AppText variant="section" color="onSummary">
+          {headline}
+        </AppText>
+        <AppText variant="secondary" color="onSummaryMuted">
+          {detail}
+        </AppText>
+      </View>
+      {pattern && <Icon name="chevron-forward" color="onSummaryMuted" size={18} />}
+    </SummaryCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  card: { flexDirection: 'row', alignItems: 'center', minHeight: 96 },
   texts: { flex: 1, gap: 2 },
 });
