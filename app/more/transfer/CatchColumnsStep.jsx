@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import FieldError from '../../../components/fields/FieldError';
@@ -67,7 +68,7 @@ export default function CatchColumnsStep({ title, draft, onChange, onContinue, o
         icon="document-text"
         message={`${file.name} has ${formatCount(table.rows.length, 'row')}.`}
       />
-      {questions.length > 0 && <SectionHeader title="The file doesn’t say" />}
+      {questions.length > 0 && <SectionHeader title="A quick check" />}
       {questions.map((question) => (
         <ConventionQuestion
           key={question.key}
@@ -84,7 +85,13 @@ export default function CatchColumnsStep({ title, draft, onChange, onContinue, o
             aria-label={`${getColumnName(index)} column, ${CSV_FIELDS[field]?.label ?? NOT_IMPORTED_LABEL}`}
             title={getColumnName(index)}
             subtitle={findExample(table, index)}
-            value={CSV_FIELDS[field]?.label}
+            value={
+              field !== null && (
+                <AppText variant="strong" color="primary">
+                  {CSV_FIELDS[field].label}
+                </AppText>
+              )
+            }
             valueCaption={field === null && NOT_IMPORTED_LABEL}
             trailing={<Icon name="chevron-down" color="textMuted" size={18} />}
             onPress={() => setEditedIndex(index)}
@@ -94,7 +101,7 @@ export default function CatchColumnsStep({ title, draft, onChange, onContinue, o
       <Button label="Choose Another File" variant="text" onPress={onChooseFile} />
       {editedIndex !== null && (
         <OptionSheet
-          title={`“${getColumnName(editedIndex)}” holds`}
+          title={`Import “${getColumnName(editedIndex)}” As`}
           options={FIELD_OPTIONS}
           value={mapping[editedIndex]}
           onSelect={(field) => onChange({ mapping: assignColumn(mapping, editedIndex, field) })}

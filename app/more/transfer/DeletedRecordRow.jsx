@@ -1,12 +1,16 @@
+import { StyleSheet } from 'react-native';
+
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
 import useMaintenanceUnits from '../../../components/maintenance/useMaintenanceUnits';
 import MarkIcon from '../../../components/marks/MarkIcon';
 import { MARK_KINDS } from '../../../config/markKinds';
+import { spacing } from '../../../config/theme';
 import { useUnits } from '../../../context/AppContext';
 import { useFontScale } from '../../../context/useFontScale';
 import { formatSizes } from '../../../domain/catchText';
+import { preventLineBreaks } from '../../../domain/lineBreaks';
 import { formatVolume } from '../../../domain/fuelUnits';
 import { getReminderTitle } from '../../../domain/maintenance/reminders';
 import { formatCount } from '../../../domain/text';
@@ -17,7 +21,10 @@ const MAX_TEXT_BUTTON_FONT_SCALE = 1.2;
 const DESCRIBERS = {
   catch: (record, { units }) => ({
     markKind: 'catch',
-    title: [record.speciesName, ...formatSizes(record, units).slice(0, 1)].join(', '),
+    title: [
+      record.speciesName,
+      ...formatSizes(record, units).slice(0, 1).map(preventLineBreaks),
+    ].join(', '),
     detail: formatDate(record.caughtAt, record.timeZone),
   }),
   location: ({ kind, name }) => ({ markKind: kind, title: name, detail: MARK_KINDS[kind].label }),
@@ -54,7 +61,13 @@ export default function DeletedRecordRow({ item: { type, record, remainingDays }
     useFontScale() > MAX_TEXT_BUTTON_FONT_SCALE ? (
       <IconButton icon="arrow-undo-outline" label={label} onPress={onRestore} />
     ) : (
-      <Button label="Restore" accessibilityLabel={label} variant="text" onPress={onRestore} />
+      <Button
+        label="Restore"
+        accessibilityLabel={label}
+        variant="text"
+        onPress={onRestore}
+        style={styles.button}
+      />
     );
   return (
     <ListRow
@@ -66,3 +79,7 @@ export default function DeletedRecordRow({ item: { type, record, remainingDays }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginHorizontal: -spacing.sm },
+});

@@ -110,7 +110,7 @@ export default function MarkPreview({ draft, candidates, onChange }) {
       )}
       {editedGroup && (
         <OptionSheet
-          title={`Save ${formatCount(editedGroup.count, 'mark')} as`}
+          title={`Save ${formatCount(editedGroup.count, 'Mark')} As`}
           options={LOCATION_KIND_OPTIONS}
           value={getKind(editedGroup)}
           onSelect={(kind) =>

@@ -7,7 +7,6 @@ import SectionHeader from '../../../components/SectionHeader';
 import Sheet from '../../../components/Sheet';
 import { formatNumber } from '../../../domain/text';
 
-const TITLE = 'Can’t import';
 const INLINE_ROW_COUNT = 3;
 
 function SkippedRow({ title, reason }) {
@@ -21,7 +20,7 @@ export default function SkippedList({ skipped }) {
   return (
     <>
       <SectionHeader
-        title={TITLE}
+        title="Can’t import"
         actionLabel={`See all ${formatNumber(skipped.length)}`}
         onAction={skipped.length > INLINE_ROW_COUNT ? () => setIsSheetOpen(true) : undefined}
       />
@@ -31,7 +30,7 @@ export default function SkippedList({ skipped }) {
         ))}
       </RowGroup>
       {isSheetOpen && (
-        <Sheet title={TITLE} isFullScreen onClose={() => setIsSheetOpen(false)}>
+        <Sheet title="Can’t Import" isFullScreen onClose={() => setIsSheetOpen(false)}>
           <RowList
             items={skipped}
             getKey={(_, index) => String(index)}
