@@ -20,8 +20,7 @@ test('fishing knots', async ({ phone }) => {
   await phone.capture('knots-braid');
   await openKnot(phone, 'Double uni');
   await phone.capture('knot-double-uni');
-  await phone.getText('Pull hard to lock').scrollIntoViewIfNeeded();
-  await phone.capture('knot-double-uni-end');
+  await phone.capture('knot-double-uni-end', 'Wet both knots');
   await phone.tap('Enlarge the drawing of step 4');
   await phone.capture('knot-enlarged');
 });
@@ -29,6 +28,7 @@ test('fishing knots', async ({ phone }) => {
 test('boating knots', async ({ phone }) => {
   await phone.tap('Boating', 'tab');
   await phone.capture('knots-boating');
+  await phone.capture('knots-boating-end', 'Figure-eight');
   await openKnot(phone, 'Round turn and two half hitches');
   await phone.capture('knot-round-turn');
 });

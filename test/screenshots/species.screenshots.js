@@ -5,10 +5,6 @@ async function openSpecies(phone, commonName) {
   await phone.page.getByTestId('species-row').first().click();
 }
 
-function scrollTo(phone, text) {
-  return phone.getText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
 test('Species list', async ({ phone }) => {
   await phone.launch();
   await phone.tap('Species');
@@ -29,8 +25,8 @@ test('Species detail', async ({ phone }) => {
   await phone.tap('Enlarge the picture of Snapper');
   await phone.capture('species-picture');
   await phone.tap('Close photo');
-  await scrollTo(phone, 'Queensland rules');
-  await phone.capture('species-detail-rules');
+  await phone.capture('species-detail-rules', 'Queensland rules');
+  await phone.capture('species-detail-look-alikes', 'Look-alikes');
   await phone.tap(/Size and bag limits/, 'link');
   await phone.capture('species-web-page');
 });
@@ -40,8 +36,7 @@ test('Species warnings with no signal', async ({ phone }) => {
   await phone.tap('Species');
   await openSpecies(phone, 'Red bass');
   await phone.capture('species-detail-no-take');
-  await scrollTo(phone, 'Queensland rules');
-  await phone.capture('species-detail-offline');
+  await phone.capture('species-detail-offline', 'Queensland rules');
   await phone.tap(/Closed seasons/, 'link');
   await phone.capture('species-web-page-offline');
   await phone.tap('Go Back');
@@ -50,8 +45,7 @@ test('Species warnings with no signal', async ({ phone }) => {
   await phone.capture('species-detail-venomous');
   await phone.tap('Change');
   await phone.tap('New Zealand', 'radio');
-  await scrollTo(phone, 'New Zealand rules');
-  await phone.capture('species-detail-no-links');
+  await phone.capture('species-detail-no-links', 'New Zealand rules');
 });
 
 test('Species warnings in the catch form', async ({ phone }) => {
@@ -62,4 +56,15 @@ test('Species warnings in the catch form', async ({ phone }) => {
   await phone.capture('species-picker');
   await phone.tap('Barramundi cod');
   await phone.capture('species-catch-form-no-take');
+});
+
+test('a removed species', async ({ phone, page }) => {
+  await phone.launch({ isOnline: false });
+  await phone.tap('Species');
+  await openSpecies(phone, 'Spanish mackerel');
+  await phone.capture('species-detail-warning', 'Also called');
+  await page.evaluate(() =>
+    window.preview.services.reference.replaceCopy('species', 'AU-QLD', { records: [], etag: '1' }),
+  );
+  await phone.capture('species-removed');
 });

@@ -21,24 +21,32 @@ function isSettled() {
   );
 }
 
+// Runs in the page.
+function scrollToTop(element) {
+  element.style.scrollMarginTop = '20px';
+  element.scrollIntoView({ block: 'start' });
+}
+
 /** Returns the actions of a user of the preview in `page`. Controls are found by accessible name. */
 export function createPhone(page) {
   const waitForLaunch = () =>
     page.waitForFunction(() => window.preview, null, { timeout: LAUNCH_TIMEOUT_MS });
   const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true });
+  const getText = (text) => page.getByText(text).filter({ visible: true }).first();
 
   const simulate = (state) =>
     page.evaluate((next) => window.preview.simulator.setState(next), state);
 
-  async function saveScreenshot(directory, name) {
+  async function saveScreenshot(directory, name, topText) {
     await page.waitForTimeout(350);
+    if (topText) await getText(topText).evaluate(scrollToTop);
     await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
   }
 
   return {
     page,
     getControl,
-    getText: (text) => page.getByText(text).filter({ visible: true }).first(),
+    getText,
     tap: (name, role) => getControl(name, role).first().click(),
     openTab: (name) => page.getByLabel(`${name} tab`).click(),
     typeText: (label, text) =>
@@ -69,9 +77,9 @@ export function createPhone(page) {
 
     /**
      * Saves the screen as screenshots/{light,dark,narrow,large-text}/<name>.png, and fails the test
-     * if a control on it has no accessible name.
+     * if a control on it has no accessible name. Each variant is scrolled to `topText`, if given.
      */
-    async capture(name) {
+    async capture(name, topText) {
       await page.waitForFunction(isSettled, null, { timeout: LAUNCH_TIMEOUT_MS });
       await page.waitForTimeout(300);
       await expect(page.getByTestId('toast')).toBeHidden();
@@ -80,11 +88,11 @@ export function createPhone(page) {
       for (const { directory, colorScheme, width, height } of SCREENSHOT_VARIANTS) {
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize({ width, height });
-        await saveScreenshot(directory, name);
+        await saveScreenshot(directory, name, topText);
       }
       await page.setViewportSize({ width: 390, height: 844 });
       await simulate({ isTextLarge: true });
-      await saveScreenshot('large-text', name);
+      await saveScreenshot('large-text', name, topText);
       await simulate({ isTextLarge: false });
     },
   };
