@@ -12,3 +12,11 @@ export function joinWithDots(phrases) {
 export function addEmailLineBreak(email) {
   return email.replace('@', '\u200b@');
 }
+
+/**
+ * Makes each space after a number non-breaking, so that a line never ends between '0.9' and 'kg',
+ * or inside a latitude. For text on screen, not for text that is copied or saved.
+ */
+export function bindNumbers(text) {
+  return text.replace(/(\d[°′]?) /g, '$1\u00a0');
+}

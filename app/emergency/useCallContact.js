@@ -1,6 +1,7 @@
 import { usePlatform } from '../../context/AppContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { getTelephoneUrl } from '../../domain/emergency';
+import { bindNumbers } from '../../domain/lineBreaks';
 
 /** Returns `callContact(contact)`, which asks and then dials, or offers to copy the number. */
 export default function useCallContact() {
@@ -18,7 +19,7 @@ export default function useCallContact() {
 
     const shouldCopy = await confirm({
       title: 'The call didn’t start',
-      message: `Dial ${phone} from another phone, or copy the number.`,
+      message: `Dial ${bindNumbers(phone)} from another phone, or copy the number.`,
       confirmLabel: 'Copy Number',
       cancelLabel: 'Close',
     });

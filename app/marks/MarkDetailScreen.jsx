@@ -23,6 +23,7 @@ import { useLogQuery } from '../../context/queries';
 import { useConfirmDeletion } from '../../context/useConfirmDeletion';
 import { useListOrigin } from '../../context/useListOrigin';
 import { formatLatitude, formatLongitude } from '../../domain/coordinates';
+import { bindNumbers } from '../../domain/lineBreaks';
 import { capitalizeText } from '../../domain/text';
 import { formatRelativeDate, getTimeZone } from '../../domain/time';
 import { formatDepth } from '../../domain/units';
@@ -37,7 +38,7 @@ function MarkFacts({ location }) {
       <DetailRow
         icon="location-outline"
         label="Position"
-        value={`${formatLatitude(lat)}  ${formatLongitude(lon)}`}
+        value={bindNumbers(`${formatLatitude(lat)}  ${formatLongitude(lon)}`)}
       />
       {mooring && (
         <DetailRow icon="boat-outline" label="Type" value={capitalizeText(mooring.type)} />

@@ -19,6 +19,7 @@ import { useListOrigin } from '../../context/useListOrigin';
 import { formatCoordinates, parseCoordinates } from '../../domain/coordinates';
 import { findMirroredTarget } from '../../domain/course';
 import { getDistanceKm } from '../../domain/geo';
+import { bindNumbers } from '../../domain/lineBreaks';
 import { createPositionInput, resolvePositionInput } from '../../domain/positionInput';
 import { formatNauticalMiles } from '../../domain/units';
 
@@ -30,7 +31,8 @@ function createTarget({ lat, lon }) {
 
 function createHemisphereDialog(origin, typed, mirrored) {
   const [typedName, mirroredName] = typed.lat > 0 ? ['North', 'South'] : ['South', 'North'];
-  const formatDistanceTo = (point) => formatNauticalMiles(getDistanceKm(origin, point));
+  const formatDistanceTo = (point) =>
+    bindNumbers(formatNauticalMiles(getDistanceKm(origin, point)));
   return {
     title: `Did you mean ${mirroredName}?`,
     message: `As ${typedName} this position is ${formatDistanceTo(typed)} away. As ${mirroredName} it is ${formatDistanceTo(mirrored)} away.`,

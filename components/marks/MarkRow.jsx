@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useUnits } from '../../context/AppContext';
 import { getBearingDegrees, getDistanceKm } from '../../domain/geo';
+import { bindNumbers } from '../../domain/lineBreaks';
 import { formatBearing, formatKilometres, formatNauticalMiles } from '../../domain/units';
 import ListRow from '../ListRow';
 import { describeMark } from './describeMark';
@@ -25,14 +26,14 @@ function describeRange(origin, mark) {
  * @param {{ lat: number, lon: number } | null} [origin] Adds the distance and bearing from there.
  * @param {(() => void) | null} [onPress] Opens the mark's detail by default; null for no action.
  */
-export default function MarkRow({ mark, origin, onPress, ...rowProps }) {
+export default function MarkRow({ mark, origin, subtitle, onPress, ...rowProps }) {
   const navigation = useNavigation();
   const units = useUnits();
   return (
     <ListRow
       leading={<MarkIcon kind={mark.kind} />}
       title={mark.name}
-      subtitle={describeMark(mark, units)}
+      subtitle={bindNumbers(subtitle ?? describeMark(mark, units))}
       onPress={onPress === undefined ? () => openMarkDetail(navigation, mark) : onPress}
       {...(origin && describeRange(origin, mark))}
       {...rowProps}

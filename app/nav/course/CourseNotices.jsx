@@ -9,6 +9,7 @@ import {
   describeLandCrossing,
   describeNoEntryCrossing,
 } from '../../../domain/courseLine';
+import { bindNumbers } from '../../../domain/lineBreaks';
 import { getDeviceTimeZone } from '../../../domain/time';
 
 function HazardNotice() {
@@ -45,13 +46,19 @@ export default function CourseNotices({ course, gps, warnings }) {
       {arrivedAt !== null && <Banner tone="success" message={`You reached ${target.name}`} />}
       <GpsBanner gps={gps} />
       {landCrossing && (
-        <Banner tone="danger" message={describeLandCrossing(gps.position, landCrossing)} />
+        <Banner
+          tone="danger"
+          message={bindNumbers(describeLandCrossing(gps.position, landCrossing))}
+        />
       )}
       {noEntryCrossing && !isInNoEntryZone && !manOverboard && (
-        <Banner tone="danger" message={describeNoEntryCrossing(gps.position, noEntryCrossing)} />
+        <Banner
+          tone="danger"
+          message={bindNumbers(describeNoEntryCrossing(gps.position, noEntryCrossing))}
+        />
       )}
       {hazardsAhead.length > 0 && (
-        <Banner tone="warning" message={describeHazardsAhead(hazardsAhead)} />
+        <Banner tone="warning" message={bindNumbers(describeHazardsAhead(hazardsAhead))} />
       )}
       {hasFailed && <Banner tone="warning" message="Your line couldn’t be checked for hazards" />}
       {!manOverboard && <ZoneWarnings status={zoneStatus} />}
