@@ -36,17 +36,32 @@ export default function CoursePanel({ course, position, isStacked, isTextLarge, 
   const hasSeenNotice = useAppStore('session', (state) => state.hasSeenHazardNotice);
   const accentColor = isLive ? 'primary' : 'textMuted';
 
+  // Beside the dial, or below it at large text.
+  const guidance = (
+    <View>
+      <View style={styles.metricLine}>
+        {distanceKm !== null && (
+          <AppText color="textMuted">{`${formatKilometres(distanceKm)} to go`}</AppText>
+        )}
+        {isStale && <Badge label="Old fix" tone="danger" />}
+      </View>
+      <AppText variant="section" color={accentColor}>
+        {describeDirection(figures)}
+      </AppText>
+    </View>
+  );
+
   return (
     <View style={[styles.panel, !isStacked && styles.panelUnderMap]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.figures}>
-        <View style={isTextLarge ? styles.columnSummary : styles.summary}>
+        <View style={styles.summary}>
           <SteeringDial
             bearingDegrees={bearingDegrees}
             headingDegrees={headingDegrees}
             color={accentColor}
-            size={isCompact ? 84 : 120}
+            size={isCompact || isTextLarge ? 84 : 120}
           />
-          <View style={!isTextLarge && styles.distance}>
+          <View style={styles.distance}>
             <View
               accessible
               aria-label={`Distance, ${distanceText} nm`}
@@ -64,17 +79,10 @@ export default function CoursePanel({ course, position, isStacked, isTextLarge, 
                 nm
               </AppText>
             </View>
-            <View style={styles.metricLine}>
-              {distanceKm !== null && (
-                <AppText color="textMuted">{`${formatKilometres(distanceKm)} to go`}</AppText>
-              )}
-              {isStale && <Badge label="Stale" tone="danger" />}
-            </View>
-            <AppText variant="section" color={accentColor}>
-              {describeDirection(figures)}
-            </AppText>
+            {!isTextLarge && guidance}
           </View>
         </View>
+        {isTextLarge && guidance}
         <View style={styles.statistics}>
           <StatisticRow
             statistics={[
@@ -87,7 +95,7 @@ export default function CoursePanel({ course, position, isStacked, isTextLarge, 
         {hasFuelEstimate && <FuelEstimate origin={origin} target={course.target} />}
         {!course.manOverboard && !hasSeenNotice && (
           <AppText variant="caption" color="textMuted">
-            Alerts stop while the phone is locked or in another app.
+            Alerts stop if you lock the phone or switch apps.
           </AppText>
         )}
       </ScrollView>
@@ -110,7 +118,6 @@ const createStyles = (colors) =>
     panelUnderMap: { maxHeight: '62%' },
     figures: { gap: spacing.sm },
     summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-    columnSummary: { flexDirection: 'column-reverse', gap: spacing.md },
     distance: { flex: 1 },
     compactDistance: { fontSize: 40, lineHeight: 44 },
     unit: { fontWeight: '400' },

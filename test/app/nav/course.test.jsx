@@ -39,7 +39,7 @@ describe('figures', () => {
     await runAndSettle(() => new Promise((resolve) => setTimeout(resolve, 1100)));
     clock.mockRestore();
 
-    expect(screen.getByText('Stale')).toBeOnTheScreen();
+    expect(screen.getByText('Old fix')).toBeOnTheScreen();
     expect(screen.getByText(/Last fix 2 min ago/)).toBeOnTheScreen();
   });
 
