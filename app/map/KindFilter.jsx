@@ -16,9 +16,12 @@ export default function KindFilter({ selectedKinds, onChange }) {
   return (
     <View style={styles.filter}>
       <ChipRow>
-        {selectedKinds.length > 0 && (
-          <Chip label="Show all" icon="close" isFloating onPress={() => onChange([])} />
-        )}
+        <Chip
+          label="All"
+          isFloating
+          isSelected={selectedKinds.length === 0}
+          onPress={() => onChange([])}
+        />
         {Object.entries(MARK_KINDS).map(([kind, { pluralLabel }]) => (
           <Chip
             key={kind}

@@ -11,18 +11,20 @@ import Screen from '../../components/Screen';
 import useViewportZones from '../../components/zones/useViewportZones';
 import ZoneSummary from '../../components/zones/ZoneSummary';
 import { MARK_KINDS } from '../../config/markKinds';
-import { spacing } from '../../config/theme';
+import { shadows, spacing } from '../../config/theme';
 import { useAppStore, useServices, useStores } from '../../context/AppContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { isCourseUnderway } from '../../domain/course';
-import { getBoundsOfPoints, isInBounds, WORLD_BOUNDS } from '../../domain/geo';
+import { isInBounds } from '../../domain/geo';
 import KindFilter from './KindFilter';
 import MapActions from './MapActions';
 import MarkSummary from './MarkSummary';
 import SaveAreaButton from './SaveAreaButton';
+import useRevealedMark from './useRevealedMark';
 import useSelectedMark from './useSelectedMark';
 
-const SHEET_VIEWPORT_FRACTION = 0.4;
+// The height of the zoom buttons and Locate, one above the other.
+const MIN_HEIGHT_FOR_LOCATE = 196;
 
 function MapNotice({ markersQuery, hasNoMarks }) {
   if (markersQuery.error) {
@@ -36,9 +38,7 @@ function MapNotice({ markersQuery, hasNoMarks }) {
       />
     );
   }
-  return (
-    hasNoMarks && <Banner message="Press and hold the map to add a mark." style={styles.notice} />
-  );
+  return hasNoMarks && <Banner message="Press and hold to add a mark." style={styles.notice} />;
 }
 
 /** The user's catches and marks on a map: the Map tab, or a page that opens on `marker`. */
@@ -65,6 +65,9 @@ export default function MapScreen({ navigation, route }) {
     () => ({ top: overlayHeight, bottom: sheetHeight }),
     [overlayHeight, sheetHeight],
   );
+  useRevealedMark(selectedMark, padding, homeCamera);
+  const isCramped =
+    sheetHeight > 0 && viewport?.size.height - overlayHeight - sheetHeight < MIN_HEIGHT_FOR_LOCATE;
 
   function closeSheet() {
     selectMarker(null);
@@ -74,9 +77,6 @@ export default function MapScreen({ navigation, route }) {
   function handleMarkerPress(marker) {
     setTappedZone(null);
     selectMarker(marker);
-    const { minLat, maxLat } = viewport.bounds;
-    const isUnderSheet = marker.lat < minLat + (maxLat - minLat) * SHEET_VIEWPORT_FRACTION;
-    if (isUnderSheet) moveCamera({ center: marker });
   }
 
   async function selectZoneAt(coordinates) {
@@ -91,7 +91,7 @@ export default function MapScreen({ navigation, route }) {
   }
 
   async function showAllMarks() {
-    const bounds = getBoundsOfPoints(await marks.findInBounds(WORLD_BOUNDS, { kinds }));
+    const bounds = await marks.findExtent({ kinds });
     if (bounds) {
       moveCamera({ bounds });
       return;
@@ -144,7 +144,7 @@ export default function MapScreen({ navigation, route }) {
         <KindFilter selectedKinds={filterKinds} onChange={handleFilterChange} />
         <MapNotice markersQuery={markersQuery} hasNoMarks={homeCamera.hasNoMarks} />
       </View>
-      <MapActions bottom={sheetHeight} onLocate={homeCamera.focusOn} />
+      {!isCramped && <MapActions bottom={sheetHeight} onLocate={homeCamera.focusOn} />}
       <MapSheet
         isOpen={Boolean(selectedMark || selectedZone)}
         onClose={closeSheet}
@@ -161,5 +161,5 @@ export default function MapScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
-  notice: { marginHorizontal: spacing.lg },
+  notice: { marginHorizontal: spacing.lg, ...shadows.card },
 });

@@ -38,7 +38,7 @@ function SelectedMarkRow({ mark }) {
 /** The content of the Map tab's sheet: the selected mark, and the others at the same spot. */
 export default function MarkSummary({ mark, sameSpotMarks, onSelect }) {
   const navigation = useNavigation();
-  const { name, lat, lon } = mark;
+  const { id, name, lat, lon } = mark;
 
   return (
     <>
@@ -58,7 +58,7 @@ export default function MarkSummary({ mark, sameSpotMarks, onSelect }) {
           <SectionHeader
             title={`${sameSpotMarks.length} more at this spot`}
             actionLabel="See all"
-            onAction={() => navigation.push('MarksAround', { center: { name, lat, lon } })}
+            onAction={() => navigation.push('MarksAround', { center: { id, name, lat, lon } })}
           />
           <View style={styles.rows}>
             {sameSpotMarks.slice(0, MAX_SAME_SPOT_ROW_COUNT).map((otherMark) => (

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
@@ -12,6 +13,7 @@ import SectionHeader from '../../components/SectionHeader';
 import { spacing } from '../../config/theme';
 import { useAppStore, useIsOnline, useStores } from '../../context/AppContext';
 import { useFeedback } from '../../context/FeedbackContext';
+import { bindNumbers } from '../../domain/lineBreaks';
 import { formatAreaSize } from '../../domain/map/offlineAreas';
 import { formatDate, getDeviceTimeZone } from '../../domain/time';
 import useAreaDownload from './useAreaDownload';
@@ -50,7 +52,7 @@ function OfflineAreaRow({ area }) {
         icon={area.includesSatellite ? 'earth-outline' : 'map-outline'}
         tone={isStopped ? 'warning' : 'primary'}
         title={area.name}
-        subtitle={describeArea(area, fraction)}
+        subtitle={bindNumbers(describeArea(area, fraction))}
         trailing={
           <IconButton
             icon="trash-outline"
@@ -68,12 +70,11 @@ function OfflineAreaRow({ area }) {
       )}
       {isStopped && (
         <View style={styles.status}>
-          <Button
-            label={isOnline ? 'Resume' : 'Resume when online'}
-            variant="secondary"
-            isDisabled={!isOnline}
-            onPress={() => downloadArea(area)}
-          />
+          {isOnline ? (
+            <Button label="Resume" variant="secondary" onPress={() => downloadArea(area)} />
+          ) : (
+            <Banner tone="warning" message="You’re offline. Connect to resume." />
+          )}
         </View>
       )}
     </View>

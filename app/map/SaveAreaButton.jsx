@@ -11,6 +11,7 @@ import SegmentedControl from '../../components/SegmentedControl';
 import Sheet from '../../components/Sheet';
 import { useAppStore, useIsOnline, usePlatform } from '../../context/AppContext';
 import { formatCoordinates } from '../../domain/coordinates';
+import { bindNumbers } from '../../domain/lineBreaks';
 import { formatAreaSize, isAreaTooLarge, MAX_AREA_SIDE_NM } from '../../domain/map/offlineAreas';
 import { NAME_MAX_LENGTH } from '../../domain/recordFields';
 import { collapseWhitespace } from '../../domain/text';
@@ -18,7 +19,7 @@ import useAreaDownload from './useAreaDownload';
 
 const CONTENT_LABELS = { map: 'Map only', satellite: 'Map and satellite' };
 
-function SaveAreaForm({ viewport: { bounds, center }, onSave }) {
+function SaveAreaForm({ viewport: { bounds, center }, onSave, onClose }) {
   const isOnline = useIsOnline();
   const [name, setName] = useState('');
   const [content, setContent] = useState('map');
@@ -26,13 +27,18 @@ function SaveAreaForm({ viewport: { bounds, center }, onSave }) {
 
   if (isAreaTooLarge(bounds)) {
     const message = `This view is ${formatAreaSize(bounds)}. Zoom in until it is no more than ${MAX_AREA_SIDE_NM} nm each way.`;
-    return <Banner tone="warning" message={message} />;
+    return (
+      <>
+        <Banner tone="warning" message={bindNumbers(message)} />
+        <Button label="Back to Map" variant="secondary" onPress={onClose} />
+      </>
+    );
   }
   return (
     <>
       <AppText color="textMuted">
-        Keeps the detailed map of the {formatAreaSize(bounds)} on screen, for when you have no
-        signal.
+        Keeps the detailed map of the {bindNumbers(formatAreaSize(bounds))} on screen, for when you
+        have no signal.
       </AppText>
       <TextField
         label="Area name"
@@ -90,7 +96,7 @@ export default function SaveAreaButton({ viewport }) {
       />
       {isOpen && (
         <Sheet title="Save for Offline" onClose={() => setIsOpen(false)}>
-          <SaveAreaForm viewport={viewport} onSave={handleSave} />
+          <SaveAreaForm viewport={viewport} onSave={handleSave} onClose={() => setIsOpen(false)} />
         </Sheet>
       )}
     </>

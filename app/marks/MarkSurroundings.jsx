@@ -18,15 +18,16 @@ async function loadNeighbors(markQueries, location, kinds) {
   const nearest = await markQueries.findNearest(location, options);
   const count = await markQueries.countNear(location, AROUND_MARK_RADIUS_KM, { kinds });
   return {
+    kinds,
     marks: nearest.filter(({ id }) => id !== location.id).slice(0, MAX_ROW_COUNT),
     totalCount: kinds.includes(location.kind) ? count - 1 : count,
   };
 }
 
-function MarkSection({ title, marks, totalCount, emptyMessage, location }) {
+function MarkSection({ title, kinds, marks, totalCount, emptyMessage, location }) {
   const navigation = useNavigation();
-  const { name, lat, lon } = location;
-  const openAll = () => navigation.push('MarksAround', { center: { name, lat, lon } });
+  const { id, name, lat, lon } = location;
+  const openAll = () => navigation.push('MarksAround', { center: { id, name, lat, lon }, kinds });
   return (
     <>
       <SectionHeader

@@ -36,13 +36,13 @@ export default function MooringsScreen({ navigation }) {
     <EmptyState
       icon="boat-outline"
       title="No moorings yet"
-      message="Save a buoy, pen, anchorage or jetty with its depth and photos, and steer back to it any time."
+      message="Save a buoy, pen, anchorage or jetty, and steer back to it any time."
     />
   ) : (
     <EmptyState
       icon="boat-outline"
       title={`No moorings within ${NEAR_MOORING_RADIUS_KM} km`}
-      message="Only the moorings that you have saved are listed."
+      message="Only your saved moorings are listed."
     >
       <Button label="Show Saved" variant="secondary" onPress={() => setIsShowingAll(true)} />
     </EmptyState>

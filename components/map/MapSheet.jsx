@@ -50,7 +50,12 @@ function OpenSheet({ onClose, onHeightChange, children }) {
           {/* The portal's host is outside the screen, so its contexts are provided again. */}
           <NavigationContext value={navigation}>
             <NavigationRouteContext value={route}>
-              <View onAccessibilityEscape={onClose} onLayout={handleLayout} style={styles.content}>
+              <View
+                testID="map-sheet"
+                onAccessibilityEscape={onClose}
+                onLayout={handleLayout}
+                style={styles.content}
+              >
                 {children}
               </View>
             </NavigationRouteContext>

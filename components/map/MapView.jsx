@@ -14,6 +14,7 @@ import useMapImplementation from './useMapImplementation';
  * @typedef {import('../../domain/geo').Coordinates} Coordinates
  * @typedef {import('../../domain/map/clusters').Marker} Marker
  * @typedef {import('../../domain/map/projection').View & {
+ *   size: import('../../domain/map/projection').Size,
  *   bounds: import('../../domain/geo').Bounds, isUserGesture: boolean }} Viewport
  *
  * @typedef {object} MapViewProps Arrays and `camera` are compared by identity, so memoise them.
@@ -41,8 +42,13 @@ import useMapImplementation from './useMapImplementation';
 
 const NO_ITEMS = [];
 const NO_PADDING = {};
-// Without it, a region with no coastline data would look like open water.
-const NO_LAND_NOTE = 'No land outlines saved for this area';
+
+/** Returns what the map is missing, or null. */
+function getNote({ isGridMap, canRetry }, land) {
+  // Without this note, a region with no coastline data would look like open water.
+  if (isGridMap && land?.length === 0) return 'No land outlines saved for this area';
+  return canRetry ? 'The detailed map didn’t load' : null;
+}
 
 /** Holds the latest camera from the screen or a zoom button. A removed `camera` moves nothing. */
 function useActiveCamera(camera) {
@@ -84,7 +90,6 @@ export default function MapView({
   const [size, setSize] = useState(null);
   const [viewport, setViewport] = useState(null);
   const land = useCoastline(viewport && getPrefetchBounds(viewport.bounds)).data;
-  const isLandMissing = implementation.isGridMap && land?.length === 0;
   const { activeCamera, isFromButton, setButtonCamera } = useActiveCamera(camera);
 
   function handleViewportChange(nextViewport) {
@@ -128,7 +133,7 @@ export default function MapView({
           <ScaleBar
             viewport={viewport}
             bottom={padding.bottom ?? 0}
-            note={isLandMissing ? NO_LAND_NOTE : null}
+            note={getNote(implementation, land)}
           />
           <MapControls
             implementation={implementation}

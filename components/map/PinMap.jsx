@@ -37,7 +37,10 @@ export default function PinMap({ initialCoordinates, confirmLabel, onConfirm }) 
         />
         <View style={[StyleSheet.absoluteFill, styles.pinLayer]}>
           <View style={styles.target} />
-          <Icon name="location" color="danger" size={PIN_SIZE} style={styles.pin} />
+          <View style={styles.pin}>
+            <View style={styles.pinBacking} />
+            <Icon name="location" color="danger" size={PIN_SIZE} />
+          </View>
         </View>
         <LocateButton onLocate={focusOn} style={styles.locateButton} />
       </View>
@@ -63,7 +66,15 @@ const createStyles = (colors) =>
   StyleSheet.create({
     fill: { flex: 1 },
     pinLayer: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-    pin: { position: 'absolute', bottom: '50%' },
+    pin: { position: 'absolute', bottom: '50%', alignItems: 'center' },
+    // Fills the hole in the glyph, through which a marker would show.
+    pinBacking: {
+      position: 'absolute',
+      top: PIN_SIZE / 5,
+      width: PIN_SIZE / 2.5,
+      height: PIN_SIZE / 2.5,
+      backgroundColor: colors.surface,
+    },
     target: {
       width: TARGET_SIZE,
       height: TARGET_SIZE,

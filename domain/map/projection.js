@@ -19,6 +19,7 @@ export const TILE_SIZE = 512;
 const MAX_MERCATOR_LAT = 85.051129;
 const MAX_FIT_ZOOM = 16;
 const FIT_MARGIN = 48;
+const REVEAL_MARGIN = 32;
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
@@ -110,7 +111,22 @@ export function resolveCamera(camera, size, { padding = {}, currentZoom = DEFAUL
 
 /** Returns the argument of a map's `onViewportChange`. */
 export function createViewport(view, size, isUserGesture) {
-  return { ...view, bounds: createProjection(view, size).bounds, isUserGesture };
+  return { ...view, size, bounds: createProjection(view, size).bounds, isUserGesture };
+}
+
+/**
+ * Returns the centre that puts `coordinates` midway between the overlays in `padding`, or null if
+ * the overlays do not cover them.
+ * @param {View & { size: Size }} viewport
+ */
+export function getRevealingCenter(coordinates, viewport, { top, bottom }) {
+  const { size, zoom } = viewport;
+  const { x, y } = createProjection(viewport, size).toScreenPoint(coordinates);
+  const isOnMap = x >= 0 && x <= size.width && y >= 0 && y <= size.height;
+  const isClear = y >= top + REVEAL_MARGIN && y <= size.height - bottom - REVEAL_MARGIN;
+  if (!isOnMap || isClear) return null;
+  const point = toWorldPoint(coordinates);
+  return fromWorldPoint({ x: point.x, y: point.y + (bottom - top) / 2 / getWorldSize(zoom) });
 }
 
 /**

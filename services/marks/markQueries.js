@@ -1,8 +1,10 @@
 import {
   EARTH_RADIUS_KM,
   getBoundsAround,
+  getBoundsOfPoints,
   getLongitudeSpan,
   sortByDistance,
+  WORLD_BOUNDS,
 } from '../../domain/geo';
 import { ALL_MARK_KINDS } from '../../domain/marks';
 import { createCircleCondition, findNearestRows } from '../database/nearest';
@@ -167,6 +169,27 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
     });
   }
 
+  /** Returns the smallest bounds that hold every mark, or null if there is none. */
+  async function findExtent({ kinds = defaultKinds } = {}) {
+    // One row for each degree of longitude, so that the bounds can cross the antimeridian.
+    const strips = await selectFromSources(
+      WORLD_BOUNDS,
+      kinds,
+      ({ table, condition, parameters }) =>
+        database.getAll(
+          `SELECT min(lat) AS minLat, max(lat) AS maxLat, min(lon) AS minLon, max(lon) AS maxLon
+         FROM ${table} WHERE ${condition} GROUP BY CAST(lon AS INTEGER)`,
+          parameters,
+        ),
+    );
+    return getBoundsOfPoints(
+      strips.flatMap(({ minLat, maxLat, minLon, maxLon }) => [
+        { lat: minLat, lon: minLon },
+        { lat: maxLat, lon: maxLon },
+      ]),
+    );
+  }
+
   /** Returns the location or catch with a position that was added last, or null. */
   function findLatest() {
     const createSql = (table) => `SELECT * FROM (SELECT lat, lon, createdAt FROM ${table}
@@ -183,6 +206,7 @@ export function createMarkQueries(database, defaultKinds = ALL_MARK_KINDS) {
     findNearest,
     findNearestPage,
     findMarkers,
+    findExtent,
     findLatest,
   };
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_POSITION } from '../../../dev/simulator';
+import { createProjection } from '../../../domain/map/projection';
 import { createMark, createMooring, getCoordinatesAt } from '../../support/createMark';
 import { openTab, runAndSettle, tap, typeText } from '../../support/launchApp';
 import { fireMapEvent, getMapProps, openMap } from '../../support/mapTab';
@@ -47,10 +48,31 @@ describe('marks', () => {
     expect(getMarkerNames()).toEqual(['Home pen', 'Snapper']);
   });
 
+  test('the All chip clears the filter', async () => {
+    await openMap(LOG);
+    await tap('Catches');
+
+    await tap('All');
+
+    expect(getMarkerNames()).toEqual(['Eastern ledge', 'Home pen', 'Snapper']);
+  });
+
+  test('See all under a mark’s catches lists catches only', async () => {
+    const catches = Array(5).fill(getCoordinatesAt(1.2));
+    await openMap({ marks: [createMark(), createMooring({ distanceKm: 1.1 })], catches });
+    await tap('Eastern ledge');
+    await tap('Details');
+
+    await tap('See all 5');
+
+    expect(screen.getAllByText('Snapper')).toHaveLength(5);
+    expect(screen.queryByText('Home pen')).toBeNull();
+  });
+
   test('an empty map says how to add a mark', async () => {
     await openMap();
 
-    expect(screen.getByText(/Press and hold the map/)).toBeOnTheScreen();
+    expect(screen.getByText('Press and hold to add a mark.')).toBeOnTheScreen();
   });
 
   test('a long press adds a mark at that point', async () => {
@@ -93,13 +115,31 @@ describe('the sheet', () => {
     expect(screen.getByText('2 more at this spot')).toBeOnTheScreen();
   });
 
-  test('a mark that it would cover moves to the centre', async () => {
-    const coordinates = { lat: DEFAULT_POSITION.lat - 0.08, lon: DEFAULT_POSITION.lon };
-    await openMap({ marks: [createMark(coordinates)] });
+  describe('300 points high', () => {
+    async function openSheet(coordinates) {
+      await openMap({ marks: [createMark(coordinates)] });
+      await tap('Eastern ledge');
+      const layout = { width: 390, height: 280 };
+      await runAndSettle(() =>
+        fireEvent(screen.getByTestId('map-sheet'), 'layout', { nativeEvent: { layout } }),
+      );
+    }
 
-    await tap('Eastern ledge');
+    test('moves a mark that it covers to the middle of the map above it', async () => {
+      const coordinates = { lat: DEFAULT_POSITION.lat - 0.02, lon: DEFAULT_POSITION.lon };
 
-    expect(getMapProps().camera.center).toMatchObject(coordinates);
+      await openSheet(coordinates);
+
+      const view = { center: getMapProps().camera.center, zoom: 11 };
+      const { toScreenPoint } = createProjection(view, { width: 390, height: 600 });
+      expect(toScreenPoint(coordinates).y).toBeCloseTo(150);
+    });
+
+    test('leaves the map still for a mark above it', async () => {
+      await openSheet({ lat: DEFAULT_POSITION.lat + 0.04, lon: DEFAULT_POSITION.lon });
+
+      expect(getMapProps().camera.center.lat).toBe(DEFAULT_POSITION.lat);
+    });
   });
 
   test('closes on a press on open water', async () => {

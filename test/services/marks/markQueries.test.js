@@ -108,6 +108,18 @@ describe('findMarkers with more than 1,000 marks, in cells of 1/32 degree', () =
   });
 });
 
+test('findExtent holds catches and locations on both sides of the antimeridian', async () => {
+  await saveMarks([createMark({ lat: -16, lon: 179.2 }), createMark({ lat: -18, lon: 179.9 })]);
+  await services.catches.save(createCatch({ lat: -17, lon: -179.5 }));
+
+  expect(await services.marks.findExtent()).toEqual({
+    minLat: -18,
+    maxLat: -16,
+    minLon: 179.2,
+    maxLon: -179.5,
+  });
+});
+
 test('findNearest agrees with sorting every mark by distance', async () => {
   const coordinatesArbitrary = fc.record({
     lat: fc.integer({ min: -6000, max: 6000 }).map((value) => value / 100),
