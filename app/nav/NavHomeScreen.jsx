@@ -4,12 +4,14 @@ import NearestMarks from '../../components/marks/NearestMarks';
 import useQuickMark from '../../components/marks/useQuickMark';
 import Screen from '../../components/Screen';
 import TileGrid from '../../components/TileGrid';
+import { useIsTextLarge } from '../../context/useFontScale';
 import { LOCATION_KINDS } from '../../domain/marks';
 import NavSummary from './NavSummary';
 
 /** The Nav tab's home: the position or the active course, and the ways to start one. */
 export default function NavHomeScreen({ navigation }) {
   const { markPosition, isMarking } = useQuickMark();
+  const isTextLarge = useIsTextLarge();
   const openPage = (name) => () => navigation.navigate(name);
   const tiles = [
     { label: 'Go To Coordinates', icon: 'keypad-outline', onPress: openPage('GoToCoordinates') },
@@ -23,15 +25,15 @@ export default function NavHomeScreen({ navigation }) {
       <NavSummary onOpenCourse={openPage('Course')} />
       <Button
         label="Mark This Spot"
-        icon="pin-outline"
+        icon="flag-outline"
         isLoading={isMarking}
         onPress={markPosition}
       />
-      <TileGrid tiles={tiles} columnCount={2} />
+      <TileGrid tiles={tiles} columnCount={isTextLarge ? 1 : 2} />
       <NearestMarks
         kinds={LOCATION_KINDS}
         pluralNoun="waypoints"
-        emptyMessage="Mark this spot, or press and hold on the map."
+        emptyMessage="Mark this spot, or add one on the map."
         onShowAll={openPage('SavedWaypoints')}
       />
     </Screen>

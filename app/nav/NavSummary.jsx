@@ -25,7 +25,8 @@ function CourseCard({ course, position, onPress }) {
   const figures = useCourseFigures(position, course.target);
   const statistics = [
     getDistanceStatistic(figures),
-    getBearingStatistic(figures),
+    // Without the magnetic bearing, so that the three fit one line of a small phone.
+    { ...getBearingStatistic(figures), label: 'Bearing' },
     getEtaStatistic(figures),
   ];
   return (

@@ -6,12 +6,12 @@ import useArea from '../../components/area/useArea';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import KindChips from '../../components/marks/KindChips';
+import NavigableMarkRow from '../../components/marks/NavigableMarkRow';
 import RowList from '../../components/RowList';
 import Screen from '../../components/Screen';
 import { MARK_KINDS } from '../../config/markKinds';
-import { usePagedLogQuery } from '../../context/queries';
+import { useLogQuery, usePagedLogQuery } from '../../context/queries';
 import { ALL_MARK_KINDS } from '../../domain/marks';
-import NavigableMarkRow from '../../components/marks/NavigableMarkRow';
 
 /**
  * Every mark and catch, nearest first, from the user's position or a chosen area. The route may
@@ -27,29 +27,33 @@ export default function NearbyMarksScreen({ navigation, route }) {
       marks.findNearestPage(center, { kinds: kind ? [kind] : ALL_MARK_KINDS }, offset),
     { enabled: center !== null },
   );
+  const hasNoMarks = useLogQuery(['latestMark'], ({ marks }) => marks.findLatest()).data === null;
 
   const header = (
     <>
       <AreaSelector areaState={areaState} />
-      {center && <KindChips kinds={ALL_MARK_KINDS} value={kind} onChange={setKind} />}
+      {center && !hasNoMarks && (
+        <KindChips kinds={ALL_MARK_KINDS} value={kind} onChange={setKind} />
+      )}
     </>
   );
-  const emptyState = kind ? (
-    <EmptyState
-      icon="search-outline"
-      title={`No ${MARK_KINDS[kind].pluralLabel.toLowerCase()} yet`}
-    >
-      <Button label="Show All" variant="secondary" onPress={() => setKind(null)} />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon="locate-outline"
-      title="No marks yet"
-      message="Your waypoints, snags, moorings and catches will be listed here, nearest first."
-    >
-      <Button label="Add Waypoint" icon="add" onPress={() => navigation.navigate('MarkForm')} />
-    </EmptyState>
-  );
+  const emptyState =
+    kind && !hasNoMarks ? (
+      <EmptyState
+        icon="search-outline"
+        title={`No ${MARK_KINDS[kind].pluralLabel.toLowerCase()} yet`}
+      >
+        <Button label="Show All" variant="secondary" onPress={() => setKind(null)} />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="locate-outline"
+        title="No marks yet"
+        message="Your waypoints, snags, moorings and catches will be listed here, nearest first."
+      >
+        <Button label="Add Waypoint" icon="add" onPress={() => navigation.navigate('MarkForm')} />
+      </EmptyState>
+    );
 
   return (
     <Screen title="Nearby Marks" isScrollable={false}>

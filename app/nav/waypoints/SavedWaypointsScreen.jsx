@@ -8,12 +8,12 @@ import SearchField from '../../../components/fields/SearchField';
 import Icon from '../../../components/Icon';
 import KindChips from '../../../components/marks/KindChips';
 import MarkRow from '../../../components/marks/MarkRow';
+import NavigableMarkRow from '../../../components/marks/NavigableMarkRow';
 import RowList from '../../../components/RowList';
 import Screen from '../../../components/Screen';
-import { usePagedLogQuery } from '../../../context/queries';
+import { useLogQuery, usePagedLogQuery } from '../../../context/queries';
 import { useListOrigin } from '../../../context/useListOrigin';
 import { LOCATION_KINDS } from '../../../domain/marks';
-import NavigableMarkRow from '../../../components/marks/NavigableMarkRow';
 import SelectionActions from './SelectionActions';
 
 function toggleId(ids, id) {
@@ -46,7 +46,10 @@ export default function SavedWaypointsScreen({ navigation }) {
   const query = usePagedLogQuery(['savedWaypoints', filter], ({ locations }, offset) =>
     locations.searchPage(filter, offset),
   );
-  const isFiltered = text.trim() !== '' || kind !== null;
+  const firstLocationQuery = useLogQuery(['firstLocation'], ({ locations }) =>
+    locations.search({ limit: 1 }),
+  );
+  const hasLocations = firstLocationQuery.data?.length !== 0;
   const hasRows = query.items.length > 0;
   const addWaypoint = () => navigation.navigate('MarkForm');
 
@@ -67,7 +70,7 @@ export default function SavedWaypointsScreen({ navigation }) {
     );
   }
 
-  const header = (
+  const header = hasLocations && (
     <>
       <SearchField
         label="Search waypoints"
@@ -78,7 +81,7 @@ export default function SavedWaypointsScreen({ navigation }) {
       <KindChips kinds={LOCATION_KINDS} value={kind} onChange={setKind} />
     </>
   );
-  const emptyState = isFiltered ? (
+  const emptyState = hasLocations ? (
     <EmptyState icon="search-outline" title="No waypoints match">
       <Button label="Show All" variant="secondary" onPress={clearFilter} />
     </EmptyState>
@@ -115,7 +118,7 @@ export default function SavedWaypointsScreen({ navigation }) {
 
   return (
     <Screen
-      title={selectedIds ? `${selectedIds.size} selected` : 'Saved Waypoints'}
+      title={selectedIds ? `${selectedIds.size} Selected` : 'Saved Waypoints'}
       isScrollable={false}
       actions={
         selectedIds && <Button label="Done" variant="text" onPress={() => setSelectedIds(null)} />

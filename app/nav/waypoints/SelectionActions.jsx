@@ -88,7 +88,7 @@ export default function SelectionActions({ selectedIds, filter, onChange }) {
       </View>
       {isChoosingKind && (
         <OptionSheet
-          title={`Change ${countText} to`}
+          title={`Change ${formatCount(ids.length, 'Waypoint')} To`}
           options={LOCATION_KIND_OPTIONS}
           onSelect={(kind) => runAction(() => changeKind(kind))}
           onClose={() => setIsChoosingKind(false)}

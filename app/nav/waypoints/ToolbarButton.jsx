@@ -5,6 +5,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { sizes, spacing } from '../../../config/theme';
 import { useTheme } from '../../../context/ThemeContext';
+import { useIsTextLarge } from '../../../context/useFontScale';
 
 /** An icon over its label, for a row of actions. */
 export default function ToolbarButton({
@@ -16,8 +17,13 @@ export default function ToolbarButton({
   onPress,
 }) {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
-    <Touchable disabled={isDisabled || isLoading} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, isTextLarge && styles.halfRow]}
+    >
       {isLoading ? <ActivityIndicator color={colors[color]} /> : <Icon name={icon} color={color} />}
       <AppText variant="caption" color={color} style={styles.label}>
         {label}
@@ -35,5 +41,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  halfRow: { minWidth: '48%' },
   label: { fontWeight: '600' },
 });

@@ -129,7 +129,7 @@ describe('Saved Waypoints', () => {
       await tap('Delete');
       await tap('Delete');
       await tap('OK');
-      expect(screen.getByText('2 selected')).toBeOnTheScreen();
+      expect(screen.getByText('2 Selected')).toBeOnTheScreen();
     });
 
     test('takes every match with Select All, beyond the first page', async () => {
@@ -143,7 +143,7 @@ describe('Saved Waypoints', () => {
       await typeText('Search waypoints', 'reef');
       await tap('Select');
       await tap('Select All');
-      expect(await screen.findByText('120 selected')).toBeOnTheScreen();
+      expect(await screen.findByText('120 Selected')).toBeOnTheScreen();
     });
 
     test('ends with Back, which stays on the list', async () => {
