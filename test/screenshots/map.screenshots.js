@@ -1,7 +1,7 @@
+import { createRandom } from '../../dev/samples/random';
 import { DEFAULT_POSITION } from '../../dev/simulator';
+import { createMooringPhotoFile } from '../support/createMooringPhotoFile';
 import { expect, test } from '../support/preview';
-
-const PHOTO_PATH = 'assets/brand/icon.png';
 
 async function openMapTab(phone, simulatorState) {
   await phone.launch(simulatorState);
@@ -41,7 +41,7 @@ test('Map tab with no marks and location denied', async ({ phone }) => {
   await phone.tap('Not Now');
   await phone.tap('Save this area for offline');
   await phone.capture('map-area-too-large');
-  await phone.tap('Close');
+  await phone.tap('Back to Map');
   await phone.tap('Add a mark');
   await phone.tap('Save Waypoint');
   await phone.capture('mark-form-location-denied');
@@ -57,6 +57,60 @@ test('Marks at one spot, outside the coastline data', async ({ phone }) => {
   await phone.capture('map-sheet-same-spot');
 });
 
+test('Map failures', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.loadSampleData();
+  await page.evaluate(() => {
+    window.preview.platform.maps.MapView = ({ onLoadError }) => void setTimeout(onLoadError);
+  });
+  await phone.openTab('Map');
+  await expect(phone.getControl('Load the detailed map again')).toBeVisible();
+  await phone.capture('map-style-failed');
+  await page.evaluate(() => {
+    window.preview.services.marks.findMarkers = () => Promise.reject(new Error('disk I/O error'));
+  });
+  await phone.tap('Catches');
+  await phone.capture('map-marks-failed');
+});
+
+test('A mark that is deleted while it is open', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.loadSampleData();
+  await phone.openTab('Nav');
+  await phone.tap(/^Coffee rock/);
+  await page.evaluate(async () => {
+    const { locations } = window.preview.services;
+    await locations.removeMany(await locations.searchIds({ text: 'Coffee rock' }));
+  });
+  await phone.capture('mark-deleted');
+});
+
+test('A build with no Mapbox token', async ({ phone, page }) => {
+  await phone.launch();
+  await page.evaluate(() => (window.preview.platform.maps.offlineAreas = null));
+  await phone.openTab('More');
+  await phone.tap(/^Maps/);
+  await phone.capture('map-settings-no-token');
+});
+
+test('A map with thousands of marks', async ({ phone, page }) => {
+  const random = createRandom(1);
+  const marks = Array.from({ length: 3000 }, (_, index) => ({
+    kind: 'location',
+    name: `Mark ${index}`,
+    lat: DEFAULT_POSITION.lat + random.getBetween(-0.2, 0.2),
+    lon: DEFAULT_POSITION.lon + random.getBetween(-0.2, 0.2),
+  }));
+  await phone.launch();
+  await page.evaluate(
+    (locations) =>
+      window.preview.services.records.write((writer) => writer.saveMany('location', locations)),
+    marks,
+  );
+  await phone.openTab('Map');
+  await phone.capture('map-crowded');
+});
+
 test('Offline areas', async ({ phone }) => {
   await openMapTab(phone);
   await phone.tap('Save this area for offline');
@@ -64,7 +118,7 @@ test('Offline areas', async ({ phone }) => {
   await phone.capture('map-save-area');
   await phone.tap('Save Area');
   await phone.capture('map-settings-downloading');
-  await expect(phone.getText(/24 MB/)).toBeVisible({ timeout: 20_000 });
+  await expect(phone.getText(/24\sMB/)).toBeVisible({ timeout: 20_000 });
   await phone.capture('map-settings');
   await phone.tap('Back');
   await phone.tap('Save this area for offline');
@@ -89,7 +143,7 @@ test('Mark forms', async ({ phone }) => {
   await phone.typeText('Name', 'Weekend buoy');
   await phone.typeText('Depth', '5.5');
   for (const photoNumber of [1, 2]) {
-    await phone.chooseFile('Library', PHOTO_PATH);
+    await phone.chooseFile('Library', await createMooringPhotoFile(photoNumber));
     await expect(phone.getControl(`Remove photo ${photoNumber}`)).toBeVisible();
   }
   await phone.capture('mark-form-mooring-photos');
