@@ -14,6 +14,7 @@ export default function StatisticRow({ statistics, isOnSummary = false }) {
   const color = isOnSummary ? 'onSummary' : 'text';
   const mutedColor = isOnSummary ? 'onSummaryMuted' : 'textMuted';
   const isTextLarge = useIsTextLarge();
+  const isTwoColumns = isTextLarge && statistics.length === 4;
   return (
     <View style={[styles.row, isTextLarge && styles.spacedRow]}>
       {statistics.map(({ label, parts }) => {
@@ -23,7 +24,7 @@ export default function StatisticRow({ statistics, isOnSummary = false }) {
             key={label}
             accessible
             aria-label={`${label}, ${text ?? 'none'}`}
-            style={[styles.cell, isTextLarge && styles.halfCell]}
+            style={[styles.cell, isTwoColumns && styles.halfCell]}
           >
             <AppText variant="statistic" color={parts ? color : mutedColor}>
               {parts?.map(({ value, unit }, index) => (

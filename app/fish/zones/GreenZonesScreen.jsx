@@ -17,6 +17,7 @@ import ZoneMap from './ZoneMap';
 import ZoneNotices from './ZoneNotices';
 
 const CLOSE_UP_RADIUS_KM = 3;
+const LIST_MAP_RADIUS_KM = 6;
 
 /** The marine park zones around the user or a chosen area, and whether fishing is allowed there. */
 export default function GreenZonesScreen() {
@@ -44,7 +45,12 @@ export default function GreenZonesScreen() {
     <IconButton
       icon="list-outline"
       label={`Zones within ${NEAR_ZONE_RADIUS_KM} km`}
-      onPress={() => mapState.select({ isList: true, camera: { center: spot } })}
+      onPress={() =>
+        mapState.select({
+          isList: true,
+          camera: { bounds: getBoundsAround(spot, LIST_MAP_RADIUS_KM) },
+        })
+      }
     />
   );
   return (
