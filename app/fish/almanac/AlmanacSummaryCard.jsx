@@ -16,6 +16,13 @@ import { MOON_PHASE_LABELS } from '../../../domain/moon';
 
 const CHART_HEIGHT = 88;
 
+/** The text for the first bite time of the day after `day`. */
+function NextDayPeriod({ coordinates, day }) {
+  const { solunarPeriods, timeZone } = useAlmanacToday(coordinates, day.end);
+  const [firstPeriod] = solunarPeriods;
+  return firstPeriod ? `Next ${formatPeriod(firstPeriod, timeZone)}` : 'No bite times';
+}
+
 function TodayCard({ coordinates, onPress }) {
   const now = useNow();
   const day = useAlmanacToday(coordinates, now);
@@ -36,7 +43,11 @@ function TodayCard({ coordinates, onPress }) {
             {RATING_LABELS[day.rating.value]}
           </AppText>
           <AppText variant="secondary" color="onSummaryMuted">
-            {bestPeriod ? `Best ${formatPeriod(bestPeriod, day.timeZone)}` : 'Bite times over'}
+            {bestPeriod ? (
+              `Best ${formatPeriod(bestPeriod, day.timeZone)}`
+            ) : (
+              <NextDayPeriod coordinates={coordinates} day={day} />
+            )}
           </AppText>
         </SplitLine>
       </View>

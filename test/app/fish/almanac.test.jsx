@@ -32,6 +32,14 @@ test("shows the day's own sun five minutes before midnight", async () => {
   expect(screen.getByLabelText('Sunset, 18:39')).toBeOnTheScreen();
 });
 
+test("after today's last bite time, Fish home gives tomorrow's first", async () => {
+  setSystemTime('2027-01-10T21:30:00+10:00');
+
+  await launchApp();
+
+  expect(await screen.findByText('Next 00:59–02:59')).toBeOnTheScreen();
+});
+
 test("uses the place's time zone, where it is already tomorrow", async () => {
   await openAlmanac({ lat: -36.85, lon: 174.76 });
 
