@@ -59,11 +59,11 @@ test('Import marks', async ({ phone }) => {
   await phone.chooseFile('Choose Another File', createGpxFile('route.gpx', route));
   await captureWithText(phone, 'no waypoints', 'import-marks-route');
   await phone.chooseFile('Choose Another File', MARKS_FILE);
-  await captureWithText(phone, 'Import 48 marks', 'import-marks-preview');
+  await captureWithText(phone, 'Import 48 Marks', 'import-marks-preview');
   await phone.tap(/Shipwreck/);
   await phone.capture('import-marks-kind');
   await phone.tap('Hotspot', 'radio');
-  await phone.tap('Import 48 marks');
+  await phone.tap('Import 48 Marks');
   await captureWithText(phone, '48 marks added', 'import-marks-done');
   await phone.tap('Undo Import');
   await phone.capture('import-marks-undo');
@@ -85,10 +85,10 @@ test('Import progress', async ({ phone }) => {
       for (;;) await reportProgress(0.62).then(() => new Promise((done) => setTimeout(done, 100)));
     };
   });
-  await phone.tap('Import 48 marks');
+  await phone.tap('Import 48 Marks');
   await captureWithText(phone, '62%', 'import-progress');
   await phone.tap('Cancel');
-  await expect(phone.getText('Import 48 marks')).toBeVisible();
+  await expect(phone.getText('Import 48 Marks')).toBeVisible();
 });
 
 test('Import catches', async ({ phone }) => {
@@ -111,7 +111,7 @@ test('Import catches', async ({ phone }) => {
   await phone.tap('See all 4');
   await phone.capture('import-catches-skipped');
   await phone.page.getByRole('button', { name: 'Close' }).last().click();
-  await phone.tap('Import 24 catches');
+  await phone.tap('Import 24 Catches');
   await captureWithText(phone, '24 catches added', 'import-catches-done');
 });
 
@@ -133,14 +133,18 @@ test('Export and backup', async ({ phone }) => {
   await phone.page.evaluate(() => window.preview.services.database.run('DELETE FROM catches'));
   await phone.tap('Restore Backup');
   await captureWithText(phone, 'Backup restored', 'restore-done');
+  await phone.tap('Done');
+  await phone.tap(/^Full backup/);
+  await phone.chooseFile('Choose Backup File', createFile('backup.zip', bytes));
+  await phone.tap('Restore Backup');
+  await captureWithText(phone, 'Nothing new', 'restore-nothing-new');
 });
 
 test('Recently Deleted', async ({ phone }) => {
   await phone.launch();
   await phone.loadSampleData();
   await phone.openTab('More');
-  await phone.getText('Recently deleted').scrollIntoViewIfNeeded();
-  await phone.capture('more-your-data');
+  await phone.capture('more-your-data', 'Your data');
   await phone.tap(/^Recently deleted/);
   await captureWithText(phone, 'Nothing deleted', 'recently-deleted-empty');
   await phone.page.evaluate(async () => {
@@ -149,33 +153,4 @@ test('Recently Deleted', async ({ phone }) => {
     for (const { id } of (await catches.search({}, 0, 3)).items) await catches.remove(id);
   });
   await captureWithText(phone, 'days left', 'recently-deleted');
-});
-
-test('Insights', async ({ phone }) => {
-  await phone.launch();
-  await phone.loadSampleData();
-  await phone.tap('Insights');
-  await captureWithText(phone, 'Time of day', 'insights');
-  await phone.tap('Snapper');
-  await phone.capture('insights-species');
-  await phone.getText('Month').scrollIntoViewIfNeeded();
-  await phone.capture('insights-charts');
-  await phone.getText('Personal best').scrollIntoViewIfNeeded();
-  await phone.capture('insights-rankings');
-  await phone.tap(/^Rising tide/);
-  await phone.capture('insights-catches');
-  await phone.tap('Back');
-  await phone.tap('Tailor');
-  await phone.tap('90 days', 'tab');
-  await captureWithText(phone, 'Too early', 'insights-too-few');
-  const deleteCatches = (condition) =>
-    phone.page.evaluate(async (sql) => {
-      const { database, records } = window.preview.services;
-      await database.run(sql);
-      records.notifyChange({ origin: 'remote' });
-    }, `DELETE FROM catches WHERE ${condition}`);
-  await deleteCatches("localDate > date('now', '-100 days')");
-  await captureWithText(phone, 'No catches in this period', 'insights-empty-period');
-  await deleteCatches('TRUE');
-  await captureWithText(phone, 'Learn what works', 'insights-empty');
 });

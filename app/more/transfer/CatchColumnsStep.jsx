@@ -68,7 +68,7 @@ export default function CatchColumnsStep({ title, draft, onChange, onContinue, o
         icon="document-text"
         message={`${file.name} has ${formatCount(table.rows.length, 'row')}.`}
       />
-      {questions.length > 0 && <SectionHeader title="A quick check" />}
+      {questions.length > 0 && <SectionHeader title="About this file" />}
       {questions.map((question) => (
         <ConventionQuestion
           key={question.key}

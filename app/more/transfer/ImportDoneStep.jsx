@@ -10,6 +10,7 @@ import SkippedList from './SkippedList';
  */
 export default function ImportDoneStep({ content, result, onView, onUndo }) {
   const { title, formatRecords, viewLabel } = content;
+  const hasOmissions = result.duplicateCount > 0 || result.skipped.length > 0;
   return (
     <Screen title={title} footer={<Button label={viewLabel} onPress={onView} />}>
       <EmptyState
@@ -18,11 +19,13 @@ export default function ImportDoneStep({ content, result, onView, onUndo }) {
         title={`${formatRecords(result.addedCount)} added`}
         message="Saved on this phone."
       />
-      <ImportCounts
-        fileName={result.fileName}
-        newLabel="Added"
-        counts={{ ...result, newCount: result.addedCount }}
-      />
+      {hasOmissions && (
+        <ImportCounts
+          fileName={result.fileName}
+          newLabel="Added"
+          counts={{ ...result, newCount: result.addedCount }}
+        />
+      )}
       <SkippedList skipped={result.skipped} />
       <Button
         label="Undo Import"

@@ -1,6 +1,7 @@
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
+import { capitalizeText } from '../../../domain/text';
 import ImportCounts from './ImportCounts';
 import SkippedList from './SkippedList';
 
@@ -25,9 +26,8 @@ export default function ImportPreviewStep({
       onPress={onChooseFile}
     />
   );
-  const importButton = (
-    <Button label={`Import ${content.formatRecords(counts.newCount)}`} onPress={onImport} />
-  );
+  const countText = content.formatRecords(counts.newCount).split(' ').map(capitalizeText).join(' ');
+  const importButton = <Button label={`Import ${countText}`} onPress={onImport} />;
   return (
     <Screen title={content.title} footer={hasNewRecords ? importButton : chooseButton}>
       <ImportCounts fileName={fileName} counts={counts} />

@@ -25,7 +25,7 @@ export default function ImportStartStep({ content, onChooseFile, onUndo }) {
         <>
           <SectionHeader
             title="Last import"
-            actionLabel="Undo Import"
+            actionLabel="Undo import"
             onAction={() => onUndo(lastImport)}
           />
           <RowGroup>

@@ -35,14 +35,14 @@ describe('importing marks', () => {
     await chooseFile('Choose GPX File', formatGpx([REEF]));
     await tap(/Danger Area/);
     await tap('Hotspot', 'radio');
-    await tap('Import 1 mark');
+    await tap('Import 1 Mark');
     await screen.findByText('1 mark added');
     expect(await services.locations.search()).toMatchObject([{ kind: 'hotspot' }]);
   });
 
   test('the result leads to Saved Waypoints', async () => {
     await chooseFile('Choose GPX File', formatGpx([REEF]));
-    await tap('Import 1 mark');
+    await tap('Import 1 Mark');
     await tap('View Saved Waypoints');
     expect(await screen.findByText('Reef')).toBeVisible();
   });
@@ -60,7 +60,7 @@ describe('importing marks', () => {
     expect(
       await screen.findByText('This file has no waypoints, only 2 route points.'),
     ).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Import 2 marks' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Import 2 Marks' })).toBeVisible();
   });
 
   test('a wrong file names the cause', async () => {
@@ -78,19 +78,19 @@ describe('importing marks', () => {
   test('a failed save is shown and keeps the preview', async () => {
     await chooseFile('Choose GPX File', formatGpx([REEF]));
     services.markImporter.save = () => Promise.reject(new Error('database or disk is full'));
-    await tap('Import 1 mark');
+    await tap('Import 1 Mark');
     expect(await screen.findByText(/out of storage/)).toBeVisible();
     await tap('OK');
-    expect(screen.getByRole('button', { name: 'Import 1 mark' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Import 1 Mark' })).toBeVisible();
   });
 
   test('an import can be undone after leaving the screen', async () => {
     await chooseFile('Choose GPX File', formatGpx([REEF]));
-    await tap('Import 1 mark');
+    await tap('Import 1 Mark');
     await screen.findByText('1 mark added');
     await tap('Back');
     await tap(/^Import marks/);
-    await tap('Undo Import');
+    await tap('Undo import');
     await tap('Remove');
     await screen.findByText('1 mark removed');
     expect(await services.locations.search()).toEqual([]);
@@ -112,7 +112,7 @@ describe('importing catches', () => {
     await tap('4 March 2025', 'radio');
     await tap('Pounds', 'radio');
     await tap('Continue');
-    await tap('Import 1 catch');
+    await tap('Import 1 Catch');
     await screen.findByText('1 catch added');
     expect(await readCatches()).toMatchObject([{ localDate: '2025-03-04', weightKg: 0.907185 }]);
   });
@@ -120,7 +120,7 @@ describe('importing catches', () => {
   test('the last step leads to the imported catches', async () => {
     await chooseFile('Choose CSV File', 'Species,Date\nBream,2025-03-04\n');
     await tap('Continue');
-    await tap('Import 1 catch');
+    await tap('Import 1 Catch');
     await tap('View My Catches');
     expect(await screen.findByTestId('catch-row')).toHaveTextContent(/4 Mar 2025/);
   });
@@ -130,7 +130,7 @@ describe('importing catches', () => {
     await tap('Poisson column, Not imported');
     await tap('Species', 'radio');
     await tap('Continue');
-    expect(await screen.findByRole('button', { name: 'Import 1 catch' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Import 1 Catch' })).toBeVisible();
   });
 
   test('a skipped row is listed with its reason', async () => {
