@@ -8,8 +8,10 @@ import AppText from '../AppText';
 import Badge from '../Badge';
 import SpeciesThumbnail from '../species/SpeciesThumbnail';
 
-// The window width, at normal text size, that fits a name, the badge and a weight on one line.
-const MIN_INLINE_BADGE_WIDTH = 390;
+// At normal text size, this window width fits the badge between a name and a weight that have up to
+// MAX_INLINE_TEXT_LENGTH characters together. Otherwise the badge goes on the picture.
+const MIN_REGULAR_WIDTH = 390;
+const MAX_INLINE_TEXT_LENGTH = 23;
 
 /**
  * A catch's picture, species, time and sizes. Each size shares a line with its own text rather than
@@ -19,8 +21,10 @@ const MIN_INLINE_BADGE_WIDTH = 390;
 export default function CatchRowContent({ record, detail }) {
   const [primarySize, secondarySize] = formatSizes(record, useUnits());
   const isTextLarge = useIsTextLarge();
-  const isBadgeInline = useWindowDimensions().width / useFontScale() >= MIN_INLINE_BADGE_WIDTH;
+  const isCompact = useWindowDimensions().width / useFontScale() < MIN_REGULAR_WIDTH;
   const { speciesName, count } = record;
+  const title = count > 1 ? `${speciesName} ×\u00a0${count}` : speciesName;
+  const isBadgeInline = !isCompact && `${title}${primarySize}`.length <= MAX_INLINE_TEXT_LENGTH;
 
   const badge = Boolean(record.isPersonalBest) && (
     <Badge label="PB" tone="warning" accessibilityLabel="Personal best" />
@@ -33,7 +37,7 @@ export default function CatchRowContent({ record, detail }) {
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
       <View style={[styles.picture, isTextLarge && styles.topAligned]}>
         <SpeciesThumbnail speciesId={record.speciesId} photoUri={record.photoUri} />
         {badge && !isBadgeInline && <View style={styles.pictureBadge}>{badge}</View>}
@@ -42,7 +46,7 @@ export default function CatchRowContent({ record, detail }) {
         <View style={styles.line}>
           <View style={styles.title}>
             <AppText variant="strong" numberOfLines={isTextLarge ? 4 : 2} style={styles.name}>
-              {count > 1 ? `${speciesName} ×\u00a0${count}` : speciesName}
+              {title}
             </AppText>
             {isBadgeInline && badge}
           </View>
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm + 2,
   },
+  compactRow: { gap: spacing.sm },
   picture: { alignItems: 'center' },
   topAligned: { alignSelf: 'flex-start' },
   pictureBadge: { marginTop: -spacing.sm, marginBottom: -spacing.xs },

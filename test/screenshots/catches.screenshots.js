@@ -113,9 +113,6 @@ test('My Catches', async ({ phone }) => {
   await phone.typeText('Search catches', 'marlin');
   await phone.capture('catches-no-match');
   await phone.tap('Clear Search');
-  await phone.tap('Method', 'tab');
-  await phone.tap('Fly');
-  await phone.capture('catches-method-empty');
   await phone.tap('Species', 'tab');
   await phone.tap(/^Dusky flathead/);
   await phone.capture('catches-one-species');
@@ -128,7 +125,8 @@ test('a catch with several photos', async ({ phone }) => {
   await phone.launch();
   await phone.tap('Log Catch');
   await phone.tap(/^Species/);
-  await phone.tap('Barramundi');
+  await phone.typeText('Species name', 'Snapper');
+  await phone.tap('Snapper');
   const file = await createPhotoFile();
   for (const photoNumber of [1, 2, 3]) {
     await phone.chooseFile('Library', file);
@@ -158,6 +156,9 @@ test('long names in imperial units, and a deleted catch', async ({ phone, page }
   }, records);
   await phone.tap('Search');
   await phone.capture('catches-long-names');
+  await phone.tap('Method', 'tab');
+  await phone.capture('catches-method-empty');
+  await phone.tap('Recent', 'tab');
   await phone.tap(/^Sand whiting/);
   await phone.getControl('Share').waitFor();
   await page.evaluate(async () => {

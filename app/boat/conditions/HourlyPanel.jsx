@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { spacing } from '../../../config/theme';
 import { useUnits } from '../../../context/AppContext';
+import { useFontScale } from '../../../context/useFontScale';
 import { isSunUp } from '../../../domain/astronomy';
 import { getAccompanyingSeaReading, getHoursFrom } from '../../../domain/forecast';
 import { formatCalendarDate, formatClockTime, getLocalDate } from '../../../domain/time';
@@ -19,9 +20,11 @@ import WeatherIcon from './WeatherIcon';
 import WindArrow from './WindArrow';
 
 const HOUR_COUNT = 36;
+const COLUMN_WIDTH = 54;
 
 function HourColumn({ hour, view }) {
   const units = useUnits();
+  const minWidth = COLUMN_WIDTH * useFontScale();
   const weekday = formatCalendarDate(getLocalDate(hour.time, view.timeZone), 'EEE');
   const clockTime = formatClockTime(hour.time, view.timeZone);
   const temperature = formatTemperature(hour.temperatureC, units);
@@ -39,7 +42,11 @@ function HourColumn({ hour, view }) {
   const isFirstOfDay = clockTime.startsWith('00');
 
   return (
-    <View accessible aria-label={description.filter(Boolean).join(', ')} style={styles.column}>
+    <View
+      accessible
+      aria-label={description.filter(Boolean).join(', ')}
+      style={[styles.column, { minWidth }]}
+    >
       <AppText variant="caption" color={isFirstOfDay ? 'primary' : 'textMuted'}>
         {isFirstOfDay ? weekday : clockTime}
       </AppText>
@@ -95,5 +102,5 @@ export default function HourlyPanel({ view }) {
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.lg },
   columns: { paddingHorizontal: spacing.sm },
-  column: { minWidth: 54, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  column: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -1,8 +1,10 @@
 import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
-import { usePlatform, useUnits } from '../../../context/AppContext';
+import { useSpecies } from '../../../components/species/useSpecies';
+import { usePlatform, useRegionCode, useUnits } from '../../../context/AppContext';
 import { useLogQuery } from '../../../context/queries';
 import { createEditValues, createNewValues, getMethodPreset } from '../../../domain/catchForm';
+import { mustRelease } from '../../../domain/species';
 import CatchForm from './CatchForm';
 
 async function loadStartingPoint({ catches }, catchId) {
@@ -13,12 +15,16 @@ async function loadStartingPoint({ catches }, catchId) {
 
 /**
  * Logs a catch, or edits the one with `catchId`. A new catch starts with the last catch's lure, bait
- * or fly, and then with any fields in the route's parameters, such as a species.
+ * or fly, and then with any fields in the route's parameters, such as a species. A no-take species
+ * starts as released.
  */
 export default function CatchFormScreen({ route }) {
   const { catchId, draft, ...preset } = route.params ?? {};
   const { createId } = usePlatform();
   const units = useUnits();
+  const regionCode = useRegionCode();
+  const species = useSpecies(preset.speciesId);
+  const released = Boolean(species) && mustRelease(species, regionCode);
   const title = catchId ? 'Edit Catch' : 'Log Catch';
   // Read once: a sync while the form is open must not replace it.
   const query = useLogQuery(
@@ -39,6 +45,6 @@ export default function CatchFormScreen({ route }) {
   const createValues = () =>
     catchId
       ? createEditValues(query.data, units)
-      : createNewValues(createId(), units, { ...query.data, ...preset });
+      : createNewValues(createId(), units, { ...query.data, ...preset, released });
   return <CatchForm title={title} createValues={createValues} />;
 }

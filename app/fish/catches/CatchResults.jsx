@@ -9,7 +9,7 @@ import { formatCatchCount } from '../../../domain/text';
 function describeNoMatch({ text, area, methodType }) {
   if (area) return 'Try a wider circle, or another area.';
   if (text) return 'Search looks in the species, lure, technique, bottom and notes.';
-  return methodType ? `You haven’t logged a catch on ${methodType} yet.` : undefined;
+  return methodType ? `No ${methodType} catches logged yet.` : undefined;
 }
 
 // A text or area search is not counted ahead, since that would read the whole log.

@@ -4,7 +4,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import SpeciesPicture from '../../../components/species/SpeciesPicture';
 import StoredPhoto from '../../../components/StoredPhoto';
-import { spacing } from '../../../config/theme';
+import { lightColors, spacing } from '../../../config/theme';
 import { useUnits } from '../../../context/AppContext';
 import { useStyles } from '../../../context/ThemeContext';
 import { createShareCaption } from '../../../domain/catchText';
@@ -57,10 +57,11 @@ export default function ShareCard({ ref, record, photo, onDisplay }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     card: { backgroundColor: colors.summaryStart },
+    // The shared picture does not follow the sender's theme.
     drawing: {
       alignItems: 'center',
       paddingVertical: spacing.xl * 2,
-      backgroundColor: colors.waterBottom,
+      backgroundColor: lightColors.waterBottom,
     },
     caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
     texts: { flex: 1 },

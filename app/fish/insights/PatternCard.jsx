@@ -33,7 +33,7 @@ export default function PatternCard({ summary, onOpenCatches }) {
   const { headline, detail } = pattern ?? describeMissingPattern(summary);
   const isTextLarge = useIsTextLarge();
   const picture = species?.speciesId ? (
-    <SpeciesPicture speciesId={species.speciesId} width={88} />
+    <SpeciesPicture speciesId={species.speciesId} width={72} />
   ) : (
     <Icon name="bulb-outline" color="aqua" size={36} />
   );

@@ -5,9 +5,7 @@ import Screen from '../../../components/Screen';
 import UrgentNotices from '../../../components/species/UrgentNotices';
 import { useSpecies } from '../../../components/species/useSpecies';
 import WarningNotice from '../../../components/species/WarningNotice';
-import { useRegionCode } from '../../../context/AppContext';
 import { useReferenceRecords } from '../../../context/queries';
-import { mustRelease } from '../../../domain/species';
 import IdentificationCard from './IdentificationCard';
 import LookAlikes from './LookAlikes';
 import MyCatchesRow from './MyCatchesRow';
@@ -16,7 +14,6 @@ import RuleLinks from './RuleLinks';
 /** One species: how to recognise it, its warnings and rules, and the user's catches of it. */
 export default function SpeciesDetailScreen({ navigation, route }) {
   const query = useReferenceRecords('species');
-  const regionCode = useRegionCode();
   const species = useSpecies(route.params.speciesId);
 
   if (!species) {
@@ -35,11 +32,7 @@ export default function SpeciesDetailScreen({ navigation, route }) {
 
   const otherWarnings = species.warnings.filter((warning) => warning.kind !== 'venomous');
   const logCatch = () =>
-    navigation.navigate('CatchForm', {
-      speciesId: species.id,
-      speciesName: species.commonName,
-      released: mustRelease(species, regionCode),
-    });
+    navigation.navigate('CatchForm', { speciesId: species.id, speciesName: species.commonName });
 
   return (
     <Screen

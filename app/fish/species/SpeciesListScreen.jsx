@@ -69,7 +69,7 @@ export default function SpeciesListScreen({ navigation }) {
     <EmptyState
       icon="search-outline"
       title="No species match."
-      message="Try another name, or log your fish under this one."
+      message="Try another name. A fish that isn’t in the guide can still be logged."
     >
       <Button label="Log Catch" icon="add-circle-outline" onPress={logTypedSpecies} />
       <Button label="Show All Species" variant="secondary" onPress={clearFilters} />
