@@ -111,10 +111,7 @@ export default function MarkPreview({ draft, candidates, onChange }) {
       {editedGroup && (
         <OptionSheet
           title={`Save ${formatCount(editedGroup.count, 'Mark')} As`}
-          options={LOCATION_KIND_OPTIONS.map((option) => ({
-            ...option,
-            leading: <MarkIcon kind={option.value} />,
-          }))}
+          options={LOCATION_KIND_OPTIONS}
           value={getKind(editedGroup)}
           onSelect={(kind) =>
             onChange({ kindsByGroup: { ...kindsByGroup, [editedGroup.key]: kind } })
