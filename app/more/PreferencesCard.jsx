@@ -13,8 +13,8 @@ import { useAppStore, useStores } from '../../context/AppContext';
 import { getRegionName } from '../../domain/regions';
 
 const UNIT_OPTIONS = [
-  { value: 'metric', label: 'Metric (kg, cm, litres)' },
-  { value: 'imperial', label: 'Imperial (lb, inches, gallons)' },
+  { value: 'metric', label: 'Metric (kg, cm, L)' },
+  { value: 'imperial', label: 'Imperial (lb, in, gal)' },
 ];
 const THEME_LABELS = { system: 'Automatic', light: 'Light', dark: 'Dark' };
 const LAUNCH_TAB_LABELS = { Fish: 'Fish', Boat: 'Boat', Nav: 'Nav', Map: 'Map' };

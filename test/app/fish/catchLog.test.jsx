@@ -206,7 +206,7 @@ describe('My Catches', () => {
     await openMyCatches([{ weightKg: 0.9 }]);
 
     await openTab('More');
-    await selectOption('Units', 'Imperial (lb, inches, gallons)');
+    await selectOption('Units', 'Imperial (lb, in, gal)');
     await openTab('Fish');
 
     expect(getRowTexts(/oz$/)).toEqual(['2 lb 0 oz']);
