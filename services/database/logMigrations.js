@@ -47,12 +47,6 @@ CREATE INDEX catchesBySpeciesSize ON catches (speciesKey, weightKg, lengthCm, ca
 CREATE INDEX catchesByMethod ON catches (methodType, caughtAt) WHERE deleted = 0;
 CREATE INDEX catchesByPosition ON catches (latBand, lon, lat) WHERE deleted = 0;
 
--- Insights groups along these three, so it neither sorts nor reads the table.
-CREATE INDEX catchesByDate ON catches (localDate, speciesKey, count, released) WHERE deleted = 0;
-CREATE INDEX catchesByConditions ON catches (localHour, tideState, moonPhase, speciesKey, localDate)
-  WHERE deleted = 0;
-CREATE INDEX catchesByLure ON catches (lureKey, speciesKey, localDate) WHERE deleted = 0;
-
 -- Counts of live catches, kept by triggers so that no list has to count the whole log.
 CREATE TABLE catchTotals (
   speciesKey TEXT NOT NULL, methodType TEXT NOT NULL, catchCount INTEGER NOT NULL,

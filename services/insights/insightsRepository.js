@@ -24,6 +24,16 @@ const SPOT_CANDIDATE_COUNT = 10;
 const SPOT_CELLS_PER_DEGREE = 150;
 const MONTH_SQL = 'CAST(substr(localDate, 6, 2) AS INTEGER)';
 
+// The summary groups along these, so it neither sorts nor reads the table. They are built on first
+// use: one sorted build costs less than a first sync or an import would spend on them row by row.
+const CREATE_INDEXES = `
+CREATE INDEX IF NOT EXISTS catchesByDate ON catches (localDate, speciesKey, count, released)
+  WHERE deleted = 0;
+CREATE INDEX IF NOT EXISTS catchesByConditions
+  ON catches (localHour, tideState, moonPhase, speciesKey, localDate) WHERE deleted = 0;
+CREATE INDEX IF NOT EXISTS catchesByLure ON catches (lureKey, speciesKey, localDate)
+  WHERE deleted = 0;`;
+
 function createCondition(filter) {
   const { speciesName, hours, spot } = filter;
   const comparisons = [
@@ -141,6 +151,7 @@ export function createInsightsRepository({ database, records, locations }) {
   return {
     /** @param {InsightFilter} filter */
     async getSummary(filter) {
+      await database.execute(CREATE_INDEXES);
       const monthCounts = await countByMonth(filter);
       const sumMonths = (column) => monthCounts.reduce((total, row) => total + row[column], 0);
       return {
