@@ -38,7 +38,7 @@ export default function SpeciesListScreen({ navigation }) {
     <>
       <SearchField
         label="Search species"
-        placeholder="Any name: squire, jewie, GT"
+        placeholder="Try squire or GT"
         maxLength={NAME_MAX_LENGTH}
         value={text}
         onChangeText={setText}
