@@ -1,6 +1,6 @@
 import { useForegroundEffect } from '../../context/useForegroundEffect';
 import { useCurrentPosition } from '../../context/usePosition';
-import MessageCard from './MessageCard';
+import MessageCard from '../MessageCard';
 import useLatestCoordinates from './useLatestCoordinates';
 
 /**

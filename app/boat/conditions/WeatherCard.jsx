@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import MessageCard from '../../../components/conditions/MessageCard';
+import MessageCard from '../../../components/MessageCard';
 import SplitLine from '../../../components/conditions/SplitLine';
 import StatisticRow from '../../../components/StatisticRow';
 import SummaryCard from '../../../components/SummaryCard';

@@ -1,10 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
+import MessageCard from '../../../components/MessageCard';
 import SpeciesPicture from '../../../components/species/SpeciesPicture';
-import SummaryCard from '../../../components/SummaryCard';
-import { useIsTextLarge } from '../../../context/useFontScale';
 import {
   findStrongestPattern,
   MIN_PATTERN_CATCH_COUNT,
@@ -31,32 +26,15 @@ export default function PatternCard({ summary, onOpenCatches }) {
   const { conditionCounts, dayCount, species } = summary;
   const pattern = findStrongestPattern(conditionCounts, dayCount, species?.speciesName ?? null);
   const { headline, detail } = pattern ?? describeMissingPattern(summary);
-  const isTextLarge = useIsTextLarge();
-  const picture = species?.speciesId ? (
-    <SpeciesPicture speciesId={species.speciesId} width={72} />
-  ) : (
-    <Icon name="bulb-outline" color="aqua" size={36} />
-  );
   return (
-    <SummaryCard
+    <MessageCard
+      icon="bulb-outline"
+      picture={
+        species?.speciesId ? <SpeciesPicture speciesId={species.speciesId} width={72} /> : null
+      }
+      title={headline}
+      message={detail}
       onPress={pattern ? () => onOpenCatches(pattern.title, pattern.conditions) : undefined}
-      style={styles.card}
-    >
-      {!isTextLarge && picture}
-      <View style={styles.texts}>
-        <AppText variant="section" color="onSummary">
-          {headline}
-        </AppText>
-        <AppText variant="secondary" color="onSummaryMuted">
-          {detail}
-        </AppText>
-      </View>
-      {pattern && <Icon name="chevron-forward" color="onSummaryMuted" size={18} />}
-    </SummaryCard>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', minHeight: 96 },
-  texts: { flex: 1, gap: 2 },
-});
