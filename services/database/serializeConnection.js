@@ -14,8 +14,8 @@
  * @property {TransactionRunner} runBufferedTransaction For work that can be repeated. It is atomic
  *   and visible to reads, but shares one commit with the buffered transactions that follow it. Until
  *   that commit, a crash or the failure of one of them rolls them all back.
- * @property {() => Promise<void>} flush Commits the buffered transactions. Any other write, and
- *   `close`, does so first.
+ * @property {() => Promise<void>} flushBuffer Commits the buffered transactions. Any other write,
+ *   and `close`, does so first.
  * @property {() => Promise<void>} close
  *
  * @typedef {Queries & Transactions} Database
@@ -88,7 +88,7 @@ export function serializeConnection(connection) {
         return result;
       }),
     runBufferedTransaction: (task) => enqueue(() => runUncommitted(task)),
-    flush: () => enqueue(commit),
+    flushBuffer: () => enqueue(commit),
     close: () => enqueue(() => commit().finally(() => connection.closeAsync())),
   };
 }

@@ -103,7 +103,7 @@ export async function syncRecords({
       ]);
       if (stored.status === 'rejected') throw stored.reason;
       if (!stored.value) return false;
-      if (pageNumber % PAGES_PER_COMMIT === 0) await database.flush();
+      if (pageNumber % PAGES_PER_COMMIT === 0) await database.flushBuffer();
       onStore(exchange);
       if (next.status === 'rejected') throw next.reason;
       since = exchange.reply.cursor;
@@ -179,6 +179,6 @@ export async function syncRecords({
       else isComplete = await pullRecords();
     }
   } finally {
-    await database.flush();
+    await database.flushBuffer();
   }
 }

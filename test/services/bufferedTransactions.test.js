@@ -28,7 +28,7 @@ test('a crash before the commit loses a buffered transaction', async () => {
   expect(await readNotesAfterCrash()).toEqual([]);
 });
 
-test.each(['flush', 'close'])('%s commits a buffered transaction', async (methodName) => {
+test.each(['flushBuffer', 'close'])('%s commits a buffered transaction', async (methodName) => {
   await database[methodName]();
 
   expect(await readNotesAfterCrash()).toEqual(['buffered']);
