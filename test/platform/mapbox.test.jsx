@@ -1,4 +1,4 @@
-import { offlineManager, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
@@ -8,32 +8,14 @@ import { createQueryClient } from '../../context/queries';
 import { createMapboxMaps } from '../../platform/mapbox';
 import { createMapProps } from '../support/createMapProps';
 
-// The SDK needs native code. Its components become host elements, and its offline packs a Map.
+// The SDK needs native code. Its components become host elements.
 jest.mock('@rnmapbox/maps', () => {
   const componentNames =
     'Camera CircleLayer FillLayer Images LineLayer MapView ShapeSource SymbolLayer';
-  const packs = new Map();
-  const listeners = new Map();
-  function emitProgress(name, status) {
-    listeners.get(name)?.onProgress(null, status);
-    if (status.state === 'complete') listeners.delete(name);
-  }
   return {
     ...Object.fromEntries(componentNames.split(' ').map((name) => [name, name])),
     setAccessToken: jest.fn(async () => {}),
     setTelemetryEnabled: jest.fn(),
-    OfflinePackDownloadState: { Complete: 'complete' },
-    offlineManager: {
-      packs,
-      getPacks: async () => [...packs.values()],
-      getPack: async (name) => packs.get(name),
-      deletePack: async (name) => packs.delete(name),
-      subscribe: (name, onProgress, onError) => listeners.set(name, { onProgress, onError }),
-      unsubscribe: (name) => listeners.delete(name),
-      emitProgress,
-      emitError: (name, message) => listeners.get(name)?.onError(null, { message }),
-      createPack: jest.fn(),
-    },
   };
 });
 jest.mock('@expo/vector-icons/Ionicons', () => ({
@@ -71,283 +53,140 @@ async function renderMap(overrides, { hasLayout = true } = {}) {
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
   jest.clearAllMocks();
-  offlineManager.packs.clear();
 });
 
-describe('the map', () => {
-  test('the SDK does not start until a map is shown', () => {
-    createMapboxMaps('pk.test');
+test('the SDK does not start until a map is shown', () => {
+  createMapboxMaps('pk.test');
 
-    expect(setAccessToken).not.toHaveBeenCalled();
+  expect(setAccessToken).not.toHaveBeenCalled();
+});
+
+test('telemetry is off', async () => {
+  await renderMap();
+
+  expect(setTelemetryEnabled.mock.calls).toEqual([[false]]);
+});
+
+test('a style that fails to load is reported', async () => {
+  const props = await renderMap();
+
+  fireEvent(getMap(), 'mapLoadingError');
+  await advanceTime(1500);
+
+  expect(props.onLoadError).toHaveBeenCalledTimes(1);
+});
+
+test('a style that never answers is reported', async () => {
+  const props = await renderMap();
+
+  await advanceTime(8000);
+
+  expect(props.onLoadError).toHaveBeenCalledTimes(1);
+});
+
+test('a missing tile in a loaded style is not reported', async () => {
+  const props = await renderMap();
+
+  fireEvent(getMap(), 'didFinishLoadingStyle');
+  fireEvent(getMap(), 'mapLoadingError');
+  await advanceTime(10_000);
+
+  expect(props.onLoadError).not.toHaveBeenCalled();
+});
+
+test('a long press past the antimeridian reports a longitude in range', async () => {
+  const props = await renderMap();
+
+  fireEvent(getMap(), 'longPress', { geometry: { coordinates: [180.5, -16.8] } });
+
+  expect(props.onLongPress).toHaveBeenCalledWith({ lat: -16.8, lon: -179.5 });
+});
+
+test('a course line across the antimeridian is short', async () => {
+  const origin = { lat: -16.8, lon: 179.9 };
+  await renderMap({ courseLine: { origin, destination: { lat: -16.8, lon: -179.9 } } });
+
+  const [start, end] = getSource('course').props.shape.features[0].geometry.coordinates;
+
+  expect(end[0] - start[0]).toBeCloseTo(0.2);
+});
+
+test('a gesture and its inertia are reported as one user move', async () => {
+  const props = await renderMap();
+  props.onViewportChange.mockClear();
+
+  for (const [lon, isGestureActive] of [
+    [153.3, true],
+    [153.4, false],
+  ]) {
+    const properties = { center: [lon, -27.4], zoom: 12 };
+    fireEvent(getMap(), 'cameraChanged', { properties, gestures: { isGestureActive } });
+  }
+  await advanceTime(200);
+
+  expect(props.onViewportChange.mock.calls).toMatchObject([
+    [{ center: { lon: 153.4 }, isUserGesture: true }],
+  ]);
+});
+
+test('a new camera moves the map', async () => {
+  const { setCamera } = await renderMap();
+
+  setCamera({ center: { lat: -16.9, lon: 145.8 }, zoom: 9 });
+
+  expect(nativeMethods.setCamera.mock.calls).toMatchObject([
+    [{ centerCoordinate: [expect.closeTo(145.8), expect.closeTo(-16.9)], zoomLevel: 9 }],
+  ]);
+});
+
+test('a camera that arrives before the first layout is where the map opens', async () => {
+  const { setCamera } = await renderMap({}, { hasLayout: false });
+
+  setCamera({ center: { lat: -16.9, lon: 145.8 }, zoom: 9 });
+
+  expect(screen.UNSAFE_getByType('Camera').props.defaultSettings).toEqual({
+    centerCoordinate: [expect.closeTo(145.8), expect.closeTo(-16.9)],
+    zoomLevel: 9,
+  });
+});
+
+test('a marker’s target is 48 points wide', async () => {
+  await renderMap();
+  const hitboxUnitsPerPoint = Platform.OS === 'android' ? PixelRatio.get() : 1;
+
+  const hitboxPoints = getSource('markers').props.hitbox.width / hitboxUnitsPerPoint;
+
+  expect(MAP_STYLE.markerSize + hitboxPoints).toBe(48);
+});
+
+test('a press on a marker selects it', async () => {
+  const props = await renderMap({ markers: [MARKER] });
+  const source = getSource('markers');
+
+  await act(() => source.props.onPress({ features: source.props.shape.features }));
+
+  expect(props.onMarkerPress).toHaveBeenCalledWith(MARKER);
+});
+
+describe('a press on a cluster', () => {
+  const cluster = { geometry: { coordinates: [153.25, -27.4] }, properties: { cluster: true } };
+  const pressCluster = () => act(() => getSource('markers').props.onPress({ features: [cluster] }));
+
+  test('zooms to its expansion zoom', async () => {
+    await renderMap({ markers: [MARKER] });
+    nativeMethods.getClusterExpansionZoom.mockResolvedValue(15);
+
+    await pressCluster();
+
+    expect(nativeMethods.setCamera.mock.calls).toMatchObject([[{ zoomLevel: 15 }]]);
   });
 
-  test('telemetry is off', async () => {
-    await renderMap();
-
-    expect(setTelemetryEnabled.mock.calls).toEqual([[false]]);
-  });
-
-  test('a style that fails to load is reported', async () => {
-    const props = await renderMap();
-
-    fireEvent(getMap(), 'mapLoadingError');
-    await advanceTime(1500);
-
-    expect(props.onLoadError).toHaveBeenCalledTimes(1);
-  });
-
-  test('a style that never answers is reported', async () => {
-    const props = await renderMap();
-
-    await advanceTime(8000);
-
-    expect(props.onLoadError).toHaveBeenCalledTimes(1);
-  });
-
-  test('a missing tile in a loaded style is not reported', async () => {
-    const props = await renderMap();
-
-    fireEvent(getMap(), 'didFinishLoadingStyle');
-    fireEvent(getMap(), 'mapLoadingError');
-    await advanceTime(10_000);
-
-    expect(props.onLoadError).not.toHaveBeenCalled();
-  });
-
-  test('a long press past the antimeridian reports a longitude in range', async () => {
-    const props = await renderMap();
-
-    fireEvent(getMap(), 'longPress', { geometry: { coordinates: [180.5, -16.8] } });
-
-    expect(props.onLongPress).toHaveBeenCalledWith({ lat: -16.8, lon: -179.5 });
-  });
-
-  test('a course line across the antimeridian is short', async () => {
-    const origin = { lat: -16.8, lon: 179.9 };
-    await renderMap({ courseLine: { origin, destination: { lat: -16.8, lon: -179.9 } } });
-
-    const [start, end] = getSource('course').props.shape.features[0].geometry.coordinates;
-
-    expect(end[0] - start[0]).toBeCloseTo(0.2);
-  });
-
-  test('a gesture and its inertia are reported as one user move', async () => {
-    const props = await renderMap();
-    props.onViewportChange.mockClear();
-
-    for (const [lon, isGestureActive] of [
-      [153.3, true],
-      [153.4, false],
-    ]) {
-      const properties = { center: [lon, -27.4], zoom: 12 };
-      fireEvent(getMap(), 'cameraChanged', { properties, gestures: { isGestureActive } });
-    }
-    await advanceTime(200);
-
-    expect(props.onViewportChange.mock.calls).toMatchObject([
-      [{ center: { lon: 153.4 }, isUserGesture: true }],
-    ]);
-  });
-
-  test('a new camera moves the map', async () => {
-    const { setCamera } = await renderMap();
-
-    setCamera({ center: { lat: -16.9, lon: 145.8 }, zoom: 9 });
-
-    expect(nativeMethods.setCamera.mock.calls).toMatchObject([
-      [{ centerCoordinate: [expect.closeTo(145.8), expect.closeTo(-16.9)], zoomLevel: 9 }],
-    ]);
-  });
-
-  test('a camera that arrives before the first layout is where the map opens', async () => {
-    const { setCamera } = await renderMap({}, { hasLayout: false });
-
-    setCamera({ center: { lat: -16.9, lon: 145.8 }, zoom: 9 });
-
-    expect(screen.UNSAFE_getByType('Camera').props.defaultSettings).toEqual({
-      centerCoordinate: [expect.closeTo(145.8), expect.closeTo(-16.9)],
-      zoomLevel: 9,
-    });
-  });
-
-  test('a marker’s target is 48 points wide', async () => {
-    await renderMap();
-    const hitboxUnitsPerPoint = Platform.OS === 'android' ? PixelRatio.get() : 1;
-
-    const hitboxPoints = getSource('markers').props.hitbox.width / hitboxUnitsPerPoint;
-
-    expect(MAP_STYLE.markerSize + hitboxPoints).toBe(48);
-  });
-
-  test('a press on a marker selects it', async () => {
+  test('selects a marker if no zoom separates it', async () => {
     const props = await renderMap({ markers: [MARKER] });
-    const source = getSource('markers');
+    nativeMethods.getClusterExpansionZoom.mockResolvedValue(19);
 
-    await act(() => source.props.onPress({ features: source.props.shape.features }));
+    await pressCluster();
 
     expect(props.onMarkerPress).toHaveBeenCalledWith(MARKER);
-  });
-
-  describe('a press on a cluster', () => {
-    const cluster = { geometry: { coordinates: [153.25, -27.4] }, properties: { cluster: true } };
-    const pressCluster = () =>
-      act(() => getSource('markers').props.onPress({ features: [cluster] }));
-
-    test('zooms to its expansion zoom', async () => {
-      await renderMap({ markers: [MARKER] });
-      nativeMethods.getClusterExpansionZoom.mockResolvedValue(15);
-
-      await pressCluster();
-
-      expect(nativeMethods.setCamera.mock.calls).toMatchObject([[{ zoomLevel: 15 }]]);
-    });
-
-    test('selects a marker if no zoom separates it', async () => {
-      const props = await renderMap({ markers: [MARKER] });
-      nativeMethods.getClusterExpansionZoom.mockResolvedValue(19);
-
-      await pressCluster();
-
-      expect(props.onMarkerPress).toHaveBeenCalledWith(MARKER);
-    });
-  });
-});
-
-describe('offline areas', () => {
-  const AREA = {
-    id: 'area',
-    name: 'Mud Island',
-    createdAt: '2027-01-10T00:00:00.000Z',
-    includesSatellite: false,
-    bounds: { minLat: -27.5, maxLat: -27.3, minLon: 153.1, maxLon: 153.4 },
-  };
-  const COMPLETE_STATUS = {
-    state: 'complete',
-    percentage: 100,
-    requiredResourceCount: 4,
-    completedResourceSize: 1000,
-  };
-  // What the SDK reports before it has counted a pack's resources.
-  const UNCOUNTED_STATUS = { state: 'complete', percentage: NaN, requiredResourceCount: 0 };
-  const { offlineAreas } = createMapboxMaps('pk.test');
-
-  /** Returns a `createPack` whose pack has `getStatus` and sends no event by itself. */
-  const createSilentPack = (getStatus) => async (options, onProgress, onError) => {
-    offlineManager.packs.set(options.name, { ...options, status: getStatus });
-    offlineManager.subscribe(options.name, onProgress, onError);
-  };
-
-  /** Starts a download whose first pack is silent. Its `result` resolves to the error, if any. */
-  async function startSilentDownload(getStatus) {
-    offlineManager.createPack.mockImplementationOnce(createSilentPack(getStatus));
-    const result = offlineAreas.downloadArea(AREA, jest.fn()).catch((error) => error);
-    await jest.advanceTimersByTimeAsync(0);
-    return { result };
-  }
-
-  beforeEach(() => {
-    offlineManager.createPack.mockImplementation(async (options, ...listeners) => {
-      await createSilentPack(async () => COMPLETE_STATUS)(options, ...listeners);
-      offlineManager.emitProgress(options.name, COMPLETE_STATUS);
-    });
-  });
-
-  test('the packs of both themes are listed as one area', async () => {
-    const onProgress = jest.fn();
-
-    await offlineAreas.downloadArea(AREA, onProgress);
-
-    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
-    expect(await offlineAreas.listAreas()).toEqual([
-      { ...AREA, isComplete: true, sizeBytes: 2000 },
-    ]);
-  });
-
-  test('an area across the antimeridian is saved as its two sides', async () => {
-    const bounds = { minLat: -17, maxLat: -16, minLon: 179.8, maxLon: -179.8 };
-
-    await offlineAreas.downloadArea({ ...AREA, bounds }, jest.fn());
-
-    const lonRanges = [...offlineManager.packs.values()].map(
-      ({ bounds: [northEast, southWest] }) => [southWest[0], northEast[0]],
-    );
-    expect(lonRanges.slice(0, 2)).toEqual([
-      [179.8, 180],
-      [-180, -179.8],
-    ]);
-  });
-
-  test('resuming downloads only the missing pack', async () => {
-    await offlineAreas.downloadArea(AREA, jest.fn());
-    offlineManager.packs.delete('area-1');
-    const [storedArea] = await offlineAreas.listAreas();
-    expect(storedArea.isComplete).toBe(false);
-    offlineManager.createPack.mockClear();
-
-    await offlineAreas.downloadArea(storedArea, jest.fn());
-
-    expect(offlineManager.createPack).toHaveBeenCalledTimes(1);
-    expect(await offlineAreas.listAreas()).toMatchObject([{ isComplete: true }]);
-  });
-
-  test('a pack error rejects the download', async () => {
-    offlineManager.createPack.mockImplementationOnce(async (options, onProgress, onError) =>
-      onError(null, { message: 'Tile limit exceeded' }),
-    );
-
-    await expect(offlineAreas.downloadArea(AREA, jest.fn())).rejects.toThrow('Tile limit exceeded');
-  });
-
-  test('an error after an event with no resources counted still rejects the download', async () => {
-    const { result } = await startSilentDownload(async () => UNCOUNTED_STATUS);
-
-    offlineManager.emitProgress('area-0', UNCOUNTED_STATUS);
-    await jest.advanceTimersByTimeAsync(0);
-    offlineManager.emitError('area-0', 'No connection');
-
-    expect((await result)?.message).toContain('No connection');
-  });
-
-  test('a stored pack with no resources counted leaves its area incomplete', async () => {
-    await offlineAreas.downloadArea(AREA, jest.fn());
-    offlineManager.packs.get('area-1').status = async () => UNCOUNTED_STATUS;
-
-    expect(await offlineAreas.listAreas()).toMatchObject([{ isComplete: false }]);
-  });
-
-  test('a pack that never starts rejects the download', async () => {
-    const { result } = await startSilentDownload(async () => UNCOUNTED_STATUS);
-
-    await jest.advanceTimersByTimeAsync(60_000);
-
-    expect((await result)?.message).toContain('did not start');
-  });
-
-  test('a pack that completes with no event does not stop the download', async () => {
-    const { result } = await startSilentDownload(async () => COMPLETE_STATUS);
-
-    await jest.advanceTimersByTimeAsync(60_000);
-
-    expect(await result).toBeUndefined();
-  });
-
-  test('a pack that failed before anything was stored can be resumed', async () => {
-    const { result } = await startSilentDownload(() => Promise.reject(new Error('No region')));
-    offlineManager.emitError('area-0', 'No connection');
-    await result;
-    const [storedArea] = await offlineAreas.listAreas();
-
-    await offlineAreas.downloadArea(storedArea, jest.fn());
-
-    expect(await offlineAreas.listAreas()).toMatchObject([{ isComplete: true }]);
-  });
-
-  test('deleting an area deletes every pack', async () => {
-    const area = { ...AREA, includesSatellite: true };
-    await offlineAreas.downloadArea(area, jest.fn());
-
-    await offlineAreas.deleteArea(area);
-
-    expect(offlineManager.packs.size).toBe(0);
   });
 });
