@@ -10,8 +10,8 @@ from sqlalchemy.orm import aliased
 from tidemark.auth.models import User
 from tidemark.database import Database
 from tidemark.sync.models import CONTENT_TABLES, IS_AWAITING_PURGE, RecordVersion
-from tidemark.sync.records import OWNER_REFERENCES, Tombstone
-from tidemark.sync.store import Change, RecordStore
+from tidemark.sync.records import OWNER_REFERENCES
+from tidemark.sync.store import RecordStore, create_tombstone
 
 RETENTION_PERIOD = timedelta(days=30)
 BATCH_SIZE = 500
@@ -56,10 +56,7 @@ def purge_matching_records(database: Database, query: Select[Any, Any, Any]) -> 
 
 def purge_records(store: RecordStore, record_type: str, record_ids: list[str]) -> None:
     changes = [
-        Change.create(
-            Tombstone.model_construct(id=version.id, updated_at=version.updated_at, deleted=True),
-            version,
-        )
+        create_tombstone(version.id, version.updated_at, version)
         for version in store.get_versions(record_type, record_ids).values()
     ]
     store.save_changes(record_type, changes)

@@ -13,18 +13,12 @@ MAX_PAGE_BYTES = 8 * MEGABYTE
 # Leaves room for the envelope, the rejections and the missing photo ids.
 MAX_PAGE_RECORD_BYTES = 6 * MEGABYTE
 MAX_MISSING_PHOTO_IDS = 40_000
-# Bounds the validation errors, one per key, that a malformed object can generate.
-MAX_OBJECT_KEYS = 100
+# Bounds the validation errors, one per key, that a malformed record set can generate.
+MAX_RECORD_TYPES = 100
 
 TypeName = Annotated[str, Field(max_length=50)]
 Cursor = Annotated[str, Field(pattern=r"^[0-9a-f]{32}\.[0-9]{1,15}$")]
 JsonRecordSet = dict[str, list[dict[str, Any]]]
-
-
-def validate_key_count(value: object) -> object:
-    if isinstance(value, dict) and len(value) > MAX_OBJECT_KEYS:
-        raise ValueError(f"An object is limited to {MAX_OBJECT_KEYS} keys.")
-    return value
 
 
 class OpenRecordSet(BaseModel):
@@ -36,7 +30,9 @@ class OpenRecordSet(BaseModel):
     @model_validator(mode="before")
     @classmethod
     def limit_type_count(cls, value: object) -> object:
-        return validate_key_count(value)
+        if isinstance(value, dict) and len(value) > MAX_RECORD_TYPES:
+            raise ValueError(f"A page is limited to {MAX_RECORD_TYPES} record types.")
+        return value
 
 
 if TYPE_CHECKING:

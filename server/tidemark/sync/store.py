@@ -2,10 +2,10 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import NamedTuple
 
-from pydantic_core import to_json
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
@@ -14,7 +14,8 @@ from tidemark.database import Base
 from tidemark.photos.storage import queue_photo_file_deletion
 from tidemark.sync.bulk_sql import select_values, upsert_rows
 from tidemark.sync.models import CONTENT_TABLES, IS_FILE_MISSING, RecordVersion
-from tidemark.sync.records import PHOTO_TYPE, RECORD_SCHEMAS, Tombstone, VersionedModel
+from tidemark.sync.records import PHOTO_TYPE
+from tidemark.sync.rows import ROW_SCHEMAS, TOMBSTONE_ROW_SCHEMA, Row
 from tidemark.sync.schemas import JsonRecordSet
 
 VERSION_TABLE = Base.metadata.tables[RecordVersion.__tablename__]
@@ -32,23 +33,29 @@ class Version(NamedTuple):
     file_bytes: int | None
 
 
-class Change(NamedTuple):
+@dataclass(slots=True)
+class Change:
     """A validated record or tombstone, and the stored version that it replaces."""
 
-    record: VersionedModel
+    id: str
+    updated_at: str
+    deleted: bool
+    # None for a tombstone.
+    content: Row | None
     json_bytes: int
-    previous: Version | None
-
-    @classmethod
-    def create(cls, record: VersionedModel, previous: Version | None) -> "Change":
-        return cls(record, len(to_json(record, by_alias=True)), previous)
+    previous: Version | None = None
 
     @property
     def added_bytes(self) -> int:
         if self.previous is None:
             return self.json_bytes
-        freed_file_bytes = self.previous.file_bytes if isinstance(self.record, Tombstone) else None
+        freed_file_bytes = self.previous.file_bytes if self.content is None else None
         return self.json_bytes - self.previous.json_bytes - (freed_file_bytes or 0)
+
+
+def create_tombstone(record_id: str, updated_at: str, previous: Version | None = None) -> Change:
+    json_bytes = TOMBSTONE_ROW_SCHEMA.count_json_bytes((record_id, updated_at, True))
+    return Change(record_id, updated_at, True, None, json_bytes, previous)
 
 
 class RecordStore:
@@ -96,9 +103,8 @@ class RecordStore:
 
         for record_type, record_ids in ids_by_type.items():
             table = CONTENT_TABLES[record_type]
-            fields = RECORD_SCHEMAS[record_type].model_fields
-            keys = [field.alias or name for name, field in fields.items()]
-            query = select(*(table.c[name] for name in fields)).where(
+            keys = ROW_SCHEMAS[record_type].keys
+            query = select(*(column for column in table.c if column.name != "user_id")).where(
                 table.c.user_id == self.user.id, table.c.id.in_(select_values(record_ids))
             )
             rows = self.session.execute(query).all()
@@ -110,15 +116,15 @@ class RecordStore:
         user_id = self.user.id
         received_at = datetime.now(UTC).strftime(SQLITE_DATETIME_FORMAT)
         version_rows, content_rows, purged_ids = [], [], []
-        for revision, (record, json_bytes, _) in enumerate(changes, self.user.revision + 1):
-            is_tombstone = type(record) is Tombstone
-            key = (user_id, record_type, record.id)
-            state = (record.updated_at, received_at, record.deleted, is_tombstone, json_bytes)
+        for revision, change in enumerate(changes, self.user.revision + 1):
+            is_purged = change.content is None
+            key = (user_id, record_type, change.id)
+            state = (change.updated_at, received_at, change.deleted, is_purged, change.json_bytes)
             version_rows.append((*key, revision, *state))
-            if is_tombstone:
-                purged_ids.append(record.id)
+            if change.content is None:
+                purged_ids.append(change.id)
             else:
-                content_rows.append((user_id, *vars(record).values()))
+                content_rows.append((user_id, *change.content))
 
         upsert_rows(self.session, VERSION_TABLE, version_rows)
         upsert_rows(self.session, CONTENT_TABLES[record_type], content_rows)
