@@ -1,4 +1,4 @@
-import { addCalendarDays, formatClockTime, getLocalDate, parseLocalTime } from './time';
+import { addCalendarDays, formatClockTime, getClockHour, getLocalDate, parseLocalTime } from './time';
 
 // A catch always has a `caughtAt`. One millisecond past midday stands for "date only", so that a
 // spreadsheet without times does not show up in Insights as a midday pattern.
@@ -22,7 +22,7 @@ export function getLocalCatchDate({ caughtAt, timeZone }) {
 /** Returns the local hour of a catch, 0 to 23, or null if its time was not recorded. */
 export function getLocalHour(record) {
   if (!hasRecordedTime(record)) return null;
-  return Number(formatClockTime(record.caughtAt, record.timeZone).slice(0, 2));
+  return getClockHour(record.caughtAt, record.timeZone);
 }
 
 /** Returns the ISO time nearest to `caughtAt` at which local clocks show `clockTime` ('HH:mm'). */

@@ -103,6 +103,11 @@ export function getLocalDate(time, timeZone) {
   return getWallClock(time, timeZone).toISOString().slice(0, 10);
 }
 
+/** Returns the hour, 0 to 23, of `time` in `timeZone`. */
+export function getClockHour(time, timeZone) {
+  return getWallClock(time, timeZone).getUTCHours();
+}
+
 /** Formats `time` in `timeZone` as '06:42'. Seconds are truncated, as on a clock. */
 export function formatClockTime(time, timeZone) {
   return getWallClock(time, timeZone).toISOString().slice(11, 16);

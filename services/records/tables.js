@@ -1,5 +1,5 @@
 import { getLocalCatchDate, getLocalHour } from '../../domain/catchTime';
-import { getFieldEntries } from '../../domain/recordTypes';
+import { getFieldEntries, RECORD_TYPES } from '../../domain/recordTypes';
 import { normalizeText } from '../../domain/text';
 import { createPlaceholders, getLatBand, insertRows, splitIntoBatches } from '../database/sql';
 
@@ -45,10 +45,19 @@ export const TABLES = {
   reminder: { name: 'reminders' },
 };
 
+const BOOLEAN_FIELD_NAMES = Object.fromEntries(
+  RECORD_TYPES.map((type) => [
+    type,
+    getFieldEntries(type)
+      .filter(([, field]) => field.kind === 'boolean')
+      .map(([name]) => name),
+  ]),
+);
+
 /** Converts a row of the table of `type` to a record, in place: SQLite has no boolean type. */
 export function convertRow(type, row) {
-  for (const [name, field] of getFieldEntries(type)) {
-    if (field.kind === 'boolean' && name in row) row[name] = row[name] === 1;
+  for (const name of BOOLEAN_FIELD_NAMES[type]) {
+    if (name in row) row[name] = row[name] === 1;
   }
   return row;
 }

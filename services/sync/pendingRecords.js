@@ -7,8 +7,8 @@ import { convertRow, TABLES } from '../records/tables';
 import { createTombstone, isTombstone } from './mergeRecords';
 
 const MAX_PAGE_RECORDS = 500;
-// JSON takes at most 6 bytes per UTF-16 unit of text, which keeps a page under the limit of 8 MB.
-const MAX_PAGE_TEXT_LENGTH = 1_000_000;
+// UTF-8 takes at most 3 bytes per UTF-16 unit, which keeps a page under the limit of 8 MB.
+const MAX_PAGE_JSON_LENGTH = 2_000_000;
 
 export const IS_PENDING = "syncState != 'synced'";
 const IS_PUSHABLE = `${IS_PENDING} AND syncError IS NULL`;
@@ -20,10 +20,9 @@ async function updateAllTables(queries, assignments, condition, parameters) {
   }
 }
 
-function getTextLength(row) {
-  let length = 0;
-  for (const name in row) if (typeof row[name] === 'string') length += row[name].length;
-  return length;
+function serializeRow(type, row) {
+  const record = convertRow(type, row);
+  return JSON.stringify(isTombstone(record) ? createTombstone(record) : record);
 }
 
 /** Returns the number of records of each type that the next sync would push. */
@@ -36,8 +35,8 @@ export function countPushableRecords(queries) {
 
 /**
  * @typedef {object} PushPage
- * @property {Record<string, object[]>} records By type.
- * @property {string} json `records`, serialised.
+ * @property {Record<string, string[]>} ids The ids of its records, by type.
+ * @property {string} json Its records, by type and in the order of `ids`.
  * @property {Record<string, [number, number]>} rowIdRanges By type: the rowid after which the page
  *   starts, and its last rowid.
  */
@@ -66,9 +65,10 @@ export function createPageClaimer(types, pageSize = MAX_PAGE_RECORDS) {
   const lastRowIds = Object.fromEntries(types.map((type) => [type, 0]));
 
   return async function claimPage(transaction) {
-    const page = { records: {}, rowIdRanges: {} };
+    const page = { ids: {}, rowIdRanges: {} };
+    const jsonLists = [];
     let recordCount = 0;
-    let textLength = 0;
+    let jsonLength = 0;
     for (const type of types) {
       const { name } = TABLES[type];
       const columns = getFieldEntries(type).map(([fieldName]) => `"${fieldName}"`);
@@ -78,21 +78,24 @@ export function createPageClaimer(types, pageSize = MAX_PAGE_RECORDS) {
          WHERE ${IS_PUSHABLE} AND rowid > ? ORDER BY rowid LIMIT ?`,
         [previousRowId, pageSize - recordCount],
       );
-      const records = [];
+      const ids = [];
+      const jsonRecords = [];
       for (const row of rows) {
-        textLength += getTextLength(row);
-        if (textLength > MAX_PAGE_TEXT_LENGTH) break;
-        const record = convertRow(type, row);
-        records.push(isTombstone(record) ? createTombstone(record) : record);
+        const json = serializeRow(type, row);
+        jsonLength += json.length;
+        if (jsonLength > MAX_PAGE_JSON_LENGTH) break;
+        ids.push(row.id);
+        jsonRecords.push(json);
       }
-      if (records.length === 0) continue;
-      lastRowIds[type] = await getRowId(transaction, type, records[records.length - 1].id);
-      page.records[type] = records;
+      if (ids.length === 0) continue;
+      lastRowIds[type] = await getRowId(transaction, type, ids[ids.length - 1]);
+      jsonLists.push(`"${type}":[${jsonRecords.join(',')}]`);
+      page.ids[type] = ids;
       page.rowIdRanges[type] = [previousRowId, lastRowIds[type]];
       await setStateInRange(transaction, type, page.rowIdRanges[type], 'syncing', 'TRUE');
-      recordCount += records.length;
+      recordCount += ids.length;
     }
-    return { ...page, json: JSON.stringify(page.records) };
+    return { ...page, json: `{${jsonLists.join(',')}}` };
   };
 }
 

@@ -81,7 +81,7 @@ export async function syncRecords({
     await storeServerRecords(transaction, winners);
     for (const rejection of rejections) {
       const { type, index, code } = rejection;
-      const { id } = page.records[type][index];
+      const id = page.ids[type][index];
       if (code === 'deferred') await settleRejectedRecord(transaction, type, id, 'local');
       else await settleRejectedRecord(transaction, type, id, 'error', describeRejection(rejection));
     }
@@ -97,13 +97,14 @@ export async function syncRecords({
     let since = (await getCheckpoint(database)).cursor;
     let exchange = await requestPage(since, null);
     for (let pageNumber = 1; exchange; pageNumber += 1) {
-      const [next, stored] = await Promise.allSettled([
+      const [next, stored, flushed] = await Promise.allSettled([
         requestPage(exchange.reply.cursor, exchange),
         storeReply(since, exchange, storePage),
+        pageNumber % PAGES_PER_COMMIT === 0 && database.flushBuffer(),
       ]);
       if (stored.status === 'rejected') throw stored.reason;
+      if (flushed.status === 'rejected') throw flushed.reason;
       if (!stored.value) return false;
-      if (pageNumber % PAGES_PER_COMMIT === 0) await database.flushBuffer();
       onStore(exchange);
       if (next.status === 'rejected') throw next.reason;
       since = exchange.reply.cursor;
@@ -123,7 +124,7 @@ export async function syncRecords({
     // The next page is read from the database while this one is in flight.
     async function pushPage(cursor, previousExchange) {
       const page = previousExchange?.nextPage ?? (await claimNextPage());
-      if (countRecords(page.records) === 0) return null;
+      if (countRecords(page.ids) === 0) return null;
       const [reply, nextPage] = await waitForAll([
         syncApi.pushRecords(cursor, page.json),
         claimNextPage(),
@@ -132,7 +133,7 @@ export async function syncRecords({
     }
 
     return exchangePages(pushPage, storePushResults, ({ page }) => {
-      completedCount = Math.min(completedCount + countRecords(page.records), totalCount);
+      completedCount = Math.min(completedCount + countRecords(page.ids), totalCount);
       onProgress({ stage: 'push', completedCount, totalCount });
     });
   }
