@@ -113,6 +113,11 @@ export function getFieldEntries(type) {
   return FIELD_ENTRIES[type];
 }
 
+/** Returns the names of the common and content fields of `type`. */
+export function getFieldNames(type) {
+  return FIELD_ENTRIES[type].map(([name]) => name);
+}
+
 /** Returns a copy of `values` in which each missing field has its default. */
 export function applyFieldDefaults(type, values) {
   const record = { ...values };

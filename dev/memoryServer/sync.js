@@ -1,4 +1,4 @@
-import { getFieldEntries, RECORD_TYPES, validateRecord } from '../../domain/recordTypes';
+import { getFieldNames, RECORD_TYPES, validateRecord } from '../../domain/recordTypes';
 import { createTombstone, isTombstone } from '../../services/sync/mergeRecords';
 import { ApiError } from './ApiError';
 
@@ -23,12 +23,16 @@ function groupByType(versions) {
   return recordsByType;
 }
 
-function describeInvalidRecord(type, record) {
+function convertToRecord(fields, row) {
+  const record = Object.fromEntries(fields.map((name, index) => [name, row[index]]));
+  return isTombstone(record) ? createTombstone(record) : record;
+}
+
+function describeInvalidRecord(type, fields, record) {
   if (!RECORD_TYPES.includes(type)) return 'type: This server does not know it.';
-  if (isTombstone(record)) return null;
-  const fieldNames = getFieldEntries(type).map(([name]) => name);
-  const unknownName = Object.keys(record).find((name) => !fieldNames.includes(name));
+  const unknownName = fields.find((name) => !getFieldNames(type).includes(name));
   if (unknownName) return `${unknownName}: This server does not know it.`;
+  if (isTombstone(record)) return null;
   try {
     validateRecord(type, record);
     return null;
@@ -44,7 +48,7 @@ function saveRecord(user, type, record) {
 }
 
 export function pushRecords(user, { since = null, records }) {
-  if (Object.values(records).flat().length > MAX_PAGE_RECORDS) {
+  if (Object.values(records).flatMap(({ rows }) => rows).length > MAX_PAGE_RECORDS) {
     throw new ApiError(
       413,
       'too_many_records',
@@ -54,9 +58,10 @@ export function pushRecords(user, { since = null, records }) {
   const wasCurrent = decodeCursor(user, since) === user.revision;
   const winners = [];
   const rejections = [];
-  for (const [type, typeRecords] of Object.entries(records)) {
-    typeRecords.forEach((record, index) => {
-      const detail = describeInvalidRecord(type, record);
+  for (const [type, { fields, rows }] of Object.entries(records)) {
+    rows.forEach((row, index) => {
+      const record = convertToRecord(fields, row);
+      const detail = describeInvalidRecord(type, fields, record);
       const stored = user.versions.get(getKey(type, record.id));
       if (detail) rejections.push({ type, index, code: 'invalid', detail });
       else if (stored && stored.record.updatedAt >= record.updatedAt) winners.push(stored);

@@ -5,6 +5,8 @@ import uuid
 
 from PIL import Image
 
+from tidemark.sync.rows import ROW_SCHEMAS
+
 EARLIER = "2026-03-14T06:00:00.000Z"
 LATER = "2026-03-14T07:00:00.000Z"
 
@@ -26,6 +28,18 @@ def create_photo(**fields):
 
 def create_tombstone(record):
     return {"id": record["id"], "updatedAt": record["updatedAt"], "deleted": True}
+
+
+def create_table(records, fields):
+    rows = [[record.get(name) for name in fields] for record in records]
+    return {"fields": fields, "rows": rows}
+
+
+def create_tables(**records_by_type):
+    return {
+        record_type: create_table(records, ROW_SCHEMAS[record_type].keys)
+        for record_type, records in records_by_type.items()
+    }
 
 
 def create_image(image_format="JPEG", color="navy", **options):
@@ -50,7 +64,10 @@ class Phone:
         return self.client.request(method, path, headers=headers, **options)
 
     def push(self, since=None, **records):
-        response = self.request("POST", "/sync", json={"since": since, "records": records})
+        return self.push_tables(create_tables(**records), since)
+
+    def push_tables(self, tables, since=None):
+        response = self.request("POST", "/sync", json={"since": since, "records": tables})
         return response.raise_for_status().json()
 
     def pull(self, since=None):

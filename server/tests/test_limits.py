@@ -1,7 +1,9 @@
 import pytest
 
-from tests.phone import create_image, create_location, create_photo
+from tests.phone import create_image, create_location, create_photo, create_tables
 from tidemark.body_limits import MEGABYTE
+
+EMPTY_TABLE = {"fields": [], "rows": []}
 
 
 @pytest.mark.parametrize(
@@ -24,7 +26,7 @@ def test_declared_size_is_refused_before_the_body_is_read(
 
 
 def test_page_of_501_records_is_refused(phone):
-    records = {"location": [create_location() for _ in range(500)], "photo": [create_photo()]}
+    records = create_tables(location=[create_location()] * 500, photo=[create_photo()])
 
     response = phone.request("POST", "/sync", json={"records": records})
 
@@ -43,7 +45,15 @@ def test_photo_limit_is_15_megabytes(phone, extra_bytes, expected_status):
 
 
 @pytest.mark.parametrize(
-    "records", [{"x" * 51: []}, {f"type{index}": [] for index in range(101)}, {"location": 1}, []]
+    "records",
+    [
+        {"x" * 51: EMPTY_TABLE},
+        {f"type{index}": EMPTY_TABLE for index in range(101)},
+        {"location": {"fields": ["id"] * 101, "rows": []}},
+        {"location": {"fields": ["id"]}},
+        {"location": 1},
+        [],
+    ],
 )
 def test_malformed_record_set_is_refused(phone, records):
     assert phone.request("POST", "/sync", json={"records": records}).status_code == 422

@@ -33,8 +33,8 @@ export function createSyncApi(api, getToken, signal) {
     pullRecords: (since) => sendSyncRequest({ params: { since } }),
 
     /**
-     * @param {string} recordsJson A `Schemas['RecordSet']`, serialised while the previous request
-     *   was in flight.
+     * @param {string} recordsJson A `Schemas['RecordTable']` for each type, serialised while the
+     *   previous request was in flight.
      * @returns {Promise<Schemas['PushReply']>}
      */
     pushRecords: (since, recordsJson) =>

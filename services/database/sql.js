@@ -2,7 +2,7 @@ import { splitBounds } from '../../domain/geo';
 
 const MAX_ROWS_PER_STATEMENT = 500;
 // A longer statement takes longer to compile, and a shorter one needs more native calls.
-const ROWS_PER_INSERT = 100;
+const ROWS_PER_INSERT = 50;
 const LAT_BANDS_PER_DEGREE = 20;
 
 /** Returns '?, ?, ?' with `count` placeholders. */

@@ -1,5 +1,5 @@
 import { getLocalCatchDate, getLocalHour } from '../../domain/catchTime';
-import { getFieldEntries, RECORD_TYPES } from '../../domain/recordTypes';
+import { getFieldEntries, getFieldNames, RECORD_TYPES } from '../../domain/recordTypes';
 import { normalizeText } from '../../domain/text';
 import { createPlaceholders, getLatBand, insertRows, splitIntoBatches } from '../database/sql';
 
@@ -76,7 +76,7 @@ export async function readRecordsById(queries, type, ids) {
 }
 
 function getColumns(type) {
-  const fieldNames = getFieldEntries(type).map(([name]) => name);
+  const fieldNames = getFieldNames(type);
   const derivedNames = Object.keys(TABLES[type].derivedColumns ?? {});
   return [...fieldNames, ...derivedNames, 'syncState', 'syncError'];
 }
@@ -84,7 +84,7 @@ function getColumns(type) {
 /** Stores complete `records` as they are. Without `conflictClause`, their ids must be new. */
 export function insertRecords(queries, type, records, syncState, conflictClause) {
   const { name: table, derivedColumns = {} } = TABLES[type];
-  const fieldNames = getFieldEntries(type).map(([name]) => name);
+  const fieldNames = getFieldNames(type);
   const deriveFunctions = Object.values(derivedColumns);
   const rows = records.map((record) => {
     const row = fieldNames.map((name) => record[name] ?? null);

@@ -2,7 +2,7 @@
  * The `syncState` of records. A record is pending unless it is 'synced'. One with a `syncError` was
  * rejected, and is not pushed again until it is edited or `clearRejections` runs.
  */
-import { getFieldEntries, RECORD_TYPES } from '../../domain/recordTypes';
+import { getFieldNames, RECORD_TYPES } from '../../domain/recordTypes';
 import { convertRow, TABLES } from '../records/tables';
 import { createTombstone, isTombstone } from './mergeRecords';
 
@@ -20,9 +20,9 @@ async function updateAllTables(queries, assignments, condition, parameters) {
   }
 }
 
-function serializeRow(type, row) {
-  const record = convertRow(type, row);
-  return JSON.stringify(isTombstone(record) ? createTombstone(record) : record);
+function serializeRecord(record, fieldNames) {
+  const values = isTombstone(record) ? createTombstone(record) : record;
+  return JSON.stringify(fieldNames.map((name) => values[name] ?? null));
 }
 
 /** Returns the number of records of each type that the next sync would push. */
@@ -36,7 +36,7 @@ export function countPushableRecords(queries) {
 /**
  * @typedef {object} PushPage
  * @property {Record<string, string[]>} ids The ids of its records, by type.
- * @property {string} json Its records, by type and in the order of `ids`.
+ * @property {string} json The `RecordTable` of each type, with its rows in the order of `ids`.
  * @property {Record<string, [number, number]>} rowIdRanges By type: the rowid after which the page
  *   starts, and its last rowid.
  */
@@ -66,12 +66,13 @@ export function createPageClaimer(types, pageSize = MAX_PAGE_RECORDS) {
 
   return async function claimPage(transaction) {
     const page = { ids: {}, rowIdRanges: {} };
-    const jsonLists = [];
+    const jsonTables = [];
     let recordCount = 0;
     let jsonLength = 0;
     for (const type of types) {
       const { name } = TABLES[type];
-      const columns = getFieldEntries(type).map(([fieldName]) => `"${fieldName}"`);
+      const fieldNames = getFieldNames(type);
+      const columns = fieldNames.map((fieldName) => `"${fieldName}"`);
       const previousRowId = lastRowIds[type];
       const rows = await transaction.getAll(
         `SELECT ${columns.join(', ')} FROM ${name} INDEXED BY ${name}Pending
@@ -79,23 +80,23 @@ export function createPageClaimer(types, pageSize = MAX_PAGE_RECORDS) {
         [previousRowId, pageSize - recordCount],
       );
       const ids = [];
-      const jsonRecords = [];
+      const jsonRows = [];
       for (const row of rows) {
-        const json = serializeRow(type, row);
+        const json = serializeRecord(convertRow(type, row), fieldNames);
         jsonLength += json.length;
         if (jsonLength > MAX_PAGE_JSON_LENGTH) break;
         ids.push(row.id);
-        jsonRecords.push(json);
+        jsonRows.push(json);
       }
       if (ids.length === 0) continue;
       lastRowIds[type] = await getRowId(transaction, type, ids[ids.length - 1]);
-      jsonLists.push(`"${type}":[${jsonRecords.join(',')}]`);
+      jsonTables.push(`"${type}":{"fields":${JSON.stringify(fieldNames)},"rows":[${jsonRows}]}`);
       page.ids[type] = ids;
       page.rowIdRanges[type] = [previousRowId, lastRowIds[type]];
       await setStateInRange(transaction, type, page.rowIdRanges[type], 'syncing', 'TRUE');
       recordCount += ids.length;
     }
-    return { ...page, json: `{${jsonLists.join(',')}}` };
+    return { ...page, json: `{${jsonTables}}` };
   };
 }
 

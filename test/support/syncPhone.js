@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getFieldNames } from '../../domain/recordTypes';
 import { requestCode, verifyCode } from '../../services/api/auth';
 import { createApiClient } from '../../services/api/client';
 import { createSyncApi } from '../../services/api/sync';
@@ -23,6 +24,16 @@ export async function requestCredentials(server, email) {
   const api = createApiClient({ serverUrl: server.serverUrl, httpAdapter: server.sendRequest });
   await requestCode(api, email);
   return verifyCode(api, email, server.getCode(email));
+}
+
+/** Returns `recordsByType` as `pushRecords` takes it. A record's unknown keys become fields too. */
+export function serializeTables(recordsByType) {
+  const tables = Object.entries(recordsByType).map(([type, records]) => {
+    const fields = [...new Set([...getFieldNames(type), ...records.flatMap(Object.keys)])];
+    const rows = records.map((record) => fields.map((name) => record[name] ?? null));
+    return [type, { fields, rows }];
+  });
+  return JSON.stringify(Object.fromEntries(tables));
 }
 
 /** Attaches a new photo, whose content is `createImageBytes(id)`, and returns its id. */

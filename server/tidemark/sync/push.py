@@ -1,13 +1,13 @@
 """Merges pushed records: the greater `updatedAt` wins, and the stored copy wins a tie."""
 
+from collections.abc import Callable
 from dataclasses import dataclass, field
-from typing import Any
 
 from tidemark.sync.rows import ROW_SCHEMAS, TOMBSTONE_ROW_SCHEMA
-from tidemark.sync.schemas import MAX_PAGE_RECORD_BYTES, Rejection
+from tidemark.sync.schemas import MAX_PAGE_RECORD_BYTES, RecordTable, Rejection
 from tidemark.sync.store import Change, RecordStore, Version, create_tombstone
 
-TOMBSTONE_KEYS = frozenset(TOMBSTONE_ROW_SCHEMA.keys)
+VERSION_FIELD_COUNT = len(TOMBSTONE_ROW_SCHEMA.keys)
 MAX_REJECTION_DETAIL_LENGTH = 300
 
 
@@ -20,13 +20,20 @@ class Push:
     winner_bytes: int = 0
     rejections: list[Rejection] = field(default_factory=list)
 
-    def validate_records(self, record_type: str, values: list[Any]) -> None:
+    def validate_records(self, record_type: str, table: RecordTable) -> None:
         """Needs no database, so it runs before the write lock is taken."""
+        try:
+            parse_change = create_change_parser(record_type, table.fields)
+        except ValueError as error:
+            for index in range(len(table.rows)):
+                self._reject_record(record_type, index, "invalid", str(error))
+            return
+
         changes = {}
         seen_ids = set()
-        for index, value in enumerate(values):
+        for index, values in enumerate(table.rows):
             try:
-                change = parse_change(record_type, value)
+                change = parse_change(values)
                 if change.id in seen_ids:
                     raise ValueError("id: It occurs more than once in this push.")
             except ValueError as error:
@@ -69,16 +76,27 @@ class Push:
         self.rejections.append(Rejection(type=record_type, index=index, code=code, detail=detail))
 
 
-def parse_change(record_type: str, value: object) -> Change:
+def create_change_parser(record_type: str, fields: list[str]) -> Callable[[object], Change]:
+    """Return a parser of rows whose values are in the order of `fields`. Both raise ValueError."""
     if record_type not in ROW_SCHEMAS:
         raise ValueError("type: This server does not know it.")
-    if isinstance(value, dict) and value.keys() == TOMBSTONE_KEYS:
-        record_id, updated_at, _ = TOMBSTONE_ROW_SCHEMA.validate_object(value)
-        return create_tombstone(record_id, updated_at)
     schema = ROW_SCHEMAS[record_type]
-    row = schema.validate_object(value)
-    record_id, updated_at, deleted = row[:3]
-    return Change(record_id, updated_at, deleted, row, schema.count_json_bytes(row))
+    get_row = schema.create_row_getter(fields)
+    empty_content = (None,) * (len(fields) - VERSION_FIELD_COUNT)
+
+    def parse_change(values: object) -> Change:
+        if not isinstance(values, list) or len(values) != len(fields):
+            raise ValueError(f"A row must be a list of {len(fields)} values.")
+        row = get_row(values)
+        version = row[:VERSION_FIELD_COUNT]
+        record_id, updated_at, deleted = version
+        if deleted is True and row[VERSION_FIELD_COUNT:] == empty_content:
+            TOMBSTONE_ROW_SCHEMA.validate_row(version)
+            return create_tombstone(record_id, updated_at)
+        row = schema.validate_row(row)
+        return Change(record_id, updated_at, deleted, row, schema.count_json_bytes(row))
+
+    return parse_change
 
 
 def describe_storage_limit(max_stored_bytes: int) -> str:

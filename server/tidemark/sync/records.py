@@ -45,7 +45,6 @@ PixelCount = Annotated[int, Field(ge=1, le=20_000)]
 
 
 class VersionedModel(ApiModel):
-    # An unknown field is an error: dropping it would acknowledge data that was not stored.
     model_config = ConfigDict(strict=True, extra="forbid", populate_by_name=False)
 
     id: RecordId

@@ -80,14 +80,13 @@ def push_records(
     background_tasks: BackgroundTasks,
 ) -> Response:
     """Merge up to 500 records. Results are per record, and a repeated push changes nothing."""
-    values_by_type = dict(iter(body.records))
-    if sum(len(values) for values in values_by_type.values()) > MAX_PAGE_RECORDS:
+    if sum(len(table.rows) for table in body.records.values()) > MAX_PAGE_RECORDS:
         detail = f"records: A page is limited to {MAX_PAGE_RECORDS} records."
         raise ApiError(413, "too_many_records", detail)
 
     push = Push()
-    for record_type, values in values_by_type.items():
-        push.validate_records(record_type, values)
+    for record_type, table in body.records.items():
+        push.validate_records(record_type, table)
 
     with database.write() as session:
         user = caller.load_user(session)

@@ -2,7 +2,7 @@
 
 from typing import TYPE_CHECKING, Annotated, Any, Literal
 
-from pydantic import BaseModel, ConfigDict, Field, SkipValidation, create_model, model_validator
+from pydantic import Field, SkipValidation, create_model, field_validator
 
 from tidemark.body_limits import MEGABYTE
 from tidemark.schemas import ApiModel
@@ -13,21 +13,45 @@ MAX_PAGE_BYTES = 8 * MEGABYTE
 # Leaves room for the envelope, the rejections and the missing photo ids.
 MAX_PAGE_RECORD_BYTES = 6 * MEGABYTE
 MAX_MISSING_PHOTO_IDS = 40_000
-# Bounds the validation errors, one per key, that a malformed record set can generate.
+# These bound the validation errors that a malformed push can generate.
 MAX_RECORD_TYPES = 100
+MAX_FIELDS = 100
 
-TypeName = Annotated[str, Field(max_length=50)]
+Name = Annotated[str, Field(max_length=50)]
 Cursor = Annotated[str, Field(pattern=r"^[0-9a-f]{32}\.[0-9]{1,15}$")]
 JsonRecordSet = dict[str, list[dict[str, Any]]]
 
 
-class OpenRecordSet(BaseModel):
-    """Keeps types that this server does not know, so that each record can be rejected."""
+if TYPE_CHECKING:
+    RecordSet = JsonRecordSet
+else:
+    RecordSet = create_model(
+        "RecordSet",
+        __doc__="Records and tombstones, grouped by type.",
+        **{
+            record_type: (list[schema | Tombstone], Field(default_factory=list))
+            for record_type, schema in RECORD_SCHEMAS.items()
+        },
+    )
 
-    model_config = ConfigDict(extra="allow")
-    __pydantic_extra__: dict[TypeName, list[Any]] = Field(init=False)
 
-    @model_validator(mode="before")
+class RecordTable(ApiModel):
+    """Records of one type. Each is validated alone, against that type's schema in `RecordSet`."""
+
+    fields: list[Name] = Field(
+        max_length=MAX_FIELDS, description="Every field of the schema, in any order."
+    )
+    rows: list[SkipValidation[list[Any]]] = Field(
+        description="The values of each record, in the order of `fields`. "
+        "A tombstone has null for all but `id`, `updatedAt` and `deleted`."
+    )
+
+
+class PushRequest(ApiModel):
+    since: Cursor | None = Field(default=None, description="The phone's current cursor.")
+    records: dict[Name, RecordTable] = Field(description="By record type.")
+
+    @field_validator("records", mode="before")
     @classmethod
     def limit_type_count(cls, value: object) -> object:
         if isinstance(value, dict) and len(value) > MAX_RECORD_TYPES:
@@ -35,29 +59,9 @@ class OpenRecordSet(BaseModel):
         return value
 
 
-if TYPE_CHECKING:
-    RecordSet = OpenRecordSet
-else:
-    # The schemas document each list. Validation is per record, so that one blocks no other.
-    RecordSet = create_model(
-        "RecordSet",
-        __base__=OpenRecordSet,
-        __doc__="Records and tombstones, grouped by type.",
-        **{
-            record_type: (list[SkipValidation[schema | Tombstone]], Field(default_factory=list))
-            for record_type, schema in RECORD_SCHEMAS.items()
-        },
-    )
-
-
-class PushRequest(ApiModel):
-    since: Cursor | None = Field(default=None, description="The phone's current cursor.")
-    records: RecordSet
-
-
 class Rejection(ApiModel):
     type: str
-    index: int = Field(description="The record's index in the pushed list of its type.")
+    index: int = Field(description="The record's index in the pushed rows of its type.")
     code: Literal["invalid", "storage_full", "deferred"] = Field(
         description="`deferred`: the winning copy did not fit in this reply; push it again."
     )

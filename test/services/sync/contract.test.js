@@ -18,7 +18,12 @@ import { createSyncApi } from '../../../services/api/sync';
 import { createTombstone } from '../../../services/sync/mergeRecords';
 import { createInProcessServer } from '../../support/createInProcessServer';
 import { listenOnFreePort, sendHttpRequest, startRealServer } from '../../support/startRealServer';
-import { createEmail, createImageBytes, requestCredentials } from '../../support/syncPhone';
+import {
+  createEmail,
+  createImageBytes,
+  requestCredentials,
+  serializeTables,
+} from '../../support/syncPhone';
 
 const EARLIER = '2026-03-14T06:00:00.000Z';
 const LATER = '2026-03-14T07:00:00.000Z';
@@ -72,7 +77,7 @@ describe.each([
   async function signIn(address = email) {
     const credentials = await requestCredentials(server, address);
     const syncApi = createSyncApi(api, () => credentials.token);
-    const pushRecords = (since, records) => syncApi.pushRecords(since, JSON.stringify(records));
+    const pushRecords = (since, records) => syncApi.pushRecords(since, serializeTables(records));
     return { ...credentials, ...syncApi, pushRecords };
   }
 
@@ -175,6 +180,13 @@ describe.each([
       { type: 'location', index: 1, code: 'invalid', detail: expect.stringContaining('lat') },
     ]);
     expect((await phone.pullRecords()).records).toEqual({ location: [valid] });
+  });
+
+  test('a record with an unknown field is rejected, with that field named', async () => {
+    const location = [createRecord('location', { depthM: 12 })];
+    expect((await phone.pushRecords(null, { location })).rejections).toEqual([
+      { type: 'location', index: 0, code: 'invalid', detail: expect.stringContaining('depthM') },
+    ]);
   });
 
   test('a push of 501 records is refused', () =>
