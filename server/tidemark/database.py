@@ -126,4 +126,9 @@ def get_database(connection: HTTPConnection) -> Database:
     return database
 
 
-DatabaseDependency = Annotated[Database, Depends(get_database)]
+async def provide_database(connection: HTTPConnection) -> Database:
+    """Async, because FastAPI switches to a worker thread for each synchronous dependency."""
+    return get_database(connection)
+
+
+DatabaseDependency = Annotated[Database, Depends(provide_database)]

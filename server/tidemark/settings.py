@@ -54,4 +54,9 @@ def get_settings(connection: HTTPConnection) -> Settings:
     return settings
 
 
-SettingsDependency = Annotated[Settings, Depends(get_settings)]
+async def provide_settings(connection: HTTPConnection) -> Settings:
+    """Async, because FastAPI switches to a worker thread for each synchronous dependency."""
+    return get_settings(connection)
+
+
+SettingsDependency = Annotated[Settings, Depends(provide_settings)]

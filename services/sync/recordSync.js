@@ -11,8 +11,9 @@ import {
 import { applyMissingPhotoIds } from './photoSync';
 import { describeRejection } from './rejections';
 
-// A commit rewrites most pages of the phone's indexes. A crash repeats this many pages at most.
-const PAGES_PER_COMMIT = 10;
+// A commit rewrites most pages of the phone's indexes. Quick pages therefore share one, and
+// a crash repeats them.
+const COMMIT_INTERVAL_MS = 2000;
 
 const countRecords = (recordsByType) =>
   Object.values(recordsByType).reduce((sum, records) => sum + records.length, 0);
@@ -39,6 +40,13 @@ export async function syncRecords({
   onTokenRenewed,
 }) {
   const { database, clock } = log;
+  let lastCommitTime = clock.getDeviceTime();
+
+  async function flushWhenDue() {
+    if (clock.getDeviceTime() - lastCommitTime < COMMIT_INTERVAL_MS) return;
+    await database.flushBuffer();
+    lastCommitTime = clock.getDeviceTime();
+  }
 
   async function storeServerRecords(transaction, recordsByType) {
     let readableCount = 0;
@@ -96,11 +104,11 @@ export async function syncRecords({
   async function exchangePages(requestPage, storePage, onStore) {
     let since = (await getCheckpoint(database)).cursor;
     let exchange = await requestPage(since, null);
-    for (let pageNumber = 1; exchange; pageNumber += 1) {
+    while (exchange) {
       const [next, stored, flushed] = await Promise.allSettled([
         requestPage(exchange.reply.cursor, exchange),
         storeReply(since, exchange, storePage),
-        pageNumber % PAGES_PER_COMMIT === 0 && database.flushBuffer(),
+        flushWhenDue(),
       ]);
       if (stored.status === 'rejected') throw stored.reason;
       if (flushed.status === 'rejected') throw flushed.reason;

@@ -3,19 +3,16 @@
 SQLAlchemy's processing of each parameter would take longer than SQLite's own work.
 """
 
-import json
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, Table, func, select
+from sqlalchemy import JSON, Table, bindparam, func, select
 from sqlalchemy.dialects import sqlite
 from sqlalchemy.orm import Session
 
-
-def select_values(values: Collection[str]) -> Select[Any]:
-    """Return a subquery of `values`, for `in_`, that binds one parameter."""
-    return select(func.json_each(json.dumps(list(values))).table_valued("value"))
+# A subquery for `in_`. Its one parameter, `ids`, is a list.
+SELECT_IDS = select(func.json_each(bindparam("ids", type_=JSON)).table_valued("value"))
 
 
 @cache

@@ -44,12 +44,12 @@ class Notifier:
                 event.set()
 
 
-def get_notifier(connection: HTTPConnection) -> Notifier:
+async def provide_notifier(connection: HTTPConnection) -> Notifier:
     notifier: Notifier = connection.app.state.notifier
     return notifier
 
 
-NotifierDependency = Annotated[Notifier, Depends(get_notifier)]
+NotifierDependency = Annotated[Notifier, Depends(provide_notifier)]
 
 
 async def authenticate_socket(websocket: WebSocket, token: str) -> Caller:

@@ -1,7 +1,7 @@
 """Every query on synced records, scoped to one user."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import NamedTuple
@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from tidemark.auth.models import User
 from tidemark.database import Base
 from tidemark.photos.storage import queue_photo_file_deletion
-from tidemark.sync.bulk_sql import select_values, upsert_rows
+from tidemark.sync.bulk_sql import SELECT_IDS, upsert_rows
 from tidemark.sync.models import CONTENT_TABLES, IS_FILE_MISSING, RecordVersion
 from tidemark.sync.records import PHOTO_TYPE
 from tidemark.sync.rows import ROW_SCHEMAS, TOMBSTONE_ROW_SCHEMA, Row
@@ -67,11 +67,12 @@ class RecordStore:
             self._is_own_version
         )
 
-    def get_versions(self, record_type: str, record_ids: Collection[str]) -> dict[str, Version]:
+    def get_versions(self, record_type: str, record_ids: list[str]) -> dict[str, Version]:
         query = self._version_query.where(
-            RecordVersion.type == record_type, RecordVersion.id.in_(select_values(record_ids))
+            RecordVersion.type == record_type, RecordVersion.id.in_(SELECT_IDS)
         )
-        return {row.id: Version(*row) for row in self.session.execute(query)}
+        rows = self.session.execute(query, {"ids": record_ids})
+        return {row.id: Version(*row) for row in rows}
 
     def list_versions_after(self, revision: int, limit: int) -> list[Version]:
         query = self._version_query.where(RecordVersion.revision > revision)
@@ -105,9 +106,9 @@ class RecordStore:
             table = CONTENT_TABLES[record_type]
             keys = ROW_SCHEMAS[record_type].keys
             query = select(*(column for column in table.c if column.name != "user_id")).where(
-                table.c.user_id == self.user.id, table.c.id.in_(select_values(record_ids))
+                table.c.user_id == self.user.id, table.c.id.in_(SELECT_IDS)
             )
-            rows = self.session.execute(query).all()
+            rows = self.session.execute(query, {"ids": record_ids}).all()
             records[record_type].extend(dict(zip(keys, row, strict=True)) for row in rows)
         return records
 

@@ -185,6 +185,27 @@ describe('records', () => {
     expect(await phoneB.log.catches.count()).toBe(501);
   });
 
+  test.each([
+    [100, 0],
+    [5000, 500],
+  ])('with replies %i ms apart, a crash after page 1 keeps %i records', async (delayMs, count) => {
+    await phoneA.log.records.write((writer) =>
+      writer.saveMany('catch', Array(501).fill(createCatch())),
+    );
+    await phoneA.sync();
+    interceptReplies(phoneB, (response) => {
+      time += delayMs;
+      return response;
+    });
+    const connection = phoneB.platform.sqlite.databases.get('log.db');
+    function simulateCrash() {
+      if (connection.inTransaction) connection.exec('ROLLBACK');
+      throw new Error('Killed');
+    }
+    await expect(phoneB.sync({ onProgress: simulateCrash })).rejects.toThrow('Killed');
+    expect(await phoneB.log.catches.count()).toBe(count);
+  });
+
   test('a sync that loses its connection commits the pages that it received', async () => {
     await saveCatch(phoneA);
     phoneA.sendRequest = (config) =>
