@@ -105,5 +105,8 @@ ${CREATE_MAINTENANCE_TOTALS_V1}
 ${RECORD_TABLES_V1.map(createSyncIndexes).join('')}
 `;
 
+// `insertRecords` counts new catches, once for each batch.
+const DROP_INSERT_TRIGGER = 'DROP TRIGGER countInsertedCatch';
+
 /** Migrations of a log database. Entry N moves it to version N + 1; a released one never changes. */
-export const LOG_MIGRATIONS = [CREATE_LOG];
+export const LOG_MIGRATIONS = [CREATE_LOG, DROP_INSERT_TRIGGER];

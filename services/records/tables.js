@@ -6,10 +6,22 @@ import { createPlaceholders, getLatBand, insertRows, splitIntoBatches } from '..
 const getRecordLatBand = ({ lat }) => (lat === null ? null : getLatBand(lat));
 const joinSearchText = (...parts) => normalizeText(parts.filter(Boolean).join(' '));
 
-/** The table of each record type, and the columns that are computed for its indexes. */
+// Triggers count updates and deletions. One on each insert would slow a bulk write by a third.
+const COUNT_INSERTED_CATCHES = `
+INSERT INTO catchTotals
+  SELECT speciesKey, ifnull(methodType, ''), count(*)
+  FROM (SELECT speciesKey, methodType, deleted FROM catches ORDER BY rowid DESC LIMIT ?)
+  WHERE deleted = 0 GROUP BY speciesKey, methodType
+  ON CONFLICT DO UPDATE SET catchCount = catchCount + excluded.catchCount`;
+
+/**
+ * The table of each record type, and the columns that are computed for its indexes.
+ * `afterInsertSql` runs after each insert, with the number of new rows.
+ */
 export const TABLES = {
   catch: {
     name: 'catches',
+    afterInsertSql: COUNT_INSERTED_CATCHES,
     derivedColumns: {
       speciesKey: (record) => normalizeText(record.speciesName),
       searchText: (record) =>
@@ -62,17 +74,20 @@ export function convertRow(type, row) {
   return row;
 }
 
+async function selectByIds(queries, type, columns, ids) {
+  const rows = [];
+  for (const batch of splitIntoBatches(ids)) {
+    const condition = `id IN (${createPlaceholders(batch.length)})`;
+    const sql = `SELECT ${columns} FROM ${TABLES[type].name} WHERE ${condition}`;
+    rows.push(...(await queries.getAll(sql, batch)));
+  }
+  return rows;
+}
+
 /** Returns a Map from id to record, deleted ones included, for those of `ids` that are stored. */
 export async function readRecordsById(queries, type, ids) {
-  const recordsById = new Map();
-  for (const batch of splitIntoBatches(ids)) {
-    const rows = await queries.getAll(
-      `SELECT * FROM ${TABLES[type].name} WHERE id IN (${createPlaceholders(batch.length)})`,
-      batch,
-    );
-    for (const row of rows) recordsById.set(row.id, convertRow(type, row));
-  }
-  return recordsById;
+  const rows = await selectByIds(queries, type, '*', ids);
+  return new Map(rows.map((row) => [row.id, convertRow(type, row)]));
 }
 
 function getColumns(type) {
@@ -81,8 +96,7 @@ function getColumns(type) {
   return [...fieldNames, ...derivedNames, 'syncState', 'syncError'];
 }
 
-/** Stores complete `records` as they are. Without `conflictClause`, their ids must be new. */
-export function insertRecords(queries, type, records, syncState, conflictClause) {
+function writeRecords(queries, type, records, syncState, conflictClause) {
   const { name: table, derivedColumns = {} } = TABLES[type];
   const fieldNames = getFieldNames(type);
   const deriveFunctions = Object.values(derivedColumns);
@@ -95,14 +109,39 @@ export function insertRecords(queries, type, records, syncState, conflictClause)
   return insertRows(queries, table, getColumns(type), rows, conflictClause);
 }
 
+/** Stores complete `records`, whose ids must be new, as they are. */
+export async function insertRecords(transaction, type, records, syncState) {
+  if (records.length === 0) return;
+  await writeRecords(transaction, type, records, syncState);
+  const { afterInsertSql } = TABLES[type];
+  if (afterInsertSql) await transaction.run(afterInsertSql, [records.length]);
+}
+
 /**
  * Stores complete `records` as they are, replacing those with the same ids.
  * @param {string} [replaceCondition] SQL on the stored row and the `excluded` new one.
  */
-export function upsertRecords(queries, type, records, syncState, replaceCondition = 'TRUE') {
+export async function upsertRecords(
+  transaction,
+  type,
+  records,
+  syncState,
+  replaceCondition = 'TRUE',
+) {
+  const ids = records.map(({ id }) => id);
+  const knownIds = new Set((await selectByIds(transaction, type, 'id', ids)).map(({ id }) => id));
+  const newRecords = [];
+  const replacements = [];
+  for (const record of records) {
+    (knownIds.has(record.id) ? replacements : newRecords).push(record);
+    knownIds.add(record.id);
+  }
+  // Inserted apart, because SQLite copies each page that a statement with DO UPDATE changes.
+  await insertRecords(transaction, type, newRecords, syncState);
+
   const assignments = getColumns(type)
     .filter((column) => column !== 'id')
     .map((column) => `"${column}" = excluded."${column}"`);
   const conflictClause = `ON CONFLICT (id) DO UPDATE SET ${assignments} WHERE ${replaceCondition}`;
-  return insertRecords(queries, type, records, syncState, conflictClause);
+  await writeRecords(transaction, type, replacements, syncState, conflictClause);
 }

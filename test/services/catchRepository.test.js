@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import * as fc from 'fast-check';
 
 import { getDistanceKm } from '../../domain/geo';
@@ -75,6 +77,25 @@ test('counts follow edits, deletions and restores', async () => {
   expect(await catches.count()).toBe(2);
   expect(await catches.count({ speciesName: 'snapper' })).toBe(1);
   expect(await catches.count({ methodType: 'fly' })).toBe(1);
+});
+
+test('counts follow a batch that mixes new, deleted, stored and repeated ids', async () => {
+  const { catches, records, saved } = await openLogWith([{}]);
+  const repeatedId = randomUUID();
+
+  await records.write((writer) =>
+    writer.saveMany('catch', [
+      createCatch({ id: repeatedId, speciesName: 'Bream' }),
+      { id: saved[0].id, speciesName: 'Tailor' },
+      createCatch({ deleted: true }),
+      createCatch({ id: repeatedId, speciesName: 'Tailor' }),
+      createCatch(),
+    ]),
+  );
+
+  const summaries = await catches.getSpeciesSummaries();
+  const counts = summaries.map(({ speciesKey, catchCount }) => [speciesKey, catchCount]);
+  expect(Object.fromEntries(counts)).toEqual({ snapper: 1, tailor: 2 });
 });
 
 test('a write is stamped later than a stored copy from a fast clock', async () => {

@@ -10,6 +10,7 @@ import { TABLES } from '../../services/records/tables';
 import { createFakeSqlite } from '../fakes/createFakeSqlite';
 import { createServicePlatform } from '../fakes/createServicePlatform';
 import expectedRecords from '../fixtures/version-1/records.json';
+import { createCatch } from '../support/createCatch';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/version-1';
 const PHOTO_BYTES = new Uint8Array(readFileSync(`${FIXTURE_DIRECTORY}/photo.jpg`));
@@ -68,6 +69,15 @@ describe.each([
     const [photo] = (await catches.get(PHOTO.ownerId)).photos;
 
     expect(await platform.files.readBytes(photo.localUri)).toEqual(PHOTO_BYTES);
+  });
+
+  test('counts a new catch once', async () => {
+    const { catches } = await openLog();
+
+    await catches.save(createCatch());
+
+    const liveCatches = expectedRecords.catch.filter(({ deleted }) => !deleted);
+    expect(await catches.count()).toBe(liveCatches.length + 1);
   });
 
   test('gives the vessel its fuel average', async () => {
