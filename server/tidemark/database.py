@@ -61,6 +61,8 @@ def configure_connection(connection: sqlite3.Connection, _record: object) -> Non
     connection.execute("PRAGMA cache_size = -16000")
     # A first sync rewrites the same pages in each commit, so checkpoints are 16 MB apart.
     connection.execute("PRAGMA wal_autocheckpoint = 4000")
+    # A statement that writes many rows copies the pages that it changes to temporary storage.
+    connection.execute("PRAGMA temp_store = MEMORY")
     connection.execute("PRAGMA foreign_keys = ON")
     # Purged records and deleted accounts must not remain readable in free pages.
     connection.execute("PRAGMA secure_delete = ON")

@@ -6,6 +6,7 @@ from hypothesis import settings as hypothesis_settings
 from hypothesis import strategies as st
 
 from tests.phone import LATER, create_location, create_tables, create_tombstone
+from tidemark.sync.bulk_sql import ROWS_PER_STATEMENT
 from tidemark.sync.schemas import MAX_PAGE_BYTES
 
 
@@ -15,6 +16,19 @@ def test_pushed_record_is_pulled_unchanged(phone):
     phone.push(location=[location])
 
     assert phone.pull()["records"] == {"location": [location]}
+
+
+@pytest.mark.parametrize("count", [ROWS_PER_STATEMENT + offset for offset in (-1, 0, 1)])
+def test_every_edited_record_of_a_page_is_replaced(phone, count):
+    locations = [create_location() for _ in range(count)]
+    edited = [{**location, "name": location["id"], "updatedAt": LATER} for location in locations]
+    phone.push(location=locations)
+
+    phone.push(location=edited)
+
+    assert {record["id"]: record for record in phone.pull_all("location")} == {
+        record["id"]: record for record in edited
+    }
 
 
 @pytest.mark.parametrize(
