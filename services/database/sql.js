@@ -1,17 +1,19 @@
 import { splitBounds } from '../../domain/geo';
 
-const MAX_ROWS_PER_STATEMENT = 500;
 // A longer statement takes longer to compile, and a shorter one needs more native calls.
 const ROWS_PER_INSERT = 50;
 const LAT_BANDS_PER_DEGREE = 20;
+
+/** A condition whose one parameter is a JSON array of ids. */
+export const IS_IN_ID_LIST = 'id IN (SELECT value FROM json_each(?))';
 
 /** Returns '?, ?, ?' with `count` placeholders. */
 export function createPlaceholders(count) {
   return Array(count).fill('?').join(', ');
 }
 
-/** Splits `items` into arrays that are short enough to bind to one statement. */
-export function splitIntoBatches(items, batchSize = MAX_ROWS_PER_STATEMENT) {
+/** Splits `items` into arrays of at most `batchSize`. */
+export function splitIntoBatches(items, batchSize) {
   return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
     items.slice(index * batchSize, (index + 1) * batchSize),
   );

@@ -1,7 +1,7 @@
 import { getLocalCatchDate, getLocalHour } from '../../domain/catchTime';
 import { getFieldEntries, getFieldNames, RECORD_TYPES } from '../../domain/recordTypes';
 import { normalizeText } from '../../domain/text';
-import { createPlaceholders, getLatBand, insertRows, splitIntoBatches } from '../database/sql';
+import { getLatBand, insertRows, IS_IN_ID_LIST } from '../database/sql';
 
 const getRecordLatBand = ({ lat }) => (lat === null ? null : getLatBand(lat));
 const joinSearchText = (...parts) => normalizeText(parts.filter(Boolean).join(' '));
@@ -75,13 +75,8 @@ export function convertRow(type, row) {
 }
 
 async function selectByIds(queries, type, columns, ids) {
-  const rows = [];
-  for (const batch of splitIntoBatches(ids)) {
-    const condition = `id IN (${createPlaceholders(batch.length)})`;
-    const sql = `SELECT ${columns} FROM ${TABLES[type].name} WHERE ${condition}`;
-    rows.push(...(await queries.getAll(sql, batch)));
-  }
-  return rows;
+  const sql = `SELECT ${columns} FROM ${TABLES[type].name} WHERE ${IS_IN_ID_LIST}`;
+  return ids.length === 0 ? [] : queries.getAll(sql, [JSON.stringify(ids)]);
 }
 
 /** Returns a Map from id to record, deleted ones included, for those of `ids` that are stored. */

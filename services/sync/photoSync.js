@@ -3,10 +3,10 @@
  * `localUri` says whether this phone has.
  */
 import { getErrorCode } from '../api/errors';
+import { IS_IN_ID_LIST } from '../database/sql';
 import { describeRejection } from './rejections';
 
 const REFUSAL_STATUSES = [413, 415, 422];
-const IS_IN_ID_LIST = 'id IN (SELECT value FROM json_each(?))';
 
 export const NEEDS_UPLOAD = "deleted = 0 AND uploadState = 'pending' AND localUri IS NOT NULL";
 export const NEEDS_DOWNLOAD = "deleted = 0 AND uploadState = 'uploaded' AND localUri IS NULL";
