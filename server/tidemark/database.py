@@ -11,7 +11,7 @@ from typing import Annotated, Any, ClassVar
 from alembic import command
 from alembic.config import Config
 from fastapi import Depends
-from sqlalchemy import URL, DateTime, Dialect, MetaData, TypeDecorator, create_engine, event, text
+from sqlalchemy import URL, DateTime, Dialect, MetaData, TypeDecorator, create_engine, event
 from sqlalchemy.orm import DeclarativeBase, Session
 from starlette.requests import HTTPConnection
 
@@ -89,7 +89,7 @@ class Database:
     def read(self) -> Iterator[Session]:
         """Open a read-only transaction whose queries all see one snapshot."""
         with Session(self.engine) as session:
-            session.execute(text("BEGIN"))
+            session.connection().exec_driver_sql("BEGIN")
             yield session
 
     @contextmanager
@@ -99,7 +99,7 @@ class Database:
             raise DatabaseBusyError
         try:
             with Session(self.engine, expire_on_commit=False) as session, session.begin():
-                session.execute(text("BEGIN IMMEDIATE"))
+                session.connection().exec_driver_sql("BEGIN IMMEDIATE")
                 yield session
         finally:
             self._write_lock.release()

@@ -1,7 +1,7 @@
 import { splitBounds } from '../../domain/geo';
 
 // A longer statement takes longer to compile, and a shorter one needs more native calls.
-const ROWS_PER_INSERT = 50;
+const ROWS_PER_INSERT = 25;
 const LAT_BANDS_PER_DEGREE = 20;
 
 /** A condition whose one parameter is a JSON array of ids. */

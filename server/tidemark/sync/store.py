@@ -109,7 +109,8 @@ class RecordStore:
                 table.c.user_id == self.user.id, table.c.id.in_(SELECT_IDS)
             )
             rows = self.session.execute(query, {"ids": record_ids}).all()
-            records[record_type].extend(dict(zip(keys, row, strict=True)) for row in rows)
+            # The columns are derived from the same fields, and `strict` is nearly twice as slow.
+            records[record_type].extend(dict(zip(keys, row)) for row in rows)  # noqa: B905
         return records
 
     def save_changes(self, record_type: str, changes: Sequence[Change]) -> None:
