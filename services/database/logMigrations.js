@@ -47,7 +47,7 @@ CREATE INDEX catchesBySpeciesSize ON catches (speciesKey, weightKg, lengthCm, ca
 CREATE INDEX catchesByMethod ON catches (methodType, caughtAt) WHERE deleted = 0;
 CREATE INDEX catchesByPosition ON catches (latBand, lon, lat) WHERE deleted = 0;
 
--- Counts of live catches, kept by triggers so that no list has to count the whole log.
+-- Counts of live catches, kept up to date so that no list has to count the whole log.
 CREATE TABLE catchTotals (
   speciesKey TEXT NOT NULL, methodType TEXT NOT NULL, catchCount INTEGER NOT NULL,
   PRIMARY KEY (speciesKey, methodType)) WITHOUT ROWID;
