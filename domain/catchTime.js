@@ -1,4 +1,10 @@
-import { addCalendarDays, formatClockTime, getClockHour, getLocalDate, parseLocalTime } from './time';
+import {
+  addCalendarDays,
+  formatClockTime,
+  getClockHour,
+  getLocalDate,
+  parseLocalTime,
+} from './time';
 
 // A catch always has a `caughtAt`. One millisecond past midday stands for "date only", so that a
 // spreadsheet without times does not show up in Insights as a midday pattern.

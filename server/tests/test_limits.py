@@ -1,3 +1,5 @@
+import json
+
 import pytest
 
 from tests.phone import create_image, create_location, create_photo, create_tables
@@ -50,10 +52,14 @@ def test_photo_limit_is_15_megabytes(phone, extra_bytes, expected_status):
         {"x" * 51: EMPTY_TABLE},
         {f"type{index}": EMPTY_TABLE for index in range(101)},
         {"location": {"fields": ["id"] * 101, "rows": []}},
+        {"location": {"fields": ["\ud83d"], "rows": [[1]]}},
         {"location": {"fields": ["id"]}},
         {"location": 1},
         [],
     ],
 )
 def test_malformed_record_set_is_refused(phone, records):
-    assert phone.request("POST", "/sync", json={"records": records}).status_code == 422
+    body = json.dumps({"records": records})
+    headers = {"Content-Type": "application/json"}
+
+    assert phone.request("POST", "/sync", content=body, headers=headers).status_code == 422
