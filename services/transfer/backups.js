@@ -1,7 +1,7 @@
 import { isValidFieldValue } from '../../domain/recordFields';
 import {
   COMMON_FIELDS,
-  getFieldEntries,
+  getFieldNames,
   isValidRecord,
   RECORD_TYPES,
 } from '../../domain/recordTypes';
@@ -19,7 +19,7 @@ const INVALID_RECORD_MESSAGE =
 /** Returns the synced fields of `row`, without the columns that belong to one phone. */
 function toBackupRecord(type, row) {
   if (isTombstone(row)) return createTombstone(row);
-  return Object.fromEntries(getFieldEntries(type).map(([name]) => [name, row[name]]));
+  return Object.fromEntries(getFieldNames(type).map((name) => [name, row[name]]));
 }
 
 function isRestorable(type, record) {

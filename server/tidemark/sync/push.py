@@ -77,7 +77,10 @@ class Push:
 
 
 def create_change_parser(record_type: str, fields: list[str]) -> Callable[[object], Change]:
-    """Return a parser of rows whose values are in the order of `fields`. Both raise ValueError."""
+    """Return a parser of rows whose values are in the order of `fields`.
+
+    Raise ValueError for an invalid `record_type` or `fields`; the parser does for an invalid row.
+    """
     if record_type not in ROW_SCHEMAS:
         raise ValueError("type: This server does not know it.")
     schema = ROW_SCHEMAS[record_type]

@@ -17,7 +17,7 @@ MAX_MISSING_PHOTO_IDS = 40_000
 MAX_RECORD_TYPES = 100
 MAX_FIELDS = 100
 
-Name = Annotated[str, Field(max_length=50)]
+Identifier = Annotated[str, Field(max_length=50)]
 Cursor = Annotated[str, Field(pattern=r"^[0-9a-f]{32}\.[0-9]{1,15}$")]
 JsonRecordSet = dict[str, list[dict[str, Any]]]
 
@@ -38,7 +38,7 @@ else:
 class RecordTable(ApiModel):
     """Records of one type. Each is validated alone, against that type's schema in `RecordSet`."""
 
-    fields: list[Name] = Field(
+    fields: list[Identifier] = Field(
         max_length=MAX_FIELDS, description="Every field of the schema, in any order."
     )
     rows: list[SkipValidation[list[Any]]] = Field(
@@ -49,7 +49,7 @@ class RecordTable(ApiModel):
 
 class PushRequest(ApiModel):
     since: Cursor | None = Field(default=None, description="The phone's current cursor.")
-    records: dict[Name, RecordTable] = Field(description="By record type.")
+    records: dict[Identifier, RecordTable] = Field(description="By record type.")
 
     @field_validator("records", mode="before")
     @classmethod

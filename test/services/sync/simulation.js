@@ -1,7 +1,7 @@
 // Three phones write and sync under random faults. A seed fixes the whole history.
 import { createRandom, createSampleId } from '../../../dev/samples/random';
 import { UserError } from '../../../domain/errors';
-import { getFieldEntries } from '../../../domain/recordTypes';
+import { getFieldNames } from '../../../domain/recordTypes';
 import { HOUR_MS } from '../../../domain/time';
 import { getErrorCode } from '../../../services/api/errors';
 import { convertRow, TABLES } from '../../../services/records/tables';
@@ -45,7 +45,7 @@ function createKillableSqlite(sqlite, processState) {
 
 function getSyncedFields(type, record) {
   if (isTombstone(record)) return createTombstone(record);
-  return Object.fromEntries(getFieldEntries(type).map(([name]) => [name, record[name]]));
+  return Object.fromEntries(getFieldNames(type).map((name) => [name, record[name]]));
 }
 
 async function readRecords({ log }) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import * as fc from 'fast-check';
 
-import { getFieldEntries, RECORD_FIELDS, RECORD_TYPES } from '../../../domain/recordTypes';
+import { getFieldNames, RECORD_FIELDS, RECORD_TYPES } from '../../../domain/recordTypes';
 import { createBackupWriter } from '../../../domain/transfer/backupArchive';
 import { upsertRecords } from '../../../services/records/tables';
 import { createTombstone } from '../../../services/sync/mergeRecords';
@@ -32,7 +32,7 @@ function createValuesArbitrary(type) {
 
 async function readSyncedFields(log, type) {
   const rows = await log.readRows(type, 'TRUE');
-  return rows.map((row) => getFieldEntries(type).map(([name]) => row[name])).sort();
+  return rows.map((row) => getFieldNames(type).map((name) => row[name])).sort();
 }
 
 async function saveCatchWithPhoto(log) {
